@@ -1,0 +1,24 @@
+import type { User } from '@third-exit/core/api';
+import { useSyncExternalStore } from 'react';
+import type { ApiClient } from '../services/api/apiClient';
+import type { AuthState, AuthStore, SignedInState } from '../services/auth/authStore';
+import { createRequiredContext } from '../utils/createRequiredContext';
+
+export const [AuthContext, useAuth] = createRequiredContext<AuthStore>('AuthContext');
+
+/** Provided only above signed-in screens, so they never handle a missing user. */
+export const [SignedInContext, useSignedInState] = createRequiredContext<SignedInState>('SignedInContext');
+
+export function useAuthState(): AuthState {
+  const auth = useAuth();
+  return useSyncExternalStore(auth.subscribe, auth.getState);
+}
+
+export function useCurrentUser(): User {
+  return useSignedInState().user;
+}
+
+/** Returns the API client of the signed-in user. Its identity is stable for one sign-in. */
+export function useApi(): ApiClient {
+  return useSignedInState().api;
+}

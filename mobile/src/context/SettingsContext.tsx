@@ -1,0 +1,32 @@
+import { type PropsWithChildren, useMemo } from 'react';
+import { z } from 'zod';
+import { useStoredState } from '../hooks/useStoredState';
+import { createStoredValue } from '../services/storage/storedValue';
+import { createRequiredContext } from '../utils/createRequiredContext';
+
+const settingsSchema = z.object({
+  /** A multiple of the voice's normal speed. */
+  speechRate: z.number().positive(),
+  isReminderEnabled: z.boolean(),
+});
+export type Settings = z.infer<typeof settingsSchema>;
+
+export const DEFAULT_SETTINGS: Settings = { speechRate: 1, isReminderEnabled: true };
+export const storedSettings = createStoredValue({ scope: 'user', key: 'settings', version: 1, schema: settingsSchema });
+
+interface SettingsContextValue {
+  settings: Settings;
+  updateSettings(changes: Partial<Settings>): void;
+}
+
+const [SettingsContext, useSettings] = createRequiredContext<SettingsContextValue>('SettingsContext');
+export { useSettings };
+
+export function SettingsProvider({ children }: PropsWithChildren) {
+  const [settings, storeSettings] = useStoredState(storedSettings, DEFAULT_SETTINGS);
+  const value = useMemo<SettingsContextValue | undefined>(
+    () => settings && { settings, updateSettings: (changes) => storeSettings({ ...settings, ...changes }) },
+    [settings, storeSettings],
+  );
+  return value && <SettingsContext value={value}>{children}</SettingsContext>;
+}

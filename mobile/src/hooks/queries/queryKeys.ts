@@ -1,0 +1,15 @@
+/** Each sign-in has its own query client, so no key names the user. */
+export const queryKeys = {
+  user: ['user'],
+  biometricMethod: ['biometricMethod'],
+  companionLinks: ['companionLinks'],
+  history: ['history'],
+  savedRoutes: ['savedRoutes'],
+  drafts: ['drafts'],
+  reviewQueue: ['reviewQueue'],
+  mapMetadata: ['mapMetadata'],
+  allTownRoutes: ['townRoutes'],
+  townRoutes: (townId: string) => ['townRoutes', townId],
+  route: (routeId: string) => ['route', routeId],
+  townSearch: (query: string) => ['townSearch', query],
+} as const;
