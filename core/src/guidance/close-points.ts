@@ -1,0 +1,20 @@
+import type { Manoeuvre } from '../api';
+import { convertKmhToMps } from '../geo';
+
+/** Distance in which noisy fixes confirm that the car has left a junction. */
+const EXIT_CONFIRMATION_DISTANCE_M = 25;
+/** One fix interval plus the shortest instruction. */
+const MIN_PROMPT_TIME_S = 2.5;
+
+/** Returns the shortest distance from a junction's exit to the next point that leaves room for a separate prompt. */
+export function getMinPromptGapM(speedLimitKmh: number): number {
+  return EXIT_CONFIRMATION_DISTANCE_M + convertKmhToMps(speedLimitKmh) * MIN_PROMPT_TIME_S;
+}
+
+/** Returns whether `point` must be chained to the prompts of `previousPoint`. */
+export function isTooCloseToAnnounce(
+  previousPoint: Pick<Manoeuvre, 'exitOffsetM'>,
+  point: Pick<Manoeuvre, 'offsetM' | 'approachSpeedLimitKmh'>,
+): boolean {
+  return point.offsetM - previousPoint.exitOffsetM < getMinPromptGapM(point.approachSpeedLimitKmh);
+}

@@ -1,0 +1,111 @@
+import type { Direction, Landmark, Manoeuvre } from '../api';
+
+export type Instruction = Pick<Manoeuvre, 'kind' | 'direction' | 'landmark' | 'exitNumber'>;
+
+const ORDINALS = ['first', 'second', 'third', 'fourth', 'fifth', 'sixth', 'seventh', 'eighth', 'ninth', 'tenth'];
+
+const ACTIONS: Record<Direction, string> = {
+  left: 'turn left',
+  right: 'turn right',
+  straight: 'go straight ahead',
+  keep_left: 'keep left',
+  keep_right: 'keep right',
+  back: 'go all the way round',
+};
+
+const DIRECTION_WORDS: Record<Direction, string> = {
+  left: 'left',
+  right: 'right',
+  straight: 'straight',
+  keep_left: 'left',
+  keep_right: 'right',
+  back: 'around',
+};
+
+const LANDMARK_PHRASES: Partial<Record<Landmark, string>> = {
+  roundabout: 'at the roundabout',
+  mini_roundabout: 'at the mini-roundabout',
+  traffic_lights: 'at the traffic lights',
+  end_of_road: 'at the end of the road',
+  stop_sign: 'at the stop sign',
+  crossroads: 'at the crossroads',
+  fork: 'at the fork',
+};
+
+/** Landmarks that a side road on the approach could be mistaken for. */
+const AMBIGUOUS_LANDMARKS: readonly Landmark[] = ['side_road', 'crossroads', 'slip_road', 'fork', 'none'];
+
+/** Returns the instruction that is true once no side road lies before the point. */
+export function formatInstruction(instruction: Instruction): string {
+  return formatSentence(formatFullClause(instruction, 0));
+}
+
+export function formatSentence(clause: string): string {
+  return `${clause.charAt(0).toUpperCase()}${clause.slice(1)}.`;
+}
+
+/** Returns whether the driver could obey the instruction at a side road. */
+export function isTurn({ kind, direction }: Instruction): boolean {
+  return kind !== 'roundabout' && kind !== 'finish' && (direction === 'left' || direction === 'right');
+}
+
+/** Returns whether the full clause identifies the junction by counting side roads rather than by a landmark. */
+export function isIdentifiedByOrdinal(instruction: Instruction): boolean {
+  return isTurn(instruction) && AMBIGUOUS_LANDMARKS.includes(instruction.landmark);
+}
+
+/** Returns the wording of a first prompt. `sideRoadCount` is the number of roads to pass on the side of the turn. */
+export function formatFullClause(instruction: Instruction, sideRoadCount: number): string {
+  const { kind, direction, landmark, exitNumber } = instruction;
+  const side = DIRECTION_WORDS[direction];
+  if (kind === 'finish') return 'the route ends ahead';
+  if (kind === 'roundabout') {
+    const landmarkPhrase = LANDMARK_PHRASES[landmark === 'mini_roundabout' ? landmark : 'roundabout'];
+    return `${landmarkPhrase}, ${ACTIONS[direction]}${formatExitSuffix(exitNumber)}`;
+  }
+  if (isIdentifiedByOrdinal(instruction) && (sideRoadCount > 0 || landmark === 'side_road')) {
+    return `take the ${formatRoadOrdinal(sideRoadCount)} road on the ${side}`;
+  }
+  if (direction === 'straight') return `${LANDMARK_PHRASES[landmark] ?? 'at the junction'}, ${ACTIONS.straight}`;
+  if (landmark === 'slip_road') return `take the slip road on the ${side}`;
+  const landmarkPhrase = LANDMARK_PHRASES[landmark];
+  return landmarkPhrase ? `${landmarkPhrase}, ${ACTIONS[direction]}` : ACTIONS[direction];
+}
+
+/** Returns the shortest wording that stands alone, for the second point of a chain or when time is short. */
+export function formatShortClause(instruction: Instruction, sideRoadCount: number): string {
+  const { kind, direction, exitNumber } = instruction;
+  if (kind === 'finish') return 'the route ends';
+  if (kind === 'roundabout') {
+    const action = direction === 'back' ? 'all the way round' : `${DIRECTION_WORDS[direction]} at`;
+    return `${action} the roundabout${formatExitSuffix(exitNumber)}`;
+  }
+  if (isTurn(instruction) && sideRoadCount > 0) {
+    return `take the ${formatRoadOrdinal(sideRoadCount)} ${DIRECTION_WORDS[direction]}`;
+  }
+  return ACTIONS[direction];
+}
+
+/** Returns the two or three words of a repeat. */
+export function formatRepeatClause(instruction: Instruction, sideRoadCount: number): string {
+  const { kind, direction, landmark, exitNumber } = instruction;
+  if (kind === 'roundabout' && exitNumber !== null) {
+    return `${DIRECTION_WORDS[direction]}${formatExitSuffix(exitNumber)}`;
+  }
+  if (isTurn(instruction) && (sideRoadCount > 0 || landmark === 'side_road')) {
+    return `${formatRoadOrdinal(sideRoadCount)} ${DIRECTION_WORDS[direction]}`;
+  }
+  return direction === 'straight' ? 'straight ahead' : ACTIONS[direction];
+}
+
+function formatRoadOrdinal(sideRoadCount: number): string {
+  return sideRoadCount === 0 ? 'next' : formatOrdinal(sideRoadCount + 1);
+}
+
+function formatExitSuffix(exitNumber: number | null): string {
+  return exitNumber === null ? '' : `, ${formatOrdinal(exitNumber)} exit`;
+}
+
+function formatOrdinal(value: number): string {
+  return ORDINALS[value - 1] ?? `${value}th`;
+}
