@@ -1,0 +1,68 @@
+import { View } from 'react-native';
+import { useAdapters } from '../../platform/adapters';
+import { createStyles, MIN_TOUCH_SIZE, RADIUS, SPACING } from '../../theme';
+import { AppText } from './AppText';
+import { PressableScale } from './PressableScale';
+
+export interface ChoiceOption<Value> {
+  value: Value;
+  label: string;
+}
+
+interface ChoiceChipsProps<Value> {
+  /** The accessible name of the group. */
+  label: string;
+  options: readonly ChoiceOption<Value>[];
+  value: Value | null;
+  /** Receives null when the selected chip is pressed again. */
+  onChange: (value: Value | null) => void;
+}
+
+/** An optional choice of one value, as chips that wrap. */
+export function ChoiceChips<Value extends string | number>({
+  label,
+  options,
+  value,
+  onChange,
+}: ChoiceChipsProps<Value>) {
+  const styles = useStyles();
+  const { haptics } = useAdapters();
+
+  function toggleValue(optionValue: Value) {
+    haptics.playSelection();
+    onChange(optionValue === value ? null : optionValue);
+  }
+
+  return (
+    <View role="radiogroup" aria-label={label} style={styles.group}>
+      {options.map((option) => {
+        const isSelected = option.value === value;
+        return (
+          <PressableScale
+            key={option.value}
+            accessibilityRole="radio"
+            aria-checked={isSelected}
+            onPress={() => toggleValue(option.value)}
+            style={[styles.chip, isSelected && styles.selected]}
+          >
+            <AppText variant="captionStrong" color={isSelected ? 'inverseText' : 'text'}>
+              {option.label}
+            </AppText>
+          </PressableScale>
+        );
+      })}
+    </View>
+  );
+}
+
+const useStyles = createStyles(({ colors }) => ({
+  group: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.small },
+  chip: {
+    minHeight: MIN_TOUCH_SIZE,
+    justifyContent: 'center',
+    paddingHorizontal: SPACING.inset,
+    borderRadius: RADIUS.round,
+    backgroundColor: colors.fill,
+  },
+  selected: { backgroundColor: colors.text },
+}));

@@ -1,0 +1,24 @@
+import { useIsOnline } from '../../hooks/useIsOnline';
+import { getErrorMessage } from '../../utils/errorMessages';
+import { Button } from './Button';
+import { EmptyState } from './EmptyState';
+
+interface ErrorStateProps {
+  /** What failed, such as "Couldn't load your history". */
+  title: string;
+  error: unknown;
+  onRetry: () => void;
+}
+
+/** Replaces content that failed to load. */
+export function ErrorState({ title, error, onRetry }: ErrorStateProps) {
+  const isOnline = useIsOnline();
+  return (
+    <EmptyState
+      icon={isOnline ? 'alert' : 'cloud-offline-outline'}
+      title={title}
+      message={isOnline ? getErrorMessage(error) : "You're offline. This will load when you reconnect."}
+      action={<Button label="Try again" variant="secondary" onPress={onRetry} />}
+    />
+  );
+}

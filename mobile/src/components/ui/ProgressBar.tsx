@@ -1,0 +1,34 @@
+import { View } from 'react-native';
+import { type ColorName, createStyles, RADIUS, useTheme } from '../../theme';
+
+interface ProgressBarProps {
+  /** In [0, 1]. */
+  fraction: number;
+  /** The accessible name. */
+  label: string;
+  color?: ColorName;
+}
+
+export function ProgressBar({ fraction, label, color = 'text' }: ProgressBarProps) {
+  const styles = useStyles();
+  const { colors } = useTheme();
+  const percent = Math.round(fraction * 100);
+  return (
+    <View
+      accessible
+      role="progressbar"
+      aria-label={label}
+      aria-valuemin={0}
+      aria-valuemax={100}
+      aria-valuenow={percent}
+      style={styles.track}
+    >
+      <View style={[styles.bar, { width: `${percent}%`, backgroundColor: colors[color] }]} />
+    </View>
+  );
+}
+
+const useStyles = createStyles(({ colors }) => ({
+  track: { height: 6, borderRadius: RADIUS.round, backgroundColor: colors.divider },
+  bar: { height: '100%', borderRadius: RADIUS.round },
+}));
