@@ -1,0 +1,86 @@
+import { getBearingDeg, getDistanceM, getTurnAngleDeg } from '@third-exit/core/geo';
+import { EdgeFlag, getNodeCoordinate, getReverseEdge, getRoadIndex, type RoadGraph } from '../graph/road-graph';
+import {
+  findRoadSection,
+  getArmBearingDeg,
+  getOnwardStreetEdges,
+  getStreetEdges,
+  type RoadSection,
+} from './road-sections';
+
+/** The longest road that can lie inside a junction, as a gap in a median or a side of a traffic island. */
+const MAX_INTERNAL_LENGTH_M = 45;
+const MAX_MEDIAN_WIDTH_M = 32;
+const MAX_ISLAND_PERIMETER_M = 110;
+/** Side roads that are staggered by less than this look like one crossroads. */
+const MAX_STAGGER_M = 12;
+const MAX_JUNCTION_RADIUS_M = 60;
+const MIN_OPPOSING_ANGLE_DEG = 135;
+const MIN_CROSSING_ANGLE_DEG = 35;
+
+/** The nodes that a driver sees as one junction, and the roads between them. */
+export interface JunctionExtent {
+  nodes: Set<number>;
+  internalRoadIndices: Set<number>;
+}
+
+export function findJunctionExtent(graph: RoadGraph, entryNode: number): JunctionExtent {
+  const entry = getNodeCoordinate(graph, entryNode);
+  const extent: JunctionExtent = { nodes: new Set([entryNode]), internalRoadIndices: new Set() };
+  // Iterating a Set also visits the elements that are added during the iteration.
+  for (const node of extent.nodes) {
+    const streetEdges = getStreetEdges(graph, node);
+    if (streetEdges.length < 3) continue;
+    for (const edge of streetEdges) {
+      if (extent.internalRoadIndices.has(getRoadIndex(edge))) continue;
+      const section = findRoadSection(graph, edge, MAX_INTERNAL_LENGTH_M);
+      if (!section || getDistanceM(entry, getNodeCoordinate(graph, section.endNode)) > MAX_JUNCTION_RADIUS_M) continue;
+      if (!isStagger(section) && !crossesMedian(graph, section) && !bordersIsland(graph, section)) continue;
+      for (const internalEdge of section.edges) {
+        extent.internalRoadIndices.add(getRoadIndex(internalEdge));
+        extent.nodes.add(graph.getEndNode(internalEdge));
+      }
+    }
+  }
+  return extent;
+}
+
+function isStagger(section: RoadSection): boolean {
+  return section.lengthM <= MAX_STAGGER_M;
+}
+
+/** Returns true when one-way roads cross both ends of `section` in opposite directions. */
+function crossesMedian(graph: RoadGraph, section: RoadSection): boolean {
+  if (section.lengthM > MAX_MEDIAN_WIDTH_M) return false;
+  const sectionBearingDeg = getBearingDeg(
+    getNodeCoordinate(graph, section.startNode),
+    getNodeCoordinate(graph, section.endNode),
+  );
+  const getCrossTrafficBearingsDeg = (arrivalEdge: number) =>
+    getOnwardStreetEdges(graph, arrivalEdge)
+      .filter((edge) => graph.hasFlag(edge, EdgeFlag.OneWay))
+      .map((edge) => getArmBearingDeg(graph, edge) + (graph.hasFlag(edge, EdgeFlag.LegalDirection) ? 0 : 180))
+      .filter((bearingDeg) => {
+        const angleDeg = Math.abs(getTurnAngleDeg(sectionBearingDeg, bearingDeg));
+        return angleDeg >= MIN_CROSSING_ANGLE_DEG && angleDeg <= 180 - MIN_CROSSING_ANGLE_DEG;
+      });
+  const endBearingsDeg = getCrossTrafficBearingsDeg(section.edges.at(-1)!);
+  return getCrossTrafficBearingsDeg(getReverseEdge(section.edges[0]!)).some((startDeg) =>
+    endBearingsDeg.some((endDeg) => Math.abs(getTurnAngleDeg(startDeg, endDeg)) >= MIN_OPPOSING_ANGLE_DEG),
+  );
+}
+
+/** Returns true when `section` is one side of a small triangle of roads. */
+function bordersIsland(graph: RoadGraph, section: RoadSection): boolean {
+  const findNextSections = (previous: RoadSection) =>
+    getOnwardStreetEdges(graph, previous.edges.at(-1)!).flatMap(
+      (edge) => findRoadSection(graph, edge, MAX_INTERNAL_LENGTH_M) ?? [],
+    );
+  return findNextSections(section).some((second) =>
+    findNextSections(second).some(
+      (third) =>
+        third.endNode === section.startNode &&
+        section.lengthM + second.lengthM + third.lengthM <= MAX_ISLAND_PERIMETER_M,
+    ),
+  );
+}

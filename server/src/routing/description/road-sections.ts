@@ -1,0 +1,112 @@
+import {
+  getBearingDeg,
+  getDistanceM,
+  getTurnAngleDeg,
+  interpolateCoordinate,
+  type Coordinate,
+} from '@third-exit/core/geo';
+import {
+  EdgeFlag,
+  getArmEdges,
+  getNodeCoordinate,
+  getReverseEdge,
+  RoadClass,
+  TrafficControl,
+  type RoadGraph,
+} from '../graph/road-graph';
+
+/** A bearing is measured over this length, which evens out the curve at the mouth of a road. */
+const BEARING_LENGTH_M = 20;
+/** A road is followed through a junction only when it turns by less than this. */
+const MAX_CONTINUATION_ANGLE_DEG = 50;
+
+/** The consecutive edges between two street junctions. */
+export interface RoadSection {
+  edges: number[];
+  startNode: number;
+  endNode: number;
+  lengthM: number;
+}
+
+/** Returns true for a road that is neither a service road nor a driveway, whatever its access rules. */
+export function isStreet(graph: RoadGraph, edge: number): boolean {
+  return graph.getRoadClass(edge) < RoadClass.Service;
+}
+
+export function getStreetEdges(graph: RoadGraph, node: number): number[] {
+  return getArmEdges(graph, node).filter((edge) => isStreet(graph, edge));
+}
+
+/** Returns the edges from `node` that a driver sees as roads. */
+export function getVisibleEdges(graph: RoadGraph, node: number): number[] {
+  return getArmEdges(graph, node).filter((edge) => graph.getRoadClass(edge) !== RoadClass.Driveway);
+}
+
+export function isRingNode(graph: RoadGraph, node: number): boolean {
+  return getArmEdges(graph, node).some((edge) => graph.hasFlag(edge, EdgeFlag.Roundabout));
+}
+
+export function endsAtRoundabout(graph: RoadGraph, edge: number): boolean {
+  return graph.getEndControl(edge) === TrafficControl.MiniRoundabout || isRingNode(graph, graph.getEndNode(edge));
+}
+
+/**
+ * Returns the section that starts with `firstEdge`, or null when it is longer than `maxLengthM` or ends at a roundabout
+ * or a dead end.
+ */
+export function findRoadSection(graph: RoadGraph, firstEdge: number, maxLengthM: number): RoadSection | null {
+  const edges: number[] = [];
+  let lengthM = 0;
+  let edge: number | undefined = firstEdge;
+  while (edge !== undefined) {
+    edges.push(edge);
+    lengthM += graph.getLengthM(edge);
+    if (lengthM > maxLengthM || endsAtRoundabout(graph, edge)) return null;
+    const onwardEdges = getOnwardStreetEdges(graph, edge);
+    if (onwardEdges.length > 1) {
+      return { edges, startNode: graph.getStartNode(firstEdge), endNode: graph.getEndNode(edge), lengthM };
+    }
+    edge = onwardEdges.find((onwardEdge) => onwardEdge !== firstEdge);
+  }
+  return null;
+}
+
+/** Returns the street edges from the end node of `edge`, except its reverse. */
+export function getOnwardStreetEdges(graph: RoadGraph, edge: number): number[] {
+  return getStreetEdges(graph, graph.getEndNode(edge)).filter((armEdge) => armEdge !== getReverseEdge(edge));
+}
+
+/** Returns the direction in which the road of `edge` leaves its start node, as a driver sees it. */
+export function getArmBearingDeg(graph: RoadGraph, edge: number): number {
+  const start = getNodeCoordinate(graph, graph.getStartNode(edge));
+  return getBearingDeg(start, getCoordinateAlongRoad(graph, edge, BEARING_LENGTH_M));
+}
+
+/** Returns the position `distanceM` along the road of `firstEdge`, or the end of the road when that is nearer. */
+export function getCoordinateAlongRoad(graph: RoadGraph, firstEdge: number, distanceM: number): Coordinate {
+  let position = getNodeCoordinate(graph, graph.getStartNode(firstEdge));
+  let remainingM = distanceM;
+  const visitedEdges = new Set<number>();
+  let edge: number | undefined = firstEdge;
+  while (edge !== undefined && !visitedEdges.has(edge)) {
+    visitedEdges.add(edge);
+    for (const vertex of graph.getCoordinates(edge)) {
+      const segmentLengthM = getDistanceM(position, vertex);
+      if (segmentLengthM > remainingM) return interpolateCoordinate(position, vertex, remainingM / segmentLengthM);
+      remainingM -= segmentLengthM;
+      position = vertex;
+    }
+    edge = findContinuationEdge(graph, edge);
+  }
+  return position;
+}
+
+function findContinuationEdge(graph: RoadGraph, edge: number): number | undefined {
+  if (endsAtRoundabout(graph, edge)) return undefined;
+  const getDeviationDeg = (onwardEdge: number) =>
+    Math.abs(getTurnAngleDeg(graph.getEndBearingDeg(edge), graph.getStartBearingDeg(onwardEdge)));
+  const onwardEdges = getOnwardStreetEdges(graph, edge);
+  return onwardEdges
+    .filter((onwardEdge) => onwardEdges.length === 1 || getDeviationDeg(onwardEdge) < MAX_CONTINUATION_ANGLE_DEG)
+    .sort((first, second) => getDeviationDeg(first) - getDeviationDeg(second))[0];
+}
