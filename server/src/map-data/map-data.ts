@@ -15,7 +15,7 @@ export interface MapData {
   version: string;
   /** Holds the files of this import. The next successful import deletes it. */
   importDirectory: string;
-  /** The bounds of the routable roads. */
+  /** The bounds of the roads. */
   bounds: Bounds;
   /** Backed by SharedArrayBuffers, so passing them to a worker thread copies nothing. */
   graphArrays: RoadGraphArrays;

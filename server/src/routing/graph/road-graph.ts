@@ -1,4 +1,4 @@
-import type { Coordinate } from '@third-exit/core/geo';
+import type { Bounds, Coordinate } from '@third-exit/core/geo';
 
 /** Ordered from the most to the least important. A `*_link` way has its parent's class and `EdgeFlag.Link`. */
 export enum RoadClass {
@@ -57,6 +57,7 @@ export const NO_COMPONENT = -1;
 export interface RoadGraph {
   readonly nodeCount: number;
   readonly edgeCount: number;
+  getBounds(): Bounds;
   getNodeLat(node: number): number;
   getNodeLon(node: number): number;
   /** Returns the number of edges that start at `node`, routable or not. */
