@@ -17,6 +17,8 @@ export const practiceRequestBodySchema = z
     distanceKm: z.number().min(0),
     avoid: z.array(avoidOptionSchema),
     start: coordinateSchema,
+    /** Seeds the loop search. The default is random. */
+    seed: z.int32(),
   })
   .partial();
 export type PracticeRequestBody = z.infer<typeof practiceRequestBodySchema>;

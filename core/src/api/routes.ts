@@ -4,6 +4,7 @@ import { routePointSchema } from './route-points';
 import { townIdSchema } from './towns';
 
 export const MAX_WAYPOINT_COUNT = 50;
+export const MAX_ROUTE_TITLE_LENGTH = 80;
 
 export const SKILLS = [
   'roundabouts',
@@ -83,7 +84,7 @@ export type RoutePreview = z.infer<typeof routePreviewSchema>;
 
 export const draftBodySchema = routePreviewBodySchema.extend({
   townId: townIdSchema,
-  title: createTextSchema(80, 'Give the route a name.'),
+  title: createTextSchema(MAX_ROUTE_TITLE_LENGTH, 'Give the route a name.'),
 });
 export type DraftBody = z.infer<typeof draftBodySchema>;
 

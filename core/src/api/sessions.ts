@@ -1,6 +1,8 @@
 import { z } from 'zod';
-import { idSchema, timestampSchema } from './fields';
+import { createTextSchema, idSchema, timestampSchema } from './fields';
+import { MAX_ROUTE_TITLE_LENGTH } from './routes';
 
+/** A page is longer when further sessions have the same `startedAt` as its last one. */
 export const HISTORY_PAGE_SIZE = 30;
 
 const sessionFieldsSchema = z.object({
@@ -14,7 +16,11 @@ const sessionFieldsSchema = z.object({
 });
 
 export const sessionBodySchema = sessionFieldsSchema
-  .extend({ learnerId: idSchema.optional() })
+  .extend({
+    learnerId: idSchema.optional(),
+    /** Stored only when the route was removed before the upload. */
+    routeTitle: createTextSchema(MAX_ROUTE_TITLE_LENGTH, 'routeTitle must not be empty').optional(),
+  })
   .refine(({ pointsPassed, pointsTotal }) => pointsPassed <= pointsTotal, 'pointsPassed must not exceed pointsTotal')
   .refine(
     ({ startedAt, endedAt }) => endedAt === null || Date.parse(endedAt) >= Date.parse(startedAt),
@@ -30,3 +36,5 @@ export const sessionSchema = sessionFieldsSchema.extend({
   routeTitle: z.string(),
 });
 export type Session = z.infer<typeof sessionSchema>;
+
+export const historyQuerySchema = z.object({ before: timestampSchema.optional() });
