@@ -1,4 +1,4 @@
-import type { LocationFix } from '@third-exit/core/guidance';
+import type { LocationFix } from '@third-exit/core/motion';
 
 /** `granted` means precise location. `disabled` means that location is switched off for the whole phone. */
 export type LocationAccess = 'granted' | 'undetermined' | 'denied' | 'approximate' | 'disabled';
