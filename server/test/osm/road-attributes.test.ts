@@ -63,6 +63,20 @@ describe('dual carriageways', () => {
     expect(hasFlagThroughout(map, 'ab', EdgeFlag.DualCarriageway)).toBe(true);
   });
 
+  it('flags a section where the carriageways move apart', async () => {
+    const map = await createAsciiMap({
+      diagram: `
+                   c---d
+
+        a------b           e------f
+        h-------------------------g`,
+      gridSizeM: 30,
+      ways: { ab: CARRIAGEWAY, bc: CARRIAGEWAY, cd: CARRIAGEWAY, de: CARRIAGEWAY, ef: CARRIAGEWAY, gh: CARRIAGEWAY },
+    });
+
+    expect(hasFlagThroughout(map, 'abcdef', EdgeFlag.DualCarriageway)).toBe(true);
+  });
+
   it('does not flag opposing one-way streets with different names', async () => {
     const map = await createAsciiMap({
       diagram: LONG_PAIR,

@@ -15,6 +15,17 @@ it('bans reversing at a mini-roundabout', async () => {
   expect(canDrive(map, 'aba')).toBe(false);
 });
 
+it('allows a hairpin bend that is mapped as several ways', async () => {
+  const map = await createAsciiMap({
+    diagram: `
+      a----b
+      d----c`,
+    ways: { ab: {}, bc: {}, cd: {} },
+  });
+
+  expect(canDrive(map, 'abcd')).toBe(true);
+});
+
 describe('a gap in a 60 m median', () => {
   const diagram = `
     a---b---c

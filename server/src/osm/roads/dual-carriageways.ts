@@ -11,12 +11,18 @@ const MAX_CONTINUATION_TURN_DEG = 50;
 const SAMPLE_FRACTIONS = [0.5, 0.25, 0.75];
 /** A shorter divided section is a splitter island. */
 const MIN_DUAL_CARRIAGEWAY_LENGTH_M = 150;
+/** The carriageways move apart for up to this distance at an interchange or a tunnel. */
+const MAX_UNPAIRED_LENGTH_M = 1200;
+const MAX_ONE_WAY_STREET_LIMIT_KMH = 50;
 
 /** Flags each long enough run of one-way edges that has an opposing carriageway of the same road beside it. */
 export function flagDualCarriageways(graph: RoadGraph, arrays: RoadGraphArrays): void {
   const pairedEdges = new Set<number>();
   for (let edge = 0; edge < graph.edgeCount; edge += 1) {
     if (isCarriageway(graph, edge) && hasOpposingCarriageway(graph, edge)) pairedEdges.add(edge);
+  }
+  for (const edge of [...pairedEdges].flatMap((pairedEdge) => findUnpairedSection(graph, pairedEdge, pairedEdges))) {
+    pairedEdges.add(edge);
   }
   for (const firstEdge of pairedEdges) {
     const run = removeRun(graph, firstEdge, pairedEdges);
@@ -54,6 +60,24 @@ function getMaxSeparationM(graph: RoadGraph, edge: number, otherEdge: number): n
   }
   const ref = graph.getRoadRef(edge);
   return ref !== null && ref === graph.getRoadRef(otherEdge) ? MAX_STREET_SEPARATION_M : 0;
+}
+
+/** Returns the edges that lead straight on from `pairedEdge` to the next paired edge, unless they are one-way streets. */
+function findUnpairedSection(graph: RoadGraph, pairedEdge: number, pairedEdges: Set<number>): number[] {
+  const section: number[] = [];
+  for (let lengthM = 0; lengthM <= MAX_UNPAIRED_LENGTH_M; lengthM += graph.getLengthM(section.at(-1)!)) {
+    const edge = section.at(-1) ?? pairedEdge;
+    const nextEdge = getArmEdges(graph, graph.getEndNode(edge)).find(
+      (armEdge) =>
+        isCarriageway(graph, armEdge) && getAbsoluteTurnDeg(graph, edge, armEdge) <= MAX_CONTINUATION_TURN_DEG,
+    );
+    if (nextEdge === undefined) break;
+    if (pairedEdges.has(nextEdge)) return section;
+    if (!isSameRoad(graph, pairedEdge, nextEdge) && graph.getSpeedLimitKmh(nextEdge) <= MAX_ONE_WAY_STREET_LIMIT_KMH)
+      break;
+    section.push(nextEdge);
+  }
+  return [];
 }
 
 /** Removes from `pairedEdges`, and returns, the edges that continue `firstEdge` forwards and backwards. */

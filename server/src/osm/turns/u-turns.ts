@@ -52,9 +52,15 @@ function isOrdinaryRoad(graph: RoadGraph, edge: number): boolean {
 
 function isUTurn(graph: RoadGraph, fromEdge: number, toEdge: number, viaLengthM: number): boolean {
   if (viaLengthM > MAX_MEDIAN_WIDTH_M) return false;
-  if (viaLengthM <= MAX_REVERSAL_LENGTH_M && getAbsoluteTurnDeg(graph, fromEdge, toEdge) >= MIN_REVERSAL_DEG)
-    return true;
-  if (!graph.hasFlag(fromEdge, EdgeFlag.OneWay) || !graph.hasFlag(toEdge, EdgeFlag.OneWay)) return false;
+  const isReversal =
+    viaLengthM <= MAX_REVERSAL_LENGTH_M && getAbsoluteTurnDeg(graph, fromEdge, toEdge) >= MIN_REVERSAL_DEG;
+  if (!graph.hasFlag(fromEdge, EdgeFlag.OneWay) || !graph.hasFlag(toEdge, EdgeFlag.OneWay)) {
+    const isHairpinBend =
+      viaLengthM > 0 &&
+      [graph.getEndNode(fromEdge), graph.getStartNode(toEdge)].every((node) => graph.getArmCount(node) === 2);
+    return isReversal && !isHairpinBend;
+  }
+  if (isReversal) return true;
   return (
     isSameRoad(graph, fromEdge, toEdge) &&
     (isMedianTurn(graph, fromEdge, toEdge) || isIslandTip(graph, fromEdge, toEdge))
