@@ -22,7 +22,7 @@ const DIRECTION_WORDS: Record<Direction, string> = {
   back: 'around',
 };
 
-const LANDMARK_PHRASES: Partial<Record<Landmark, string>> = {
+const LANDMARK_PHRASES: Record<Landmark, string> = {
   roundabout: 'at the roundabout',
   mini_roundabout: 'at the mini-roundabout',
   traffic_lights: 'at the traffic lights',
@@ -30,6 +30,9 @@ const LANDMARK_PHRASES: Partial<Record<Landmark, string>> = {
   stop_sign: 'at the stop sign',
   crossroads: 'at the crossroads',
   fork: 'at the fork',
+  side_road: 'at the junction',
+  slip_road: 'at the junction',
+  none: 'at the junction',
 };
 
 /** Landmarks that a side road on the approach could be mistaken for. */
@@ -66,36 +69,40 @@ export function formatFullClause(instruction: Instruction, sideRoadCount: number
   if (isIdentifiedByOrdinal(instruction) && (sideRoadCount > 0 || landmark === 'side_road')) {
     return `take the ${formatRoadOrdinal(sideRoadCount)} road on the ${side}`;
   }
-  if (direction === 'straight') return `${LANDMARK_PHRASES[landmark] ?? 'at the junction'}, ${ACTIONS.straight}`;
-  if (landmark === 'slip_road') return `take the slip road on the ${side}`;
-  const landmarkPhrase = LANDMARK_PHRASES[landmark];
-  return landmarkPhrase ? `${landmarkPhrase}, ${ACTIONS[direction]}` : ACTIONS[direction];
+  if (landmark === 'slip_road' && direction !== 'straight') return `take the slip road on the ${side}`;
+  return `${LANDMARK_PHRASES[landmark]}, ${ACTIONS[direction]}`;
 }
 
-/** Returns the shortest wording that stands alone, for the second point of a chain or when time is short. */
+/** Returns the wording of the second point of a chain, which follows "then". */
+export function formatChainedClause(instruction: Instruction, sideRoadCount: number): string {
+  const { kind, direction, landmark, exitNumber } = instruction;
+  if (kind === 'roundabout') return `${ACTIONS[direction]} at the next roundabout${formatExitSuffix(exitNumber)}`;
+  if (kind === 'finish' || AMBIGUOUS_LANDMARKS.includes(landmark)) return formatShortClause(instruction, sideRoadCount);
+  return `${ACTIONS[direction]} ${landmark === 'traffic_lights' ? 'at the next lights' : LANDMARK_PHRASES[landmark]}`;
+}
+
+/** Returns the shortest wording that a driver can follow without having heard another. */
 export function formatShortClause(instruction: Instruction, sideRoadCount: number): string {
-  const { kind, direction, exitNumber } = instruction;
+  const { kind, direction } = instruction;
   if (kind === 'finish') return 'the route ends';
-  if (kind === 'roundabout') {
-    const action = direction === 'back' ? 'all the way round' : `${DIRECTION_WORDS[direction]} at`;
-    return `${action} the roundabout${formatExitSuffix(exitNumber)}`;
-  }
-  if (isTurn(instruction) && sideRoadCount > 0) {
-    return `take the ${formatRoadOrdinal(sideRoadCount)} ${DIRECTION_WORDS[direction]}`;
-  }
-  return ACTIONS[direction];
+  if (kind === 'roundabout') return `roundabout, ${formatRepeatClause(instruction, 0)}`;
+  if (isTurn(instruction) && sideRoadCount > 0) return `take the ${formatOrdinalTurn(direction, sideRoadCount)}`;
+  return formatRepeatClause(instruction, 0);
 }
 
 /** Returns the two or three words of a repeat. */
 export function formatRepeatClause(instruction: Instruction, sideRoadCount: number): string {
-  const { kind, direction, landmark, exitNumber } = instruction;
+  const { kind, direction, exitNumber } = instruction;
   if (kind === 'roundabout' && exitNumber !== null) {
     return `${DIRECTION_WORDS[direction]}${formatExitSuffix(exitNumber)}`;
   }
-  if (isTurn(instruction) && (sideRoadCount > 0 || landmark === 'side_road')) {
-    return `${formatRoadOrdinal(sideRoadCount)} ${DIRECTION_WORDS[direction]}`;
-  }
+  if (isTurn(instruction) && sideRoadCount > 0) return formatOrdinalTurn(direction, sideRoadCount);
   return direction === 'straight' ? 'straight ahead' : ACTIONS[direction];
+}
+
+/** Returns "next left", "second right" and so on. */
+export function formatOrdinalTurn(direction: Direction, sideRoadCount: number): string {
+  return `${formatRoadOrdinal(sideRoadCount)} ${DIRECTION_WORDS[direction]}`;
 }
 
 function formatRoadOrdinal(sideRoadCount: number): string {

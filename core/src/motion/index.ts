@@ -1,1 +1,2 @@
 export * from './location-fix';
+export * from './motion-state';

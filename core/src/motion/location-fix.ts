@@ -9,6 +9,19 @@ export interface LocationFix extends Coordinate {
   accuracyM: number | null;
 }
 
+/** A timestamp this much older than the latest means that the clock was set back, not that fixes were reordered. */
+const CLOCK_RESET_MS = 10 * 60_000;
+
+export function isValidFix({ lat, lon, timestampMs }: LocationFix): boolean {
+  return Math.abs(lat) <= 90 && Math.abs(lon) <= 180 && Number.isFinite(timestampMs);
+}
+
+/** Returns whether `fix` is a duplicate of `latestFix` or was delivered out of order. */
+export function isStaleFix(fix: LocationFix, latestFix: LocationFix): boolean {
+  const intervalMs = fix.timestampMs - latestFix.timestampMs;
+  return intervalMs <= 0 && intervalMs > -CLOCK_RESET_MS;
+}
+
 /** Replaces each negative or non-finite speed, heading and accuracy with null. */
 export function normalizeFix(fix: LocationFix): LocationFix {
   return {

@@ -1,0 +1,118 @@
+import type { Manoeuvre } from '../api';
+import { predictMaxTravelM, predictMinTravelM, type CarEstimate } from './car-estimate';
+import {
+  formatChainedClause,
+  formatFullClause,
+  formatOrdinalTurn,
+  formatRepeatClause,
+  formatSentence,
+  formatShortClause,
+  isIdentifiedByOrdinal,
+  isTurn,
+} from './instruction-text';
+import {
+  estimateSpeechDurationS,
+  estimateUtteranceDurationS,
+  MAX_UTTERANCE_DURATION_S,
+  MIN_SPEECH_RATE,
+} from './speech-duration';
+
+/** The car's approach to the point that is to be announced. */
+export interface Approach {
+  car: CarEstimate;
+  point: Manoeuvre;
+  /** The following point, if it is too close to be announced separately. */
+  chainedPoint: Manoeuvre | null;
+  /** False while the car may still be at the previous junction, where only a prompt that starts with "Then" is true. */
+  isPreviousExitCleared: boolean;
+  speechRate: number;
+}
+
+/** A driver cannot be expected to count beyond the third road. */
+const MAX_SIDE_ROAD_COUNT = 2;
+const COARSE_DISTANCE_STEP_M = 50;
+const FINE_DISTANCE_STEP_M = 10;
+const MAX_COARSE_ROUNDING_FRACTION = 0.1;
+/** The shortest duration of real speech, as a fraction of the estimate. */
+const MIN_DURATION_FRACTION = 0.8;
+
+/** Returns the first prompts without a distance that would be true if spoken now, longest first. */
+export function listFirstPrompts(approach: Approach): { fullTexts: string[]; shortTexts: string[] } {
+  const { point } = approach;
+  return {
+    fullTexts: listTrueTexts(approach, isIdentifiedByOrdinal(point), (count) => formatFullClause(point, count)),
+    shortTexts: listTrueTexts(approach, isTurn(point), (count) => formatShortClause(point, count)),
+  };
+}
+
+/** Returns the first prompts that start with the distance and would be true if spoken now, longest first. */
+export function listDistancePrompts(approach: Approach): string[] {
+  const { point } = approach;
+  if (point.kind === 'finish') return [formatSentence(`the route ends ${formatDistancePhrase(approach)}`)];
+  // "In 150 metres, take the second road" could mean the second road after that distance.
+  return listTrueTexts(approach, isIdentifiedByOrdinal(point), (count) =>
+    count === 0 ? `${formatDistancePhrase(approach)}, ${formatFullClause(point, 0)}` : null,
+  );
+}
+
+/** Returns a prompt that identifies the point by distance alone, for a car that is level with a side road. */
+export function formatUncountedPrompt(approach: Approach): string {
+  const clause = `${formatDistancePhrase(approach)}, ${formatShortClause(approach.point, 0)}`;
+  return listSentences(approach, clause).pop()!;
+}
+
+/** Returns the repeats that would be true if spoken now, longest first. */
+export function listRepeatPrompts(approach: Approach): string[] {
+  const { point } = approach;
+  const hasSideRoads = isTurn(point) && point.sideRoadOffsetsM.length > 0;
+  return listTrueTexts(approach, hasSideRoads, (count) =>
+    hasSideRoads ? formatOrdinalTurn(point.direction, count) : formatRepeatClause(point, 0),
+  );
+}
+
+/** An ordinal changes the duration of speech, which decides the ordinal, so each count is tried against its own text. */
+function listTrueTexts(
+  approach: Approach,
+  countsSideRoads: boolean,
+  formatClause: (sideRoadCount: number) => string | null,
+): string[] {
+  const maxCount = countsSideRoads ? Math.min(MAX_SIDE_ROAD_COUNT, approach.point.sideRoadOffsetsM.length) : 0;
+  const texts: string[] = [];
+  for (let count = 0; count <= maxCount; count += 1) {
+    const clause = formatClause(count);
+    if (clause === null) continue;
+    const sentences = listSentences(approach, clause).filter(isWithinDurationLimit);
+    texts.push(...sentences.filter((text) => !countsSideRoads || countSideRoadsAfter(approach, text) === count));
+  }
+  return texts;
+}
+
+/** Completes `clause` with each wording of the chained point, longest first. */
+function listSentences({ chainedPoint, isPreviousExitCleared }: Approach, clause: string): string[] {
+  const firstClause = isPreviousExitCleared ? clause : `then ${clause}`;
+  if (!chainedPoint) return [formatSentence(firstClause)];
+  return [formatChainedClause, formatShortClause].map((formatClause) =>
+    formatSentence(`${firstClause}, then ${formatClause(chainedPoint, chainedPoint.sideRoadOffsetsM.length)}`),
+  );
+}
+
+function isWithinDurationLimit(text: string): boolean {
+  return estimateSpeechDurationS(text, MIN_SPEECH_RATE) < MAX_UTTERANCE_DURATION_S;
+}
+
+/** Returns the number of side roads that are still ahead when `text` ends, or null if that is uncertain. */
+function countSideRoadsAfter({ car, point, speechRate }: Approach, text: string): number | null {
+  const durationS = estimateUtteranceDurationS(text, speechRate);
+  const minOffsetM = car.offsetM - car.errorM + predictMinTravelM(car, durationS * MIN_DURATION_FRACTION);
+  const maxOffsetM = car.offsetM + car.errorM + predictMaxTravelM(car, point.approachSpeedLimitKmh, durationS);
+  const offsetsAheadM = point.sideRoadOffsetsM.filter((offsetM) => offsetM > minOffsetM);
+  return offsetsAheadM.every((offsetM) => offsetM > maxOffsetM) ? offsetsAheadM.length : null;
+}
+
+function formatDistancePhrase({ car, point }: Approach): string {
+  const distanceM = Math.max(FINE_DISTANCE_STEP_M, point.offsetM - car.offsetM);
+  const coarseDistanceM = Math.round(distanceM / COARSE_DISTANCE_STEP_M) * COARSE_DISTANCE_STEP_M;
+  const fineDistanceM = Math.round(distanceM / FINE_DISTANCE_STEP_M) * FINE_DISTANCE_STEP_M;
+  const isCoarseAccurate = Math.abs(coarseDistanceM - distanceM) <= distanceM * MAX_COARSE_ROUNDING_FRACTION;
+  return `in ${isCoarseAccurate ? coarseDistanceM : fineDistanceM} metres`;
+}

@@ -1,0 +1,186 @@
+import type { Manoeuvre } from '../api';
+import type { LocationFix } from '../motion';
+import type { FixHistory } from './fix-history';
+import { findPointIndex, type GuidanceRoute } from './guidance-route';
+import { hasClearedExit, isBeyondOffset, isHeadingAligned, MIN_DRIVING_SPEED_MPS } from './junction-exit';
+import { findFollowedStretches, getLastLegOffsetM, matchStart, type FollowedStretch } from './route-joining';
+import { advanceTrack, getHeadingErrorDeg, type Track } from './track';
+
+export const POINT_PASSED_DISTANCE_M = 25;
+export const OFF_ROUTE_DURATION_MS = 15_000;
+
+export interface RouteProgress {
+  /** `starting` means that the car is at the start but has not yet shown its direction of travel. */
+  status: 'joining' | 'starting' | 'on_route' | 'off_route';
+  /** Null while the status is `joining` or `off_route`. */
+  track: Track | null;
+  /** The offset at which the car first joined the route. */
+  joinOffsetM: number;
+  rejoinCount: number;
+  /** The highest offset since the car last joined the route. */
+  furthestOffsetM: number;
+  /** The first point whose exit the car has not cleared. */
+  nextPointIndex: number;
+  /** The first point that is neither passed nor skipped. */
+  nextUnpassedIndex: number;
+  passedSeqs: readonly number[];
+  /** The current run of fixes that do not follow the route. */
+  deviation: { startTimestampMs: number; fixCount: number } | null;
+}
+
+/** Room for reversing or a turnabout. A car that goes further back is leaving the route. */
+const MAX_BACKTRACK_M = 150;
+/** A backward movement that position error can explain. */
+const BACKTRACK_TOLERANCE_M = 25;
+const MAX_FOLLOWING_HEADING_ERROR_DEG = 60;
+const MAX_FOLLOWING_DISTANCE_M = 30;
+/** Up to this many unmatched fixes are position errors; more are a detour, whose skipped points earn nothing. */
+const MAX_OUTLIER_FIX_COUNT = 3;
+const EXIT_SEARCH_LENGTH_M = 120;
+const MIN_FINISH_FRACTION = 0.25;
+
+export const INITIAL_PROGRESS: RouteProgress = {
+  status: 'joining',
+  track: null,
+  joinOffsetM: 0,
+  rejoinCount: 0,
+  furthestOffsetM: 0,
+  nextPointIndex: 0,
+  nextUnpassedIndex: 0,
+  passedSeqs: [],
+  deviation: null,
+};
+
+/** Applies `fix`, which is the latest fix of `history`. */
+export function updateProgress(
+  route: GuidanceRoute,
+  progress: RouteProgress,
+  history: FixHistory,
+  fix: LocationFix,
+): RouteProgress {
+  if (!progress.track) return searchForRoute(route, progress, history, fix);
+
+  const track = advanceTrack(route, progress.track, fix, progress.deviation?.fixCount ?? 0);
+  if (progress.status === 'starting') {
+    if (!track) return INITIAL_PROGRESS;
+    const hasMovedOff = isHeadingAligned(track) || isBeyondOffset(track, progress.joinOffsetM);
+    return hasMovedOff ? applyTrack(route, progress, track) : { ...progress, track };
+  }
+
+  const exitTrack =
+    track && isFollowingRoute(progress, track) ? null : findTrackAfterExit(route, progress, history, fix);
+  if (exitTrack) return applyTrack(route, progress, exitTrack);
+  if (track && track.offsetM >= progress.furthestOffsetM - MAX_BACKTRACK_M) {
+    return applyTrack(route, skipBypassedPoints(route, progress, track), track);
+  }
+
+  const { startTimestampMs = fix.timestampMs, fixCount = 0 } = progress.deviation ?? {};
+  if (fix.timestampMs - startTimestampMs < OFF_ROUTE_DURATION_MS) {
+    return { ...progress, track: track ?? progress.track, deviation: { startTimestampMs, fixCount: fixCount + 1 } };
+  }
+  return searchForRoute(route, { ...progress, status: 'off_route', track: null, deviation: null }, history, fix);
+}
+
+/** Returns false while the car is reversing, turning round or turning off the route. */
+export function isFollowingRoute(progress: RouteProgress, track: Track): boolean {
+  return (
+    track.offsetM >= progress.furthestOffsetM - BACKTRACK_TOLERANCE_M &&
+    (getHeadingErrorDeg(track.fix, track.projection) ?? 0) <= MAX_FOLLOWING_HEADING_ERROR_DEG &&
+    (track.projection.distanceM <= MAX_FOLLOWING_DISTANCE_M || track.speedMps >= MIN_DRIVING_SPEED_MPS)
+  );
+}
+
+/** Returns whether the car has left the route, though not yet for long enough to be told. */
+export function isOnDetour({ deviation }: RouteProgress): boolean {
+  return deviation !== null && deviation.fixCount > MAX_OUTLIER_FIX_COUNT;
+}
+
+/** Returns whether the car rejoined behind the position at which it left, so that it approaches points again. */
+export function hasRejoinedBehind(previous: RouteProgress, current: RouteProgress): boolean {
+  return (
+    current.rejoinCount > previous.rejoinCount &&
+    current.furthestOffsetM < previous.furthestOffsetM - BACKTRACK_TOLERANCE_M
+  );
+}
+
+function searchForRoute(
+  route: GuidanceRoute,
+  progress: RouteProgress,
+  history: FixHistory,
+  fix: LocationFix,
+): RouteProgress {
+  const maxOffsetM = canJoinLastLeg(route, progress) ? Infinity : getLastLegOffsetM(route);
+  const stretches = findFollowedStretches(route, history, fix).filter(({ track }) => track.offsetM < maxOffsetM);
+  const upcomingStretch = stretches.find(({ track }) => track.offsetM >= progress.furthestOffsetM - MAX_BACKTRACK_M);
+  const stretch = upcomingStretch ?? stretches[stretches.length - 1];
+  if (stretch) return joinRoute(route, progress, stretch);
+
+  const track = progress.status === 'joining' ? matchStart(route, history, fix) : null;
+  return track ? { ...progress, status: 'starting', track, joinOffsetM: track.offsetM } : progress;
+}
+
+/** A car on the last leg of a loop is on its way to the start, unless it has driven the loop. */
+function canJoinLastLeg({ path, points }: GuidanceRoute, { status, joinOffsetM, passedSeqs }: RouteProgress): boolean {
+  if (status === 'joining') return false;
+  return joinOffsetM <= path.lengthM * MIN_FINISH_FRACTION || passedSeqs.length >= points.length * MIN_FINISH_FRACTION;
+}
+
+function joinRoute(
+  route: GuidanceRoute,
+  progress: RouteProgress,
+  { startOffsetM, track }: FollowedStretch,
+): RouteProgress {
+  const isRejoining = progress.status === 'off_route';
+  const joinedProgress = {
+    ...progress,
+    joinOffsetM: isRejoining ? progress.joinOffsetM : startOffsetM,
+    rejoinCount: progress.rejoinCount + (isRejoining ? 1 : 0),
+    furthestOffsetM: track.offsetM,
+    nextPointIndex: findPointIndex(route, 0, (point) => point.exitOffsetM >= startOffsetM),
+    nextUnpassedIndex: findPointIndex(route, 0, (point) => point.offsetM >= track.offsetM - POINT_PASSED_DISTANCE_M),
+  };
+  return applyTrack(route, joinedProgress, track);
+}
+
+/**
+ * Where a junction's exit runs beside its approach, the track can slide back along the approach.
+ * Returns the track on the exit road if the car has reached the junction and is now following that road.
+ */
+function findTrackAfterExit(
+  route: GuidanceRoute,
+  progress: RouteProgress,
+  history: FixHistory,
+  fix: LocationFix,
+): Track | null {
+  const point = route.points[progress.nextUnpassedIndex - 1];
+  if (!point || progress.nextUnpassedIndex <= progress.nextPointIndex) return null;
+  const stretch = findFollowedStretches(route, history, fix).find(
+    ({ track }) => track.offsetM > point.exitOffsetM && track.offsetM <= point.exitOffsetM + EXIT_SEARCH_LENGTH_M,
+  );
+  return stretch?.track ?? null;
+}
+
+function skipBypassedPoints(route: GuidanceRoute, progress: RouteProgress, track: Track): RouteProgress {
+  if (!isOnDetour(progress)) return progress;
+  const isWithinReach = (point: Manoeuvre) => point.exitOffsetM >= track.offsetM - POINT_PASSED_DISTANCE_M;
+  return { ...progress, nextUnpassedIndex: findPointIndex(route, progress.nextUnpassedIndex, isWithinReach) };
+}
+
+function applyTrack(route: GuidanceRoute, progress: RouteProgress, track: Track): RouteProgress {
+  let { nextUnpassedIndex, passedSeqs } = progress;
+  for (; nextUnpassedIndex < route.points.length; nextUnpassedIndex += 1) {
+    const { seq, offsetM } = route.points[nextUnpassedIndex]!;
+    if (offsetM - track.offsetM > POINT_PASSED_DISTANCE_M) break;
+    if (!passedSeqs.includes(seq)) passedSeqs = [...passedSeqs, seq];
+  }
+  return {
+    ...progress,
+    status: 'on_route',
+    track,
+    furthestOffsetM: Math.max(progress.furthestOffsetM, track.offsetM),
+    nextPointIndex: findPointIndex(route, progress.nextPointIndex, (point) => !hasClearedExit(track, point)),
+    nextUnpassedIndex,
+    passedSeqs,
+    deviation: null,
+  };
+}

@@ -1,0 +1,111 @@
+import { getDistanceM, getTurnAngleDeg, type PathProjection } from '../geo';
+import type { LocationFix } from '../motion';
+import { getReportedHeadingDeg } from './fix-history';
+import { findProjections, OFF_ROUTE_DISTANCE_M, type GuidanceRoute } from './guidance-route';
+
+/** The car's filtered position and speed along the route, as of the last fix that matched it. */
+export interface Track {
+  fix: LocationFix;
+  /** The unfiltered match of `fix`. */
+  projection: PathProjection;
+  offsetM: number;
+  /** Negative against the direction of the route. */
+  speedMps: number;
+  /** About two standard deviations of `offsetM`. */
+  errorM: number;
+}
+
+const DEFAULT_ACCURACY_M = 12;
+const MIN_ERROR_M = 6;
+const MAX_ERROR_M = 25;
+/** A reported accuracy is a 68% radius, which is 1.5 standard deviations on each axis. */
+const ERROR_PER_ACCURACY = 2 / 1.5;
+
+const SEARCH_MARGIN_M = 40;
+/** The ratio of distance along the road to displacement that the search allows. */
+const MAX_DETOUR_RATIO = 1.5;
+const UNOBSERVED_DETOUR_MPS = 20;
+const MAX_UNOBSERVED_DETOUR_M = 1000;
+
+// Standard deviations in the cost of a match.
+const LATERAL_DEVIATION_M = 10;
+const PREDICTION_DEVIATION_M = 15;
+const PREDICTION_DEVIATION_MPS = 5;
+const HEADING_DEVIATION_DEG = 35;
+
+// Time constants of the filter. A reported speed predicts well, so the positions can be smoothed for longer.
+const REPORTED_SPEED_SMOOTHING_S = 3;
+const DERIVED_SPEED_SMOOTHING_S = 1.25;
+
+export function createTrack(fix: LocationFix, projection: PathProjection, derivedSpeedMps: number): Track {
+  const speedMps = getReportedSpeedAlongRouteMps(fix, projection) ?? derivedSpeedMps;
+  return { fix, projection, offsetM: projection.offsetM, speedMps, errorM: getErrorM(fix) };
+}
+
+/**
+ * Matches `fix` to the part of the route that the car can have reached, and applies an alpha-beta filter.
+ * Returns null when that part is further than OFF_ROUTE_DISTANCE_M from the fix.
+ */
+export function advanceTrack(
+  route: GuidanceRoute,
+  track: Track,
+  fix: LocationFix,
+  unmatchedFixCount: number,
+): Track | null {
+  const intervalS = Math.abs(fix.timestampMs - track.fix.timestampMs) / 1000;
+  const projection = matchFix(route, track, fix, intervalS, unmatchedFixCount);
+  if (!projection) return null;
+
+  const reportedSpeedMps = getReportedSpeedAlongRouteMps(fix, projection);
+  const meanSpeedMps = (track.speedMps + (reportedSpeedMps ?? track.speedMps)) / 2;
+  const residualM = projection.offsetM - (track.offsetM + meanSpeedMps * intervalS);
+  const smoothingS = reportedSpeedMps === null ? DERIVED_SPEED_SMOOTHING_S : REPORTED_SPEED_SMOOTHING_S;
+  const alpha = 1 - Math.exp(-intervalS / smoothingS);
+  const beta = alpha ** 2 / (2 - alpha);
+  const errorM = getErrorM(fix);
+  const lagM = Math.max(-errorM, Math.min(errorM, (1 - alpha) * residualM));
+  const speedMps = reportedSpeedMps ?? track.speedMps + (beta * residualM) / intervalS;
+  return { fix, projection, offsetM: projection.offsetM - lagM, speedMps, errorM };
+}
+
+/** Returns the angle in [0, 180] between the reported heading and the route, or null without a heading. */
+export function getHeadingErrorDeg(fix: LocationFix, projection: PathProjection): number | null {
+  const headingDeg = getReportedHeadingDeg(fix);
+  return headingDeg === null ? null : Math.abs(getTurnAngleDeg(projection.bearingDeg, headingDeg));
+}
+
+function matchFix(route: GuidanceRoute, track: Track, fix: LocationFix, intervalS: number, unmatchedFixCount: number) {
+  const reachM = getDistanceM(track.fix, fix) * MAX_DETOUR_RATIO;
+  const unobservedS = Math.max(0, intervalS - unmatchedFixCount - 1);
+  const detourM = Math.min(unobservedS * UNOBSERVED_DETOUR_MPS, MAX_UNOBSERVED_DETOUR_M);
+  const predictedOffsetM = track.offsetM + Math.min(track.speedMps * intervalS, reachM + detourM);
+  const predictionDeviationM = PREDICTION_DEVIATION_M + PREDICTION_DEVIATION_MPS * intervalS;
+  const projections = findProjections(route, fix, {
+    maxDistanceM: OFF_ROUTE_DISTANCE_M,
+    minOffsetM: track.offsetM - SEARCH_MARGIN_M - reachM,
+    maxOffsetM: track.offsetM + SEARCH_MARGIN_M + reachM + detourM,
+  });
+
+  let bestProjection: PathProjection | null = null;
+  let bestCost = Infinity;
+  for (const projection of projections) {
+    const cost =
+      (projection.distanceM / LATERAL_DEVIATION_M) ** 2 +
+      ((projection.offsetM - predictedOffsetM) / predictionDeviationM) ** 2 +
+      ((getHeadingErrorDeg(fix, projection) ?? 0) / HEADING_DEVIATION_DEG) ** 2;
+    if (cost < bestCost) {
+      bestProjection = projection;
+      bestCost = cost;
+    }
+  }
+  return bestProjection;
+}
+
+function getReportedSpeedAlongRouteMps(fix: LocationFix, projection: PathProjection): number | null {
+  if (fix.speedMps === null) return null;
+  return fix.speedMps * Math.cos(((getHeadingErrorDeg(fix, projection) ?? 0) * Math.PI) / 180);
+}
+
+function getErrorM({ accuracyM }: LocationFix): number {
+  return Math.max(MIN_ERROR_M, Math.min(MAX_ERROR_M, (accuracyM ?? DEFAULT_ACCURACY_M) * ERROR_PER_ACCURACY));
+}
