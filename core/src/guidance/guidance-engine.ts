@@ -78,3 +78,14 @@ function locateCar({ history, progress }: GuidanceState, nowMs: number): CarEsti
   const fixAgeS = getFixAgeS(history, track.fix.timestampMs, nowMs);
   return fixAgeS <= MAX_EXTRAPOLATION_S ? estimateCar(track, fixAgeS) : null;
 }
+
+function listProgressEvents(
+  { route, progress: previous }: GuidanceState,
+  current: RouteProgress,
+  timeMs: number,
+): ProgressEvent[] {
+  const newSeqs = current.passedSeqs.slice(previous.passedSeqs.length);
+  const events = newSeqs.map((seq): ProgressEvent => ({ type: 'point_passed', timeMs, seq }));
+  if (current.rejoinCount === previous.rejoinCount) return events;
+  return [{ type: 'rejoined', timeMs, seq: route.points[current.nextPointIndex]!.seq }, ...events];
+}
