@@ -1,1 +1,2 @@
+export * from './interpret-practice-request';
 export * from './labels';

@@ -1,0 +1,73 @@
+import {
+  AVOID_OPTIONS,
+  DEFAULT_DISTANCE_KM,
+  MAX_DISTANCE_KM,
+  MIN_DISTANCE_KM,
+  SKILLS,
+  type AvoidOption,
+  type Notice,
+  type PracticeRequestBody,
+  type Skill,
+} from '../api';
+import { createClampNotice, createPlaceNotice, createTopicNotice, CURRENT_POSITION_NOTICE } from './notices';
+import { parseRequestText } from './parse-request-text';
+import type { PlaceMention, PlacePredicate } from './place-mentions';
+import type { Quantity } from './quantities';
+import type { Mention } from './stances';
+
+/** Mean speeds at a learner's pace, which convert a requested duration to a distance. */
+const TOWN_SPEED_KMH = 25;
+const OPEN_ROAD_SPEED_KMH = 36;
+
+export interface InterpretedRequest {
+  /** As the user typed it, and possibly unknown. Null when the request names no place or has a `start`. */
+  place: string | null;
+  skill: Skill | null;
+  distanceKm: number;
+  /** Always includes motorways. */
+  avoid: AvoidOption[];
+  notices: Notice[];
+}
+
+/**
+ * Combines the free text and the structured fields of a request. A field overrides the text, except that the avoid
+ * options of both apply. `isKnownPlace` decides where a place name starts and ends.
+ */
+export function interpretPracticeRequest(body: PracticeRequestBody, isKnownPlace: PlacePredicate): InterpretedRequest {
+  const { places, mentions, quantity, mentionsCurrentPosition } = parseRequestText(body.text ?? '', isKnownPlace);
+  const startPlace = chooseStartPlace(places);
+  const place = body.start ? null : (body.place ?? startPlace?.text ?? null);
+  const skill = body.skill ?? findRequestedSkill(mentions);
+  const requestedDistanceKm = body.distanceKm ?? convertToDistanceKm(quantity, skill);
+  const distanceKm = Math.min(Math.max(requestedDistanceKm, MIN_DISTANCE_KM), MAX_DISTANCE_KM);
+  const excludedTopics = mentions.filter(({ stance }) => stance === 'excluded').map(({ topic }) => topic);
+  const avoid = AVOID_OPTIONS.filter(
+    (option) => option === 'motorways' || body.avoid?.includes(option) || excludedTopics.includes(option),
+  );
+
+  const notices = [
+    distanceKm === requestedDistanceKm ? null : createClampNotice(distanceKm),
+    mentionsCurrentPosition && !body.start && place === null ? CURRENT_POSITION_NOTICE : null,
+    ...mentions.map((mention) => createTopicNotice(mention, skill)),
+    ...places.filter((mention) => mention !== startPlace).map(createPlaceNotice),
+  ].filter((notice) => notice !== null);
+  const distinctNotices = [...new Map(notices.map((notice) => [notice.message, notice])).values()];
+  return { place, skill, distanceKm, avoid, notices: distinctNotices };
+}
+
+/** An unknown place that the text states first is chosen over a later known one, so that the request fails on it. */
+function chooseStartPlace(places: readonly PlaceMention[]): PlaceMention | undefined {
+  return places.find(({ isExcluded, evidence }) => !isExcluded && evidence !== 'possible');
+}
+
+function findRequestedSkill(mentions: readonly Mention[]): Skill | null {
+  const topics = mentions.filter(({ stance }) => stance === 'requested').map(({ topic }) => topic);
+  return topics.flatMap((topic) => SKILLS.filter((skill) => skill === topic))[0] ?? null;
+}
+
+function convertToDistanceKm(quantity: Quantity | null, skill: Skill | null): number {
+  if (!quantity) return DEFAULT_DISTANCE_KM;
+  const speedKmh = skill === 'country_roads' || skill === 'dual_carriageways' ? OPEN_ROAD_SPEED_KMH : TOWN_SPEED_KMH;
+  const distanceKm = 'distanceKm' in quantity ? quantity.distanceKm : (quantity.durationMin / 60) * speedKmh;
+  return Math.round(distanceKm * 10) / 10;
+}

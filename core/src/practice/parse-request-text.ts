@@ -1,0 +1,62 @@
+import { isClauseBoundary, splitIntoPhrases, type Phrase } from './phrases';
+import { listPlaceMentions, type PlaceMention, type PlacePredicate } from './place-mentions';
+import type { Quantity } from './quantities';
+import { listMentions, type Mention } from './stances';
+
+/** A number after one of these is a time, an age, an ordinal or a postal district. */
+const NON_DISTANCE_PREFIXES = [
+  'at',
+  'by',
+  'before',
+  'after',
+  'until',
+  'till',
+  'im',
+  'am',
+  'is',
+  'exit',
+  'junction',
+  'lesson',
+  'edt',
+  'dublin',
+];
+
+export interface ParsedText {
+  places: PlaceMention[];
+  mentions: Mention[];
+  quantity: Quantity | null;
+  mentionsCurrentPosition: boolean;
+}
+
+export function parseRequestText(text: string, isKnownPlace: PlacePredicate): ParsedText {
+  const phrases = splitIntoPhrases(text);
+  const places = listPlaceMentions(text, phrases, isKnownPlace);
+  // A topic within a name is part of the name, except that a named roundabout also suggests the skill.
+  const namePhrases = new Set(
+    places.flatMap((place) => place.phrases.filter(({ words }) => place.isExcluded || words !== 'roundabout')),
+  );
+  const topicPhrases = phrases.map((phrase): Phrase =>
+    namePhrases.has(phrase) ? { ...phrase, kind: 'unknown_word' } : phrase,
+  );
+  return {
+    places,
+    mentions: listMentions(topicPhrases),
+    quantity: findQuantity(topicPhrases),
+    mentionsCurrentPosition: phrases.some(({ kind }) => kind === 'current_position'),
+  };
+}
+
+/** Returns the first distance, or else the first duration, or else a number without a unit, read as kilometres. */
+function findQuantity(phrases: readonly Phrase[]): Quantity | null {
+  const quantities = phrases.flatMap((phrase) => (phrase.kind === 'quantity' ? [phrase.quantity] : []));
+  const quantity = quantities.find((candidate) => 'distanceKm' in candidate) ?? quantities[0];
+  if (quantity) return quantity;
+  const number = phrases.find(({ words }, index) => {
+    const next = phrases[index + 1];
+    const countsNothing = isClauseBoundary(next) || next?.kind === 'negation' || next?.kind === 'preposition';
+    return (
+      /^\d[\d.]*$/.test(words) && countsNothing && !NON_DISTANCE_PREFIXES.includes(phrases[index - 1]?.words ?? '')
+    );
+  });
+  return number ? { distanceKm: Number(number.words) } : null;
+}
