@@ -1,10 +1,19 @@
 import type { User } from '@third-exit/core/api';
-import { useSyncExternalStore } from 'react';
+import { type PropsWithChildren, useEffect, useState, useSyncExternalStore } from 'react';
+import { useAdapters } from '../platform/adapters';
 import type { ApiClient } from '../services/api/apiClient';
-import type { AuthState, AuthStore, SignedInState } from '../services/auth/authStore';
+import { type AuthState, AuthStore, type SignedInState } from '../services/auth/authStore';
 import { createRequiredContext } from '../utils/createRequiredContext';
 
-export const [AuthContext, useAuth] = createRequiredContext<AuthStore>('AuthContext');
+const [AuthContext, useAuth] = createRequiredContext<AuthStore>('AuthContext');
+export { useAuth };
+
+export function AuthProvider({ children }: PropsWithChildren) {
+  const adapters = useAdapters();
+  const [auth] = useState(() => new AuthStore(adapters));
+  useEffect(() => void auth.restoreAccount(), [auth]);
+  return <AuthContext value={auth}>{children}</AuthContext>;
+}
 
 /** Provided only above signed-in screens, so they never handle a missing user. */
 export const [SignedInContext, useSignedInState] = createRequiredContext<SignedInState>('SignedInContext');

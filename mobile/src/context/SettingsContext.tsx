@@ -1,3 +1,4 @@
+import { DEFAULT_SPEECH_RATE, MAX_SPEECH_RATE, MIN_SPEECH_RATE } from '@third-exit/core/guidance';
 import { type PropsWithChildren, useMemo } from 'react';
 import { z } from 'zod';
 import { useStoredState } from '../hooks/useStoredState';
@@ -6,12 +7,12 @@ import { createRequiredContext } from '../utils/createRequiredContext';
 
 const settingsSchema = z.object({
   /** A multiple of the voice's normal speed. */
-  speechRate: z.number().positive(),
+  speechRate: z.number().min(MIN_SPEECH_RATE).max(MAX_SPEECH_RATE),
   isReminderEnabled: z.boolean(),
 });
 export type Settings = z.infer<typeof settingsSchema>;
 
-export const DEFAULT_SETTINGS: Settings = { speechRate: 1, isReminderEnabled: true };
+export const DEFAULT_SETTINGS: Settings = { speechRate: DEFAULT_SPEECH_RATE, isReminderEnabled: true };
 export const storedSettings = createStoredValue({ scope: 'user', key: 'settings', version: 1, schema: settingsSchema });
 
 interface SettingsContextValue {

@@ -11,7 +11,7 @@ interface SchemaFormOptions<Values, Output> {
   schema: z.ZodType<Output>;
   initialValues: Values;
   /** Receives the schema's output. A rejection becomes `submitError`, and the values are kept. */
-  onSubmit: (output: Output) => Promise<unknown>;
+  onSubmit: (output: Output, values: Values) => Promise<unknown>;
   /** Server errors that belong beside a field instead. */
   errorFields?: Partial<Record<ApiErrorCode, keyof NoInfer<Values> & string>>;
 }
@@ -29,7 +29,7 @@ export function useSchemaForm<Values extends FormikValues, Output>(options: Sche
     validate: (values) => getFieldErrors(schema, values),
     async onSubmit(values, { setFieldError }) {
       try {
-        await onSubmit(schema.parse(values));
+        await onSubmit(schema.parse(values), values);
       } catch (error) {
         reportUnexpectedError(crashReporter, error);
         const fieldName = error instanceof ApiError ? errorFields?.[error.code] : undefined;

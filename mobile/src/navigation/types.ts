@@ -4,11 +4,14 @@ import type { PracticeRequest } from '@third-exit/core/api';
 export type SignedOutParamList = {
   SignIn: undefined;
   Register: { phone: string };
+  CreateAccount: { phone: string };
   ForgotPassword: { phone: string };
+  ResetPassword: { phone: string };
 };
 
 export type SignedInParamList = {
   RoleSetup: undefined;
+  LinkSetup: undefined;
   TownSetup: undefined;
   Home: undefined;
   TownPicker: undefined;

@@ -1,5 +1,5 @@
 import { DAILY_REQUEST_LIMIT } from '@third-exit/core/api';
-import { ApiError, type ApiErrorCode } from '../services/api/apiError';
+import { ApiError, type ApiErrorCode, hasErrorCode } from '../services/api/apiError';
 
 export const ERROR_MESSAGES: Record<ApiErrorCode, string> = {
   network_unavailable: "Can't connect. Check your Wi-Fi or mobile data, then try again.",
@@ -29,9 +29,9 @@ export const ERROR_MESSAGES: Record<ApiErrorCode, string> = {
 
   invalid_request_state: 'This route was already accepted or discarded, or it has expired.',
   route_not_built: "Couldn't build that route — try a nearby place or shorter distance.",
-  unknown_place: "We couldn't find that place. Check the spelling, or try a nearby place.",
+  unknown_place: "We couldn't find that place.",
   town_required: 'Choose your town first, or name a place.',
-  outside_map: "We don't have a map of that area yet. Try a nearby place.",
+  outside_map: "We don't have a map of that area yet.",
   conflicting_options: "You can't practise dual carriageways and avoid them too. Choose one or the other.",
   daily_limit_reached: `You've used today's ${DAILY_REQUEST_LIMIT} requests. You can ask again tomorrow.`,
 };
@@ -44,8 +44,15 @@ export function getErrorMessage(error: unknown): string {
     return `Waypoint ${waypointIndex + 1} can't be reached on roads open to learners. Move it or remove it.`;
   }
   if (error.code === 'unknown_place' && place) {
-    return `We couldn't find “${place}”. Check the spelling, or try a nearby place.`;
+    return `We couldn't find “${place}”.`;
   }
-  if (error.code === 'outside_map' && place) return `We don't have a map of ${place} yet. Try a nearby place.`;
+  if (error.code === 'outside_map' && place) return `We don't have a map of ${place} yet.`;
   return ERROR_MESSAGES[error.code];
+}
+
+/** Returns the failure message of Ask for a practice, preceded by the cause when that is the place. */
+export function getPracticeErrorMessage(error: unknown): string {
+  if (hasErrorCode(error, 'timeout', 'internal_error')) return ERROR_MESSAGES.route_not_built;
+  const message = getErrorMessage(error);
+  return hasErrorCode(error, 'unknown_place', 'outside_map') ? `${message} ${ERROR_MESSAGES.route_not_built}` : message;
 }

@@ -1,9 +1,10 @@
-import { ActivityIndicator, type StyleProp, StyleSheet, type ViewStyle } from 'react-native';
+import { type StyleProp, StyleSheet, type ViewStyle } from 'react-native';
 import { useAdapters } from '../../platform/adapters';
 import { type ColorName, CONTROL_HEIGHT, RADIUS, SPACING, useTheme } from '../../theme';
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
 import { PressableScale } from './PressableScale';
+import { Spinner } from './Spinner';
 
 export type ButtonVariant = 'primary' | 'accent' | 'destructive' | 'secondary' | 'link';
 
@@ -47,7 +48,7 @@ export function Button(props: ButtonProps) {
       onPress={handlePress}
       style={[styles.button, fill && { backgroundColor: colors[isDisabled ? 'fill' : fill] }, style]}
     >
-      {isLoading && <ActivityIndicator color={colors[contentColor]} />}
+      {isLoading && <Spinner color={contentColor} />}
       {icon && !isLoading && <Icon name={icon} size={20} color={contentColor} />}
       <AppText
         variant="bodyStrong"

@@ -1,3 +1,5 @@
+import type { Coordinate } from '@third-exit/core/geo';
+
 /** Each sign-in has its own query client, so no key names the user. */
 export const queryKeys = {
   user: ['user'],
@@ -11,5 +13,5 @@ export const queryKeys = {
   allTownRoutes: ['townRoutes'],
   townRoutes: (townId: string) => ['townRoutes', townId],
   route: (routeId: string) => ['route', routeId],
-  townSearch: (query: string) => ['townSearch', query],
+  townSearch: (query: string | Coordinate) => ['townSearch', query],
 } as const;

@@ -23,6 +23,11 @@ export interface SignedInState extends Account {
 
 export type AuthState = { status: 'loading' } | SignedOutState | SignedInState;
 
+export interface SignInDetails extends AuthResponse {
+  /** True after a password reset, which revokes every earlier token. */
+  isStoredTokenRevoked?: boolean;
+}
+
 type AuthAdapters = Pick<PlatformAdapters, 'apiUrl' | 'fetch' | 'credentials' | 'tileStore' | 'crashReporter'>;
 
 /** Holds who is signed in, and keeps the keychain and the phone's storage consistent with it. */
@@ -43,7 +48,7 @@ export class AuthStore {
     return () => this.listeners.delete(listener);
   };
 
-  /** Restores the previous sign-in. It needs no network. */
+  /** Restores the previous sign-in, with one biometric prompt if one-touch sign-in is on. It needs no network. */
   async restoreAccount(): Promise<void> {
     try {
       this.setState(await this.readStoredState());
@@ -53,20 +58,8 @@ export class AuthStore {
     }
   }
 
-  /** Shows the biometric prompt. A failure leaves the state unchanged, so the user can try again. */
-  async unlockAccount(): Promise<void> {
-    const result = await this.adapters.credentials.unlockToken();
-    if (result.status === 'failed') return;
-    const account = await storedAccount.read();
-    this.setState(
-      result.status === 'unlocked' && account
-        ? this.createSignedInState(account, result.token)
-        : { status: 'signedOut', reason: 'biometricsChanged', canUnlock: false },
-    );
-  }
-
-  /** Stores a new sign-in. `isStoredTokenRevoked` is true after a password reset. */
-  async signIn({ token, user }: AuthResponse, { isStoredTokenRevoked = false } = {}): Promise<void> {
+  /** Stores a new sign-in. */
+  async signIn({ token, user, isStoredTokenRevoked = false }: SignInDetails): Promise<void> {
     const { credentials } = this.adapters;
     const previousAccount = await storedAccount.read();
     const isSameUser = previousAccount?.user.id === user.id;
@@ -119,9 +112,21 @@ export class AuthStore {
       await this.clearUserData();
       return { status: 'signedOut', canUnlock: false };
     }
-    if (account.isOneTouchEnabled) return { status: 'signedOut', canUnlock: true };
+    if (account.isOneTouchEnabled) return this.unlockAccount(account);
     const token = await this.adapters.credentials.readToken();
     return token ? this.createSignedInState(account, token) : { status: 'signedOut', canUnlock: false };
+  }
+
+  private async unlockAccount(account: Account): Promise<AuthState> {
+    const result = await this.adapters.credentials.unlockToken();
+    switch (result.status) {
+      case 'unlocked':
+        return this.createSignedInState(account, result.token);
+      case 'failed':
+        return { status: 'signedOut', canUnlock: true };
+      case 'invalidated':
+        return { status: 'signedOut', reason: 'biometricsChanged', canUnlock: false };
+    }
   }
 
   private createSignedInState(account: Account, token: string): SignedInState {

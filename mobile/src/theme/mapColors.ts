@@ -1,0 +1,18 @@
+import { LIGHT_COLORS } from './colors';
+
+/** Maps keep their colours in both appearances. Each `land` equals the background of that style's tiles. */
+export const MAP_COLORS = {
+  preview: { land: '#F6F1E7', line: LIGHT_COLORS.text, drivenLine: '#9A9A9A', casing: '#FFFFFF', arrow: '#FFFFFF' },
+  drive: {
+    land: '#1E2023',
+    line: LIGHT_COLORS.accent,
+    drivenLine: '#75683A',
+    casing: '#141517',
+    arrow: LIGHT_COLORS.onAccent,
+  },
+  marker: LIGHT_COLORS.text,
+  markerContrast: '#FFFFFF',
+  accent: LIGHT_COLORS.accent,
+  credit: '#555555',
+  creditFill: 'rgba(255, 255, 255, 0.8)',
+};
