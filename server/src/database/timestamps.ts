@@ -1,0 +1,4 @@
+/** Returns the SQL expression that formats a timestamptz column as the API's ISO 8601 text. */
+export function formatTimestampSql(column: string): string {
+  return `to_char(${column} AT TIME ZONE 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"')`;
+}

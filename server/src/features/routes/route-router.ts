@@ -1,0 +1,25 @@
+import { townIdSchema } from '@third-exit/core/api';
+import { Router } from 'express';
+import { z } from 'zod';
+import type { AppDependencies } from '../../dependencies';
+import { parseIdParameter } from '../../http/path-parameters';
+import { getCaller } from '../auth/authentication';
+import { requireTown } from '../towns/require-town';
+import { getVisibleRoute, listTownRoutes } from './route-queries';
+
+const townRoutesQuerySchema = z.object({ townId: townIdSchema });
+
+export function createRouteRouter({ pool, geocoder }: AppDependencies): Router {
+  const router = Router();
+
+  router.get('/routes', async (request, response) => {
+    const { townId } = townRoutesQuerySchema.parse(request.query);
+    response.json(await listTownRoutes(pool, requireTown(geocoder, townId)));
+  });
+
+  router.get('/routes/:id', async (request, response) => {
+    response.json(await getVisibleRoute(pool, getCaller(request).id, parseIdParameter(request)));
+  });
+
+  return router;
+}

@@ -1,0 +1,79 @@
+import { AVOID_OPTIONS, type AvoidOption, type Manoeuvre, type Route, type RouteStatus } from '@third-exit/core/api';
+import { decodePolyline, encodePolyline, simplifyCoordinates } from '@third-exit/core/geo';
+import type { PoolClient } from 'pg';
+import { executeStatement, type Queryable } from '../../database/query';
+import type { BuiltRoute } from '../../routing/route-builder';
+
+/** The simplification tolerance as a fraction of the route's length: about one point on a card's thumbnail. */
+const THUMBNAIL_TOLERANCE_RATIO = 1 / 800;
+
+interface RouteDefinition extends Pick<Route, 'id' | 'townId' | 'title' | 'visibility'> {
+  ownerId: string;
+  avoid: readonly AvoidOption[];
+  builtRoute: BuiltRoute;
+}
+
+/** Inserts a draft with its points, or replaces the content of the route that has the same id. */
+export async function writeRoute(transaction: PoolClient, definition: RouteDefinition): Promise<void> {
+  const { id, ownerId, visibility, townId, title, builtRoute } = definition;
+  const { skills, distanceM, durationS, geometry, facts, waypoints, points } = builtRoute;
+  const avoid = AVOID_OPTIONS.filter((option) => option === 'motorways' || definition.avoid.includes(option));
+  const coordinates = decodePolyline(geometry);
+  const start = coordinates[0]!;
+  const thumbnailGeometry = encodePolyline(simplifyCoordinates(coordinates, distanceM * THUMBNAIL_TOLERANCE_RATIO));
+
+  const contentColumns = `town_id, title, skills, avoid, distance_m, duration_s,
+    start_lat, start_lon, geometry, thumbnail_geometry, facts, waypoints, updated_at`;
+  const contentValues = '$4, $5, $6, $7, $8, $9, $10, $11, $12, $13, $14, $15, now()';
+  await executeStatement(
+    transaction,
+    `INSERT INTO routes (id, owner_id, visibility, ${contentColumns}) VALUES ($1, $2, $3, ${contentValues})
+     ON CONFLICT (id) DO UPDATE SET (${contentColumns}) = (${contentValues})`,
+    [
+      id,
+      ownerId,
+      visibility,
+      townId,
+      title,
+      skills,
+      avoid,
+      distanceM,
+      durationS,
+      start.lat,
+      start.lon,
+      geometry,
+      thumbnailGeometry,
+      JSON.stringify(facts),
+      JSON.stringify(waypoints),
+    ],
+  );
+  await replacePoints(transaction, id, points);
+}
+
+export async function updateRouteStatus(database: Queryable, routeId: string, status: RouteStatus): Promise<void> {
+  await executeStatement(database, 'UPDATE routes SET status = $2, updated_at = now() WHERE id = $1 AND status <> $2', [
+    routeId,
+    status,
+  ]);
+}
+
+export async function deleteRoute(database: Queryable, routeId: string): Promise<void> {
+  await executeStatement(database, 'DELETE FROM routes WHERE id = $1', [routeId]);
+}
+
+async function replacePoints(transaction: PoolClient, routeId: string, points: readonly Manoeuvre[]): Promise<void> {
+  await executeStatement(transaction, 'DELETE FROM route_points WHERE route_id = $1', [routeId]);
+  await executeStatement(
+    transaction,
+    `INSERT INTO route_points (
+       route_id, seq, kind, direction, landmark, exit_number, lat, lon, prompt_text, offset_m, exit_offset_m,
+       turn_angle_deg, approach_speed_limit_kmh, side_road_offsets_m, road_name
+     )
+     SELECT $1, point.* FROM jsonb_to_recordset($2) AS point (
+       seq integer, kind text, direction text, landmark text, "exitNumber" integer, lat float8, lon float8,
+       "promptText" text, "offsetM" float8, "exitOffsetM" float8,
+       "turnAngleDeg" float8, "approachSpeedLimitKmh" float8, "sideRoadOffsetsM" float8[], "roadName" text
+     )`,
+    [routeId, JSON.stringify(points)],
+  );
+}

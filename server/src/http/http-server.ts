@@ -1,0 +1,43 @@
+import { once } from 'node:events';
+import { createServer, type RequestListener } from 'node:http';
+import type { AddressInfo } from 'node:net';
+import { OperatorError } from '../operator-error';
+
+/** Longer than the 60 s idle timeout of common reverse proxies, so that the proxy closes a connection first. */
+const KEEP_ALIVE_TIMEOUT_MS = 65_000;
+const REQUEST_TIMEOUT_MS = 30_000;
+const SHUTDOWN_TIMEOUT_MS = 15_000;
+const IDLE_CHECK_INTERVAL_MS = 50;
+
+export interface HttpServer {
+  port: number;
+  /** Stops accepting connections, and resolves when the requests in progress have completed or timed out. */
+  close(): Promise<void>;
+}
+
+export async function startHttpServer(listener: RequestListener, port: number): Promise<HttpServer> {
+  const server = createServer(
+    { keepAliveTimeout: KEEP_ALIVE_TIMEOUT_MS, requestTimeout: REQUEST_TIMEOUT_MS },
+    listener,
+  );
+  try {
+    await once(server.listen(port), 'listening');
+  } catch (error) {
+    const { code } = error as NodeJS.ErrnoException;
+    if (code !== 'EADDRINUSE') throw new OperatorError(`Cannot listen on port ${port} (${code}). Set PORT to another.`);
+    throw new OperatorError(`Port ${port} is in use. Stop the process that uses it, or set PORT to a free port.`);
+  }
+
+  return {
+    port: (server.address() as AddressInfo).port,
+    async close() {
+      // close() ends only the connections that are idle at the time of the call.
+      server.prependListener('request', (_request, response) => response.setHeader('Connection', 'close'));
+      const idleTimer = setInterval(() => server.closeIdleConnections(), IDLE_CHECK_INTERVAL_MS);
+      const shutdownTimer = setTimeout(() => server.closeAllConnections(), SHUTDOWN_TIMEOUT_MS);
+      await once(server.close(), 'close');
+      clearInterval(idleTimer);
+      clearTimeout(shutdownTimer);
+    },
+  };
+}
