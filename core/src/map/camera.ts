@@ -5,6 +5,8 @@ import { clampValue, getPlaneSizePt, rotatePoint, type Point } from './plane';
 
 export const MIN_CAMERA_ZOOM = 5;
 export const MAX_CAMERA_ZOOM = 19;
+const LAYOUT_ZOOM_INTERVAL = 0.5;
+const LAYOUT_PAN_INTERVAL_PT = 64;
 
 export interface Camera {
   /** The world position that is drawn at `anchor`. */
@@ -68,4 +70,20 @@ export function interpolateCamera(from: Camera, to: Camera, fraction: number): C
     zoom: from.zoom + zoomChange * fraction,
     bearingDeg: from.bearingDeg + (bearingChangeDeg - 360 * Math.round(bearingChangeDeg / 360)) * fraction,
   };
+}
+
+/** Returns how far the map moves on the screen, at the anchor of `to`, between two cameras. */
+export function getCameraShiftPt(from: Camera, to: Camera): number {
+  'worklet';
+  const { x, y } = projectToScreen(from, to.target);
+  return Math.hypot(x - to.anchor.x, y - to.anchor.y);
+}
+
+/** Returns true when a gesture has moved `camera` so far from `layoutCamera` that the scene needs a new layout. */
+export function isLayoutOutdated(layoutCamera: Camera, camera: Camera): boolean {
+  'worklet';
+  return (
+    Math.abs(camera.zoom - layoutCamera.zoom) > LAYOUT_ZOOM_INTERVAL ||
+    getCameraShiftPt(layoutCamera, camera) > LAYOUT_PAN_INTERVAL_PT
+  );
 }

@@ -32,7 +32,7 @@ export function alignRectToCells({ left, top, right, bottom }: Rect): Rect {
 }
 
 /** Returns `shape`, which points up from the origin, at the position and direction of `arrow`. */
-export function transformShape(shape: Polyline, arrow: Arrow): Polyline {
+export function transformShape(shape: Polyline, arrow: Omit<Arrow, 'offsetM'>): Polyline {
   return shape.map((vertex) => {
     const { x, y } = rotatePoint(vertex, arrow.directionDeg);
     return { x: arrow.x + x, y: arrow.y + y };
@@ -74,7 +74,7 @@ export function splitIntoCells<LayerName extends string>(
 }
 
 /** Returns the SVG path data of `polyline` relative to `origin`. */
-export function formatPathData(polyline: Polyline, origin: Point): string {
+export function formatPathData(polyline: Polyline, origin: Point = { x: 0, y: 0 }): string {
   return `M${polyline.map((vertex) => formatPosition(vertex, origin)).join('L')}`;
 }
 

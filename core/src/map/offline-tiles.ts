@@ -5,9 +5,10 @@ import { expandRect, getBoundingRect, listGridCells } from './plane';
 import { getTileKey, listVisibleTiles, MAX_TILE_ZOOM_BY_STYLE, type StyledTile } from './tiles';
 
 const SAMPLE_INTERVAL_M = 80;
-/** A thumbnail is the smallest view of a whole route, and the expanded preview is the largest. */
-const THUMBNAIL_SIZE = { width: 400, height: 150 };
-const PREVIEW_SIZE = { width: 400, height: 400 };
+export const THUMBNAIL_HEIGHT_PT = 168;
+/** Typical sizes of the views that show a whole route. */
+const THUMBNAIL_SIZE = { width: 400, height: THUMBNAIL_HEIGHT_PT };
+const PREVIEW_SIZE = { width: 430, height: 330 };
 
 /** The tiles within `radiusM` of the route are stored at level `z`. A view scales them up to fill the other levels. */
 const CORRIDORS: { style: TileStyle; z: number; radiusM: number }[] = [

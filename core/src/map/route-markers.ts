@@ -9,19 +9,18 @@ const MAX_LOOP_GAP_M = 50;
 const APPROACH_LENGTH_M = 50;
 const DEPARTURE_LENGTH_M = 40;
 
-export function isLoop(worldLine: Line): boolean {
+function isLoop(worldLine: Line): boolean {
   const start = unprojectFromWorld(worldLine[0]!);
   const finish = unprojectFromWorld(worldLine[worldLine.length - 1]!);
   return getDistanceM(start, finish) <= MAX_LOOP_GAP_M;
 }
 
-/** Returns the part of the route that shows how to drive `point`. It ends before the neighbouring points. */
-export function getManoeuvreRange(points: readonly Manoeuvre[], point: Manoeuvre): OffsetRange {
-  const gapBeforeM = point.offsetM - (points[point.seq - 2]?.exitOffsetM ?? 0);
-  const gapAfterM = (points[point.seq]?.offsetM ?? point.exitOffsetM) - point.exitOffsetM;
+/** Returns the part of the route that shows how to drive the start or the point with `seq`, between its neighbours. */
+export function getStepRange(points: readonly Manoeuvre[], seq: number): OffsetRange {
+  const { offsetM, exitOffsetM } = points[seq - 1] ?? { offsetM: 0, exitOffsetM: 0 };
   return {
-    startOffsetM: point.offsetM - Math.min(APPROACH_LENGTH_M, gapBeforeM),
-    endOffsetM: point.exitOffsetM + Math.min(DEPARTURE_LENGTH_M, gapAfterM / 2),
+    startOffsetM: Math.max(offsetM - APPROACH_LENGTH_M, points[seq - 2]?.exitOffsetM ?? 0),
+    endOffsetM: Math.min(exitOffsetM + DEPARTURE_LENGTH_M, points[seq]?.offsetM ?? exitOffsetM),
   };
 }
 
@@ -42,7 +41,7 @@ export function createRouteMarkers(
       id: String(point.seq),
       kind: 'point',
       coordinate: isSelected
-        ? unprojectFromWorld(getVertexAt(worldLine, getManoeuvreRange(points, point).startOffsetM))
+        ? unprojectFromWorld(getVertexAt(worldLine, getStepRange(points, point.seq).startOffsetM))
         : { lat: point.lat, lon: point.lon },
       label: String(point.seq),
       accessibilityLabel: `Point ${point.seq} on the map`,

@@ -17,6 +17,8 @@ export const LINE_METRICS = {
   drive: { widthPt: 12, casingWidthPt: 16, leftShiftPt: 0, arrowScale: 1.8 },
 } satisfies Record<TileStyle, object>;
 
+export const HIGHLIGHT_METRICS = { widthPt: 7, casingWidthPt: 11 };
+export const CHEVRON_WIDTH_PT = 1.4;
 export const CHEVRON_SHAPE: Polyline = [
   { x: -1.9, y: 1.2 },
   { x: 0, y: -1.2 },

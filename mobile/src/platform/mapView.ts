@@ -1,7 +1,6 @@
 import type { TileStyle } from '@third-exit/core/api';
 import type { Coordinate } from '@third-exit/core/geo';
 import type { CarPosition, MapMarker, OffsetRange, Padding } from '@third-exit/core/map';
-import type { ComponentType } from 'react';
 
 export interface MapRoute {
   /** Selects the tiles that are stored for the route. A draft that is not saved has no id. */
@@ -22,6 +21,7 @@ export interface MapCar extends CarPosition {
 
 /** A map view fills its parent. It needs `route`, `focus.coordinates` or both. */
 export interface MapViewProps {
+  /** The `preview` style pans and zooms. The `drive` style ignores touches. */
   tileStyle: TileStyle;
   accessibilityLabel: string;
   route?: MapRoute;
@@ -37,6 +37,3 @@ export interface MapViewProps {
   onMarkerPress?: (markerId: string) => void;
   onMapPress?: (coordinate: Coordinate) => void;
 }
-
-/** The `preview` style pans and zooms. The `drive` style ignores touches. */
-export type MapViewComponent = ComponentType<MapViewProps>;

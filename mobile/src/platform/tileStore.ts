@@ -1,10 +1,12 @@
 /** Tile images on the device. A pack holds the tiles of one route for one map version. */
 export interface TileStore {
   listPackIds(): string[];
-  /** Returns a URI that `Image` can load, or null when the tile is not stored. */
-  findTileUri(packId: string, tileKey: string): string | null;
+  listTileKeys(packId: string): string[];
+  /** Returns a URI from which `Image` can load a stored tile. */
+  getTileUri(packId: string, tileKey: string): string;
   /** Stores the whole image or nothing. */
   writeTile(packId: string, tileKey: string, pngBytes: Uint8Array<ArrayBuffer>): Promise<void>;
   getPackSizeBytes(packId: string): number;
   deletePack(packId: string): Promise<void>;
+  clear(): Promise<void>;
 }

@@ -1,3 +1,4 @@
+import type { RoadType } from '@third-exit/core/api';
 import { LIGHT_COLORS } from './colors';
 
 /** Maps keep their colours in both appearances. Each `land` equals the background of that style's tiles. */
@@ -15,4 +16,13 @@ export const MAP_COLORS = {
   accent: LIGHT_COLORS.accent,
   credit: '#555555',
   creditFill: 'rgba(255, 255, 255, 0.8)',
+};
+
+/** Mid tones, with a contrast of at least 3:1 on the page in both appearances. */
+export const ROAD_TYPE_COLORS: Record<RoadType, string> = {
+  residential: '#9A9182',
+  town: '#4F8FBF',
+  main: '#C4861C',
+  country: '#5A9A5A',
+  dual_carriageway: '#C2553F',
 };

@@ -13,5 +13,6 @@ export const queryKeys = {
   allTownRoutes: ['townRoutes'],
   townRoutes: (townId: string) => ['townRoutes', townId],
   route: (routeId: string) => ['route', routeId],
+  routePreview: (body: object) => ['routePreview', body],
   townSearch: (query: string | Coordinate) => ['townSearch', query],
 } as const;
