@@ -1,0 +1,116 @@
+import type { Route } from '@third-exit/core/api';
+import { START_SEQ } from '@third-exit/core/map';
+import type { ReactNode } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { MapCredit } from '../../components/map/MapCredit';
+import { MapHeader, useMapHeaderHeight } from '../../components/map/MapHeader';
+import { AppText, BottomBar, Button, IconButton } from '../../components/ui';
+import { useAdapters } from '../../platform/adapters';
+import { MIN_TOUCH_SIZE, SPACING } from '../../theme';
+import { formatDistanceAndDuration } from '../../utils/format';
+import { StepControls } from './StepControls';
+import { StepSummary } from './StepSummary';
+import type { StepSelection } from './useStepSelection';
+
+const MAP_HEIGHT_FRACTION = 0.48;
+/** Large text needs more of the screen for the panel. */
+const LARGE_TEXT_MAP_HEIGHT_FRACTION = 0.38;
+const LARGE_FONT_SCALE = 1.4;
+
+export function useCollapsedMapHeight(): number {
+  const { height, fontScale } = useWindowDimensions();
+  return Math.round(height * (fontScale > LARGE_FONT_SCALE ? LARGE_TEXT_MAP_HEIGHT_FRACTION : MAP_HEIGHT_FRACTION));
+}
+
+interface PreviewMapProps {
+  route: Route;
+  selection: StepSelection;
+  isExpanded: boolean;
+  /** The last control of the header. */
+  headerAction: ReactNode;
+  onSelectStep: (seq: number) => void;
+  onToggleExpanded: () => void;
+  onBack: () => void;
+}
+
+/** The map over the top of the screen or all of it. It lies outside the list, so a pan never competes with a scroll. */
+export function PreviewMap({
+  route,
+  selection,
+  isExpanded,
+  headerAction,
+  onSelectStep,
+  onToggleExpanded,
+  onBack,
+}: PreviewMapProps) {
+  const { MapView } = useAdapters();
+  const headerHeight = useMapHeaderHeight();
+  const collapsedHeight = useCollapsedMapHeight();
+  const { selectedStep, mapProps, selectStep } = selection;
+  const hasFloatingControls = selectedStep && !isExpanded;
+
+  return (
+    <View style={[styles.container, { height: isExpanded ? '100%' : collapsedHeight }]}>
+      <View style={styles.map}>
+        <MapView
+          tileStyle="preview"
+          accessibilityLabel={`Map of ${route.title}`}
+          route={route}
+          padding={{ top: headerHeight, bottom: hasFloatingControls ? MIN_TOUCH_SIZE + SPACING.gutter : SPACING.inset }}
+          onMarkerPress={(markerId) => onSelectStep(Number(markerId))}
+          {...mapProps}
+        />
+        <MapHeader onBack={onBack}>
+          <IconButton
+            icon="scan-outline"
+            label="Show whole route"
+            variant="floating"
+            onPress={() => selectStep(null)}
+          />
+          <IconButton
+            icon={isExpanded ? 'contract-outline' : 'expand-outline'}
+            label={isExpanded ? 'Leave full screen' : 'Full screen map'}
+            variant="floating"
+            onPress={onToggleExpanded}
+          />
+          {headerAction}
+        </MapHeader>
+        <View style={styles.mapFooter}>
+          {hasFloatingControls && <StepControls step={selectedStep} isFloating onSelect={onSelectStep} />}
+          <MapCredit style={styles.credit} />
+        </View>
+      </View>
+
+      {isExpanded && (
+        <BottomBar>
+          <View style={styles.summary}>
+            {selectedStep ? (
+              <StepSummary step={selectedStep} isSelected />
+            ) : (
+              <>
+                <AppText variant="section" numberOfLines={2}>
+                  {route.title}
+                </AppText>
+                <AppText color="secondaryText">{formatDistanceAndDuration(route)}</AppText>
+              </>
+            )}
+          </View>
+          {selectedStep ? (
+            <StepControls step={selectedStep} isFloating={false} onSelect={onSelectStep} />
+          ) : (
+            <Button label="Go through it point by point" onPress={() => onSelectStep(START_SEQ)} />
+          )}
+        </BottomBar>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: { position: 'absolute', top: 0, left: 0, right: 0, zIndex: 1 },
+  map: { flex: 1, justifyContent: 'space-between' },
+  mapFooter: { gap: SPACING.tiny, padding: SPACING.tiny, pointerEvents: 'box-none' },
+  credit: { alignSelf: 'flex-end' },
+  // Fits a two-line instruction, so the controls stay still from step to step.
+  summary: { minHeight: 66, justifyContent: 'center' },
+});

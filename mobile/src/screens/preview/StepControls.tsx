@@ -1,0 +1,64 @@
+import { StyleSheet, View } from 'react-native';
+import { Button, IconButton } from '../../components/ui';
+import { useSpeakText } from '../../hooks/useSpeakText';
+import { MIN_TOUCH_SIZE, RADIUS, SHADOWS, SPACING } from '../../theme';
+import type { Step } from './useStepSelection';
+
+interface StepControlsProps {
+  step: Step;
+  isFloating: boolean;
+  onSelect: (seq: number) => void;
+}
+
+/** Moves to the previous or next step, and speaks the selected one. */
+export function StepControls({ step: { seq, point }, isFloating, onSelect }: StepControlsProps) {
+  const speakText = useSpeakText();
+  const variant = isFloating ? 'floating' : 'filled';
+  const buttonStyle = isFloating ? styles.floatingButton : styles.wideButton;
+  return (
+    <View style={styles.controls}>
+      <IconButton
+        icon="chevron-back"
+        label="Previous point"
+        variant={variant}
+        isDisabled={!point}
+        onPress={() => onSelect(seq - 1)}
+      />
+      {point ? (
+        <Button
+          label="Hear prompt"
+          icon="volume-high"
+          onPress={() => speakText(point.promptText)}
+          style={buttonStyle}
+        />
+      ) : (
+        <Button label="Go to first point" onPress={() => onSelect(seq + 1)} style={buttonStyle} />
+      )}
+      <IconButton
+        icon="chevron-forward"
+        label="Next point"
+        variant={variant}
+        isDisabled={point?.kind === 'finish'}
+        onPress={() => onSelect(seq + 1)}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  controls: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: SPACING.small,
+    pointerEvents: 'box-none',
+  },
+  floatingButton: {
+    flexShrink: 1,
+    minWidth: 152,
+    minHeight: MIN_TOUCH_SIZE,
+    borderRadius: RADIUS.round,
+    boxShadow: SHADOWS.floating,
+  },
+  wideButton: { flex: 1 },
+});

@@ -1,0 +1,32 @@
+import { memo } from 'react';
+import { PressableScale } from '../../components/ui';
+import { createStyles, RADIUS, SPACING } from '../../theme';
+import { describeStep, StepSummary } from './StepSummary';
+import type { Step } from './useStepSelection';
+
+interface StepRowProps {
+  step: Step;
+  isSelected: boolean;
+  onSelect: (seq: number) => void;
+}
+
+export const StepRow = memo(function StepRow({ step, isSelected, onSelect }: StepRowProps) {
+  const styles = useStyles();
+  const { instruction, detail } = describeStep(step);
+  return (
+    <PressableScale
+      aria-label={step.point ? `Point ${step.seq}. ${instruction} ${detail}` : `${instruction}. ${detail}`}
+      aria-selected={isSelected}
+      accessibilityHint="Shows it on the map"
+      onPress={() => onSelect(step.seq)}
+      style={[styles.row, isSelected && styles.selected]}
+    >
+      <StepSummary step={step} isSelected={isSelected} />
+    </PressableScale>
+  );
+});
+
+const useStyles = createStyles(({ colors }) => ({
+  row: { marginHorizontal: SPACING.gap, padding: SPACING.gap, borderRadius: RADIUS.control },
+  selected: { backgroundColor: colors.fill },
+}));
