@@ -1,0 +1,27 @@
+import { useSyncExternalStore } from 'react';
+
+export interface ObservableValue<Value> {
+  getValue(): Value;
+  setValue(value: Value): void;
+  subscribe(listener: () => void): () => void;
+}
+
+export function createObservableValue<Value>(initialValue: Value): ObservableValue<Value> {
+  const listeners = new Set<() => void>();
+  let currentValue = initialValue;
+  return {
+    getValue: () => currentValue,
+    setValue(value) {
+      currentValue = value;
+      listeners.forEach((listener) => listener());
+    },
+    subscribe(listener) {
+      listeners.add(listener);
+      return () => listeners.delete(listener);
+    },
+  };
+}
+
+export function useObservableValue<Value>({ subscribe, getValue }: ObservableValue<Value>): Value {
+  return useSyncExternalStore(subscribe, getValue);
+}

@@ -1,0 +1,38 @@
+import { useState } from 'react';
+import { createPortal } from 'react-dom';
+import { devSettings } from '../devSettings';
+import { useObservableValue } from '../observableValue';
+import { transcript } from '../standIns/browserSpeech';
+import { ConditionControls } from './ConditionControls';
+import { TestLogins } from './TestLogins';
+
+/** A strip above the app, where a phone has its status bar. The portal keeps it above the app's modals. */
+export function DevPanel() {
+  const [isOpen, setIsOpen] = useState(false);
+  const { speedKmh, isOffline } = useObservableValue(devSettings);
+  const spokenTexts = useObservableValue(transcript);
+
+  return createPortal(
+    <aside className="dev-panel">
+      <button className="dev-strip" aria-label="Dev panel" aria-expanded={isOpen} onClick={() => setIsOpen(!isOpen)}>
+        <b>Dev panel {isOpen ? '▴' : '▾'}</b>
+        <span>
+          {isOffline && 'no network · '}
+          {speedKmh} km/h
+        </span>
+      </button>
+      <div className="dev-content" hidden={!isOpen}>
+        {isOpen && <ConditionControls />}
+        {isOpen && <TestLogins />}
+        <h2>Transcript</h2>
+        <ol aria-label="Transcript">
+          {spokenTexts.map((text, index) => (
+            <li key={index}>{text}</li>
+          ))}
+        </ol>
+        <button onClick={() => transcript.setValue([])}>Clear transcript</button>
+      </div>
+    </aside>,
+    document.body,
+  );
+}

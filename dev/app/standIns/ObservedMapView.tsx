@@ -1,0 +1,15 @@
+import { SvgMapView } from '@third-exit/mobile/src/components/map/SvgMapView';
+import type { MapViewProps } from '@third-exit/mobile/src/platform/mapView';
+import { useEffect } from 'react';
+import { createObservableValue } from '../observableValue';
+
+/** The route that a map displayed last. The virtual car drives it. */
+export const displayedRouteId = createObservableValue<string | null>(null);
+
+export function ObservedMapView(props: MapViewProps) {
+  const routeId = props.route?.id;
+  useEffect(() => {
+    if (routeId) displayedRouteId.setValue(routeId);
+  }, [routeId]);
+  return <SvgMapView {...props} />;
+}
