@@ -1,0 +1,21 @@
+import { availableParallelism } from 'node:os';
+import type { MapData } from '../map-data/map-data';
+import { createWorkerPool } from '../workers/worker-pool';
+import type { RouteBuilder, RouteBuildResult } from './route-builder';
+import type { RouteTask } from './route-worker';
+
+const MAX_THREAD_COUNT = 4;
+
+/** Returns a builder that searches on worker threads, so that a search never blocks other requests. */
+export function createRouteBuilder({ graphArrays }: Pick<MapData, 'graphArrays'>): RouteBuilder {
+  const pool = createWorkerPool<RouteTask, RouteBuildResult>({
+    moduleUrl: new URL('./route-worker.ts', import.meta.url),
+    sharedData: graphArrays,
+    threadCount: Math.min(MAX_THREAD_COUNT, Math.ceil(availableParallelism() / 2)),
+  });
+  return {
+    buildLoop: (request) => pool.run({ kind: 'loop', request }),
+    buildPath: (request) => pool.run({ kind: 'path', request }),
+    close: () => pool.destroy(),
+  };
+}

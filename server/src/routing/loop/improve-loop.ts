@@ -1,0 +1,77 @@
+import { closeLoop } from './close-loop';
+import { createRootLabel, extendLabel, type LinkLabel } from './link-label';
+import { createLoopEnds } from './loop-ends';
+import { getLengthError, LENGTH_TOLERANCE, MAX_LENGTH_ERROR, type Loop } from './loop-score';
+import type { LoopSearch } from './loop-search';
+import type { LoopStart } from './loop-starts';
+
+/** The range of the share of a loop that one step replaces. */
+const MIN_SECTION_SHARE = 0.12;
+const MAX_SECTION_SHARE = 0.6;
+
+/** Returns the best loop that two search trees from `start` contain. It can be far shorter than requested. */
+export function createInitialLoop(search: LoopSearch, start: LoopStart): Loop | null {
+  const ends = createLoopEnds(search, start);
+  if (ends.finishLinks.length === 0) return null;
+  return closeLoop(search, {
+    ends,
+    head: createRootLabel(ends.startLink),
+    tails: ends.finishLinks.map(createRootLabel),
+    maxLengthM: search.targetLengthM * (1 + MAX_LENGTH_ERROR),
+    maxScore: Infinity,
+  });
+}
+
+export interface SearchBudget {
+  stepCount: number;
+  labelCount: number;
+}
+
+/** Replaces random sections of the loop with better ones until either limit of `budget` is reached. */
+export function improveLoop(search: LoopSearch, initialLoop: Loop, budget: SearchBudget): Loop {
+  const maxLabelCount = search.labelCount + budget.labelCount;
+  let loop = initialLoop;
+  for (let step = 0; step < budget.stepCount && search.labelCount < maxLabelCount; step += 1) {
+    loop = replaceSection(search, loop, search.random() * loop.lengthM);
+  }
+  return loop;
+}
+
+/** Returns the best loop that differs from `loop` only in a section of random length around `middleOffsetM`. */
+export function replaceSection(search: LoopSearch, loop: Loop, middleOffsetM: number): Loop {
+  const { ends, labels } = loop;
+  const share = MIN_SECTION_SHARE + (MAX_SECTION_SHARE - MIN_SECTION_SHARE) * search.random();
+  const halfLengthM = (share * loop.lengthM) / 2;
+  const headIndex = Math.max(0, labels.findIndex(({ lengthM }) => lengthM >= middleOffsetM - halfLengthM) - 1);
+  const lastIndex = labels.findIndex(({ lengthM }) => lengthM >= middleOffsetM + halfLengthM);
+  const reachesFinish = lastIndex < 0 || lastIndex >= labels.length - 2;
+  const isWithinTolerance = getLengthError(search, loop.lengthM) <= LENGTH_TOLERANCE;
+  const improvedLoop = closeLoop(search, {
+    ends,
+    head: labels[headIndex]!,
+    tails: reachesFinish
+      ? ends.finishLinks.map(createRootLabel)
+      : [createTailLabel(search, loop, headIndex, lastIndex + 1)],
+    maxLengthM: search.targetLengthM * (1 + (isWithinTolerance ? LENGTH_TOLERANCE : MAX_LENGTH_ERROR)),
+    maxScore: loop.score,
+  });
+  return improvedLoop ?? loop;
+}
+
+/** Returns the backward label of the links from `tailIndex` on, counting the road that they share with the head. */
+function createTailLabel(
+  search: LoopSearch,
+  { labels, transitions }: Loop,
+  headIndex: number,
+  tailIndex: number,
+): LinkLabel {
+  const { usedRoads } = search;
+  usedRoads.clear();
+  for (const { link } of labels.slice(0, headIndex + 1)) usedRoads.add(link);
+  let label = createRootLabel(labels.at(-1)!.link);
+  for (const transition of transitions.slice(tailIndex).reverse()) {
+    label = extendLabel(search, label, transition, 'backward', usedRoads.has(transition.from));
+    usedRoads.add(label.link);
+  }
+  return label;
+}

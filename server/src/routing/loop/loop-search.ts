@@ -1,0 +1,48 @@
+import { createRandomSource, type RandomSource } from '@third-exit/core/random';
+import type { RoadGraph } from '../graph/road-graph';
+import type { LoopRequest } from '../route-builder';
+import { createLoopNetwork, type LoopNetwork } from './loop-network';
+import { getSkillPreference, type SkillPreference } from './loop-preferences';
+import type { LoopStart } from './loop-starts';
+import { addVarietyPenalties, findPreviousLoops, type PreviousLoop } from './loop-variety';
+import { RoadSet } from './road-set';
+import { SearchArea } from './search-area';
+
+/** The state of one request's search. */
+export interface LoopSearch {
+  graph: RoadGraph;
+  network: LoopNetwork;
+  targetLengthM: number;
+  preference: SkillPreference;
+  previousLoops: PreviousLoop[];
+  random: RandomSource;
+  /** Scratch space for any step that looks for repeated road. */
+  usedRoads: RoadSet;
+  /** The work done so far. Budgets count labels and not time, so that a seed always gives the same loop. */
+  labelCount: number;
+}
+
+export function createLoopSearch(graph: RoadGraph, request: LoopRequest, starts: readonly LoopStart[]): LoopSearch {
+  const preference = getSkillPreference(request.skill);
+  const area = new SearchArea(graph, request, starts);
+  const network = createLoopNetwork(
+    graph,
+    area,
+    starts.map(({ edge }) => edge),
+    preference,
+  );
+  const random = createRandomSource(request.seed);
+  const previousLoops = findPreviousLoops(graph, network, request);
+  addVarietyPenalties(network, previousLoops, random);
+  const usedRoads = new RoadSet(network.links.length);
+  return {
+    graph,
+    network,
+    targetLengthM: Math.round(request.distanceM),
+    preference,
+    previousLoops,
+    random,
+    usedRoads,
+    labelCount: 0,
+  };
+}
