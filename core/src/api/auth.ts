@@ -4,6 +4,7 @@ import { displayNameSchema, userSchema } from './users';
 
 export const MIN_PASSWORD_LENGTH = 8;
 const MAX_PASSWORD_LENGTH = 128;
+const DEFAULT_COUNTRY = 'IE';
 const INVALID_PHONE_MESSAGE = 'Enter a mobile number, like 087 123 4567.';
 
 /** Accepts a number as people type it, Irish by default, and outputs E.164. */
@@ -11,11 +12,18 @@ export const phoneSchema = z
   .string(INVALID_PHONE_MESSAGE)
   .max(40, INVALID_PHONE_MESSAGE)
   .transform((text, context) => {
-    const phoneNumber = parsePhoneNumberFromString(text.replace(/\s/g, ''), 'IE');
+    const phoneNumber = parsePhoneNumberFromString(text.replace(/\s/g, ''), DEFAULT_COUNTRY);
     if (phoneNumber?.isValid()) return String(phoneNumber.number);
     context.addIssue({ code: 'custom', message: INVALID_PHONE_MESSAGE });
     return z.NEVER;
   });
+
+/** Formats an E.164 number for display: in national form for Ireland, and in international form otherwise. */
+export function formatPhoneNumber(phone: string): string {
+  const phoneNumber = parsePhoneNumberFromString(phone);
+  if (!phoneNumber) return phone;
+  return phoneNumber.country === DEFAULT_COUNTRY ? phoneNumber.formatNational() : phoneNumber.formatInternational();
+}
 
 const passwordSchema = z
   .string('Enter your password.')
