@@ -12,6 +12,8 @@ import {
 const MAX_INTERNAL_LENGTH_M = 45;
 const MAX_MEDIAN_WIDTH_M = 32;
 const MAX_ISLAND_PERIMETER_M = 110;
+const MIN_ISLAND_SIDE_COUNT = 3;
+const MAX_ISLAND_SIDE_COUNT = 4;
 /** Side roads that are staggered by less than this look like one crossroads. */
 const MAX_STAGGER_M = 12;
 const MAX_JUNCTION_RADIUS_M = 60;
@@ -35,7 +37,7 @@ export function findJunctionExtent(graph: RoadGraph, entryNode: number): Junctio
       if (extent.internalRoadIndices.has(getRoadIndex(edge))) continue;
       const section = findRoadSection(graph, edge, MAX_INTERNAL_LENGTH_M);
       if (!section || getDistanceM(entry, getNodeCoordinate(graph, section.endNode)) > MAX_JUNCTION_RADIUS_M) continue;
-      if (!isStagger(section) && !crossesMedian(graph, section) && !bordersIsland(graph, section)) continue;
+      if (!isStagger(section) && !crossesMedian(graph, section) && !bordersIsland(graph, [section])) continue;
       for (const internalEdge of section.edges) {
         extent.internalRoadIndices.add(getRoadIndex(internalEdge));
         extent.nodes.add(graph.getEndNode(internalEdge));
@@ -70,17 +72,14 @@ function crossesMedian(graph: RoadGraph, section: RoadSection): boolean {
   );
 }
 
-/** Returns true when `section` is one side of a small triangle of roads. */
-function bordersIsland(graph: RoadGraph, section: RoadSection): boolean {
-  const findNextSections = (previous: RoadSection) =>
-    getOnwardStreetEdges(graph, previous.edges.at(-1)!).flatMap(
-      (edge) => findRoadSection(graph, edge, MAX_INTERNAL_LENGTH_M) ?? [],
-    );
-  return findNextSections(section).some((second) =>
-    findNextSections(second).some(
-      (third) =>
-        third.endNode === section.startNode &&
-        section.lengthM + second.lengthM + third.lengthM <= MAX_ISLAND_PERIMETER_M,
-    ),
-  );
+/** Returns true when the consecutive `sides` can be extended into a cycle that is too small to be a block. */
+function bordersIsland(graph: RoadGraph, sides: readonly RoadSection[]): boolean {
+  const lastSide = sides.at(-1)!;
+  if (lastSide.endNode === sides[0]!.startNode) return sides.length >= MIN_ISLAND_SIDE_COUNT;
+  if (sides.length === MAX_ISLAND_SIDE_COUNT || sides.some((side) => side.startNode === lastSide.endNode)) return false;
+  const remainingM = sides.reduce((lengthM, side) => lengthM - side.lengthM, MAX_ISLAND_PERIMETER_M);
+  return getOnwardStreetEdges(graph, lastSide.edges.at(-1)!).some((edge) => {
+    const nextSide = findRoadSection(graph, edge, Math.min(MAX_INTERNAL_LENGTH_M, remainingM));
+    return nextSide !== null && bordersIsland(graph, [...sides, nextSide]);
+  });
 }

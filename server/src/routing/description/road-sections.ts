@@ -29,7 +29,7 @@ export interface RoadSection {
 }
 
 /** Returns true for a road that is neither a service road nor a driveway, whatever its access rules. */
-export function isStreet(graph: RoadGraph, edge: number): boolean {
+function isStreet(graph: RoadGraph, edge: number): boolean {
   return graph.getRoadClass(edge) < RoadClass.Service;
 }
 
@@ -42,7 +42,7 @@ export function getVisibleEdges(graph: RoadGraph, node: number): number[] {
   return getArmEdges(graph, node).filter((edge) => graph.getRoadClass(edge) !== RoadClass.Driveway);
 }
 
-export function isRingNode(graph: RoadGraph, node: number): boolean {
+function isRingNode(graph: RoadGraph, node: number): boolean {
   return getArmEdges(graph, node).some((edge) => graph.hasFlag(edge, EdgeFlag.Roundabout));
 }
 
@@ -103,10 +103,22 @@ export function getCoordinateAlongRoad(graph: RoadGraph, firstEdge: number, dist
 
 function findContinuationEdge(graph: RoadGraph, edge: number): number | undefined {
   if (endsAtRoundabout(graph, edge)) return undefined;
-  const getDeviationDeg = (onwardEdge: number) =>
-    Math.abs(getTurnAngleDeg(graph.getEndBearingDeg(edge), graph.getStartBearingDeg(onwardEdge)));
   const onwardEdges = getOnwardStreetEdges(graph, edge);
-  return onwardEdges
-    .filter((onwardEdge) => onwardEdges.length === 1 || getDeviationDeg(onwardEdge) < MAX_CONTINUATION_ANGLE_DEG)
-    .sort((first, second) => getDeviationDeg(first) - getDeviationDeg(second))[0];
+  if (onwardEdges.length === 1) return onwardEdges[0];
+  const aheadEdges = onwardEdges.filter((toEdge) => getVertexTurnDeg(graph, edge, toEdge) < MAX_CONTINUATION_ANGLE_DEG);
+  return findStraightestEdge(graph, edge, aheadEdges);
+}
+
+export function findStraightestEdge(
+  graph: RoadGraph,
+  fromEdge: number,
+  toEdges: readonly number[],
+): number | undefined {
+  return toEdges.toSorted(
+    (first, second) => getVertexTurnDeg(graph, fromEdge, first) - getVertexTurnDeg(graph, fromEdge, second),
+  )[0];
+}
+
+function getVertexTurnDeg(graph: RoadGraph, fromEdge: number, toEdge: number): number {
+  return Math.abs(getTurnAngleDeg(graph.getEndBearingDeg(fromEdge), graph.getStartBearingDeg(toEdge)));
 }

@@ -9,6 +9,9 @@ import {
 import type { RoadGraph } from '../graph/road-graph';
 import type { EdgePath } from '../route-builder';
 
+/** An end of the route within this distance of a vertex moves onto it: a shorter segment has no usable bearing. */
+const VERTEX_SNAP_DISTANCE_M = 1;
+
 /** The edges of a route, measured along its stored geometry. */
 export interface RouteTrace {
   graph: RoadGraph;
@@ -19,14 +22,6 @@ export interface RouteTrace {
   path: Path;
   /** The route offset at which each element of `edges` ends. */
   endOffsetsM: readonly number[];
-}
-
-/** The part of a route that crosses one junction, as indices into `RouteTrace.edges`. */
-export interface JunctionSpan {
-  /** The edge that ends at the first node of the junction. */
-  approachIndex: number;
-  /** The edge that starts at the last node of the junction. */
-  exitIndex: number;
 }
 
 export function createRouteTrace(graph: RoadGraph, edgePath: EdgePath): RouteTrace {
@@ -45,9 +40,6 @@ export function createRouteTrace(graph: RoadGraph, edgePath: EdgePath): RouteTra
 export function getStartOffsetM(trace: RouteTrace, edgeIndex: number): number {
   return trace.endOffsetsM[edgeIndex - 1] ?? 0;
 }
-
-/** An end of the route within this distance of a vertex moves onto it, since a shorter segment has no usable bearing. */
-const VERTEX_SNAP_DISTANCE_M = 1;
 
 function getDrivenCoordinates(graph: RoadGraph, edgePath: EdgePath, edgeIndex: number): Coordinate[] {
   const coordinates = graph.getCoordinates(edgePath.edges[edgeIndex]!);

@@ -1,0 +1,71 @@
+import { EdgeFlag, getReverseEdge, RoadClass, type RoadGraph } from '../graph/road-graph';
+import {
+  createJunctionArms,
+  getDeviationDeg,
+  getSide,
+  isSameRoad,
+  isStreetArm,
+  liesOnSide,
+  MAX_BEND_ANGLE_DEG,
+  MAX_SIDE_ANGLE_DEG,
+  type Arm,
+  type JunctionArms,
+} from './junction-arms';
+import type { JunctionPassage } from './passage';
+import { findRoadSection, findStraightestEdge, getOnwardStreetEdges, type RoadSection } from './road-sections';
+import type { RouteTrace } from './route-trace';
+
+const MAX_LANE_LENGTH_M = 120;
+const MIN_LANE_TURN_DEG = 45;
+const MAX_MERGE_ANGLE_DEG = 80;
+
+/** Joins the two ends of a short slip lane into one turn. Returns null when the exit is not such a lane. */
+export function extendOverSlipLane({ graph, edges }: RouteTrace, passage: JunctionPassage): JunctionPassage | null {
+  const { approach, exit: lane, otherArms } = passage;
+  const section = findLaneSection(graph, lane);
+  if (!section) return null;
+  const exitIndex = passage.exitIndex + section.edges.length;
+  const exitEdge = edges[exitIndex];
+  if (exitEdge === undefined) return null;
+  const exit = findLaneDestination(graph, approach, lane, exitEdge);
+  if (!exit) return null;
+
+  const leavesCarriageway = otherArms.some(
+    (arm) =>
+      arm.isOutbound &&
+      isStreetArm(arm) &&
+      (lane.isLink || (!arm.isLink && arm.rank <= lane.rank)) &&
+      getDeviationDeg(arm) <= MAX_BEND_ANGLE_DEG &&
+      liesOnSide(lane, getSide(exit), arm),
+  );
+  const merge = createJunctionArms(graph, section.edges.at(-1)!, exitEdge, []);
+  if (!leavesCarriageway || getDeviationDeg(merge.exit) > MAX_MERGE_ANGLE_DEG) return null;
+  return { ...passage, exit, exitIndex, usesSlipLane: true };
+}
+
+/** Gives a turn lane that the route passes the angle of the road it leads to, so that it is not taken for a fork. */
+export function resolveTurnLane(graph: RoadGraph, { approach, exit }: JunctionArms, arm: Arm): Arm {
+  const leavesRoute = !exit.isLink && (arm.isLink || getDeviationDeg(arm) > getDeviationDeg(exit));
+  const section = leavesRoute && arm.roadClass !== RoadClass.Motorway ? findLaneSection(graph, arm) : null;
+  if (!section) return arm;
+  const lastEdge = section.edges.at(-1)!;
+  const legalEdges = getOnwardStreetEdges(graph, lastEdge).filter((edge) =>
+    graph.hasFlag(edge, EdgeFlag.LegalDirection),
+  );
+  const mergeEdge = findStraightestEdge(graph, lastEdge, legalEdges);
+  const destination = mergeEdge === undefined ? null : findLaneDestination(graph, approach, arm, mergeEdge);
+  return destination && liesOnSide(arm, getSide(destination), exit) ? { ...arm, angleDeg: destination.angleDeg } : arm;
+}
+
+function findLaneSection(graph: RoadGraph, lane: Arm): RoadSection | null {
+  const leadsForward = lane.isOneWay && lane.isOutbound && getDeviationDeg(lane) <= MAX_BEND_ANGLE_DEG;
+  return leadsForward ? findRoadSection(graph, lane.edge, MAX_LANE_LENGTH_M) : null;
+}
+
+/** Returns `mergeEdge` as seen from the approach, or null when `lane` is a street of its own or makes no turn. */
+function findLaneDestination(graph: RoadGraph, approach: Arm, lane: Arm, mergeEdge: number): Arm | null {
+  const destination = createJunctionArms(graph, getReverseEdge(approach.edge), mergeEdge, []).exit;
+  const isLane = lane.isLink || lane.name === null || isSameRoad(lane, approach) || isSameRoad(lane, destination);
+  const turnDeg = getDeviationDeg(destination);
+  return isLane && turnDeg >= MIN_LANE_TURN_DEG && turnDeg <= MAX_SIDE_ANGLE_DEG ? destination : null;
+}
