@@ -1,8 +1,12 @@
-import { Component, type PropsWithChildren } from 'react';
+import { Component, type PropsWithChildren, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Button, EmptyState, ScrollScreen } from './ui';
 
-type ErrorBoundaryProps = PropsWithChildren<{ onError: (error: unknown) => void }>;
+interface ErrorBoundaryProps extends PropsWithChildren {
+  onError: (error: unknown) => void;
+  /** Replaces the Restart screen; null shows nothing. */
+  fallback?: ReactNode;
+}
 
 /** Replaces its children after a render error. Restart mounts them again from their initial state. */
 export class ErrorBoundary extends Component<ErrorBoundaryProps, { hasError: boolean }> {
@@ -18,6 +22,7 @@ export class ErrorBoundary extends Component<ErrorBoundaryProps, { hasError: boo
 
   override render() {
     if (!this.state.hasError) return this.props.children;
+    if (this.props.fallback !== undefined) return this.props.fallback;
     return (
       <ScrollScreen footer={<Button label="Restart" onPress={() => this.setState({ hasError: false })} />}>
         <View style={styles.content}>

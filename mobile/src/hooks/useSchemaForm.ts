@@ -48,9 +48,9 @@ export function useSchemaForm<Values extends FormikValues, Output>(options: Sche
 
   /** Returns the props that bind a `TextField`. Errors show from the first submit onwards. */
   function getTextFieldProps(name: keyof Values & string) {
-    const { value, error, touched } = formik.getFieldMeta<string>(name);
+    const { value, error, touched } = formik.getFieldMeta(name);
     return {
-      value,
+      value: String(value),
       error: touched ? error : undefined,
       onChangeText: (text: string) => void formik.setFieldValue(name, text),
     };

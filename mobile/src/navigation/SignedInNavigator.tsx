@@ -1,4 +1,4 @@
-import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { createNativeStackNavigator, type NativeStackNavigationOptions } from '@react-navigation/native-stack';
 import type { User } from '@third-exit/core/api';
 import { ParkedGuard } from '../components/parked/ParkedGuard';
 import { useCurrentUser } from '../context/AuthContext';
@@ -22,6 +22,13 @@ import type { SignedInParamList } from './types';
 
 const Stack = createNativeStackNavigator<SignedInParamList>();
 
+const SCREEN_OPTIONS: NativeStackNavigationOptions = {
+  // A native header would lie outside ParkedGuard, so screens draw their own.
+  headerShown: false,
+  // iOS 26 swipes back from anywhere by default, which conflicts with maps and sliders.
+  fullScreenGestureEnabled: false,
+};
+
 function getInitialRouteName(user: User): keyof SignedInParamList {
   if (user.role === null) return 'RoleSetup';
   return user.town === null ? 'TownSetup' : 'Home';
@@ -36,8 +43,7 @@ export function SignedInNavigator() {
     <ThemedNavigationContainer>
       <Stack.Navigator
         initialRouteName={initialRouteName}
-        // A native header would lie outside ParkedGuard, so screens draw their own.
-        screenOptions={{ headerShown: false }}
+        screenOptions={SCREEN_OPTIONS}
         screenLayout={({ route, children }) =>
           route.name === 'Drive' ? children : <ParkedGuard>{children}</ParkedGuard>
         }

@@ -51,11 +51,7 @@ export function SignInScreen({ navigation }: SignedOutScreenProps<'SignIn'>) {
       <Column gap={SPACING.small} style={styles.actions}>
         <Button label="Sign in" isLoading={form.isSubmitting} onPress={form.submitForm} />
         {signedOutState?.canUnlock && <UnlockButton />}
-        <Button
-          label="New here? Register"
-          variant="secondary"
-          onPress={() => navigation.navigate('Register', { phone })}
-        />
+        <Button label="Register" variant="secondary" onPress={() => navigation.navigate('Register', { phone })} />
         <Button
           label="Forgot password"
           variant="link"

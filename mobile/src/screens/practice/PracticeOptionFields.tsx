@@ -1,6 +1,7 @@
-import { AVOID_OPTIONS, type AvoidOption, MAX_DISTANCE_KM, MIN_DISTANCE_KM, SKILLS } from '@third-exit/core/api';
-import { AVOID_LABELS, SKILL_LABELS } from '@third-exit/core/practice';
-import { AppText, Checkbox, ChoiceChips, Column, SliderField, TextField } from '../../components/ui';
+import { MAX_DISTANCE_KM, MIN_DISTANCE_KM, SKILLS } from '@third-exit/core/api';
+import { SKILL_LABELS } from '@third-exit/core/practice';
+import { AvoidOptions } from '../../components/route/AvoidOptions';
+import { AppText, ChoiceChips, Column, SliderField, TextField } from '../../components/ui';
 import { useCurrentUser } from '../../context/AuthContext';
 import type { SchemaForm } from '../../hooks/useSchemaForm';
 import { SPACING } from '../../theme';
@@ -12,10 +13,6 @@ const SKILL_OPTIONS = SKILLS.map((skill) => ({ value: skill, label: SKILL_LABELS
 export function PracticeOptionFields({ form }: { form: SchemaForm<PracticeFormValues> }) {
   const { town } = useCurrentUser();
   const { skill, distanceKm, avoid, isStartingHere } = form.values;
-
-  function setAvoided(option: AvoidOption, isAvoided: boolean) {
-    void form.setFieldValue('avoid', isAvoided ? [...avoid, option] : avoid.filter((other) => other !== option));
-  }
 
   return (
     <>
@@ -52,16 +49,7 @@ export function PracticeOptionFields({ form }: { form: SchemaForm<PracticeFormVa
       />
       <Column gap={SPACING.tiny}>
         <AppText variant="captionStrong">Avoid</AppText>
-        {AVOID_OPTIONS.map((option) => (
-          <Checkbox
-            key={option}
-            label={AVOID_LABELS[option]}
-            description={option === 'motorways' ? "A learner permit doesn't allow them." : undefined}
-            isDisabled={option === 'motorways'}
-            isChecked={avoid.includes(option)}
-            onChange={(isChecked) => setAvoided(option, isChecked)}
-          />
-        ))}
+        <AvoidOptions value={avoid} onChange={(value) => form.setFieldValue('avoid', value)} />
       </Column>
     </>
   );

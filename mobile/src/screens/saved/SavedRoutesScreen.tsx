@@ -1,9 +1,9 @@
 import type { SavedRoute } from '@third-exit/core/api';
 import { useState } from 'react';
+import { DeleteRouteSheet } from '../../components/route/DeleteRouteSheet';
 import { RouteCard, RouteCardSkeleton } from '../../components/route/RouteCard';
 import {
   Button,
-  ConfirmSheet,
   EmptyState,
   ErrorBanner,
   IconButton,
@@ -23,6 +23,7 @@ export function SavedRoutesScreen({ navigation }: ScreenProps<'SavedRoutes'>) {
   const savedRoutes = useSavedRoutes();
   const removal = useSetRouteSaved();
   const [routeToDelete, setRouteToDelete] = useState<SavedRoute | null>(null);
+  const closeSheet = () => setRouteToDelete(null);
 
   function requestRemoval(route: SavedRoute) {
     // A private route exists only in this list, so removing it deletes it.
@@ -80,24 +81,7 @@ export function SavedRoutesScreen({ navigation }: ScreenProps<'SavedRoutes'>) {
         }
         errorTitle="Couldn't load saved routes"
       />
-      {routeToDelete && <DeleteRouteSheet route={routeToDelete} onClose={() => setRouteToDelete(null)} />}
+      {routeToDelete && <DeleteRouteSheet route={routeToDelete} onDeleted={closeSheet} onCancel={closeSheet} />}
     </Screen>
-  );
-}
-
-function DeleteRouteSheet({ route, onClose }: { route: SavedRoute; onClose: () => void }) {
-  const deletion = useSetRouteSaved();
-  return (
-    <ConfirmSheet
-      isVisible
-      title="Delete this route?"
-      message={`“${route.title}” was built just for you, so it will be gone for good. Your history of it stays.`}
-      confirmLabel="Delete route"
-      isDestructive
-      isLoading={deletion.isPending}
-      error={deletion.error}
-      onConfirm={() => deletion.mutate({ route, isSaved: false }, { onSuccess: onClose })}
-      onCancel={onClose}
-    />
   );
 }

@@ -1,0 +1,88 @@
+import { screen } from '@testing-library/react-native';
+import { HISTORY_PAGE_SIZE } from '@third-exit/core/api';
+import { getStoredSession } from '../../src/services/sessions/sessionStorage';
+import { createCompanionLink, createRoute, createSession, createUser } from '../support/fixtures';
+import { createSignedInPhone, fillField, pressButton, renderApp } from '../support/renderApp';
+import { createErrorReply } from '../support/stubApi';
+
+const learner = createUser();
+
+async function openHistory(historyReply: object) {
+  const phone = await createSignedInPhone({ user: learner });
+  phone.api.setReply('GET /history', historyReply);
+  phone.api.setReply('POST /sessions', createErrorReply(503, 'service_unavailable'));
+  await renderApp(phone);
+  await pressButton('History');
+  return phone;
+}
+
+it("acceptance check 11: lists the learner's sessions for a companion who linked with a code", async () => {
+  const phone = await createSignedInPhone({ user: createUser({ role: 'companion', displayName: 'Test Companion' }) });
+  const link = createCompanionLink(learner, phone.user);
+  phone.api.setReply('POST /companion-links', () => {
+    phone.api.setReply('GET /companion-links', [link]);
+    phone.api.setReply('GET /history', [createSession(learner)]);
+    return link;
+  });
+  await renderApp(phone);
+  await pressButton('Settings');
+  await pressButton('Link with a learner');
+  await fillField("Learner's link code", learner.linkCode);
+  await pressButton('Link');
+  await screen.findByText('Test Learner');
+
+  await pressButton('Back');
+  await pressButton('History');
+
+  expect(await screen.findByRole('button', { name: /City loop/ })).toHaveTextContent(/Test Learner/);
+});
+
+it.each([
+  ['drive', /Today.*Real drive.*75%/],
+  ['simulation', /Today.*Simulated.*75%/],
+] as const)('shows the date, kind and completion of a %s', async (mode, expectedText) => {
+  await openHistory([
+    createSession(learner, { mode, startedAt: new Date().toISOString(), pointsPassed: 3, pointsTotal: 4 }),
+  ]);
+
+  expect(await screen.findByRole('button', { name: /City loop/ })).toHaveTextContent(expectedText);
+});
+
+it('lists a session once, with its latest progress, while its upload is pending', async () => {
+  const session = { ...createSession(learner, { pointsPassed: 4 }), routeId: createRoute().id };
+  await getStoredSession(session.id).write(session);
+
+  await openHistory([{ ...session, pointsPassed: 1 }, createSession(learner, { routeTitle: 'Harbour loop' })]);
+  await screen.findByText('Harbour loop');
+
+  expect(screen.getByRole('button', { name: /City loop/ })).toHaveTextContent(/Not uploaded yet.*100%/);
+});
+
+it('lists a session whose route was removed, with nothing to open', async () => {
+  await openHistory([createSession(learner, { routeId: null })]);
+
+  expect(await screen.findByText(/Route removed/)).toBeVisible();
+  expect(screen.queryByRole('button', { name: /City loop/ })).toBeNull();
+});
+
+it('requests the next page before the oldest session of a full page', async () => {
+  const firstPage = Array.from({ length: HISTORY_PAGE_SIZE }, (_, index) =>
+    createSession(learner, { startedAt: new Date(Date.UTC(2026, 2, 31 - index)).toISOString() }),
+  );
+  const phone = await openHistory(firstPage);
+  await screen.findByText('Show older');
+  phone.api.setReply('GET /history', []);
+
+  await pressButton('Show older');
+
+  expect(phone.api.getRequests('GET /history').map((request) => request.query)).toEqual([
+    {},
+    { before: firstPage.at(-1)?.startedAt },
+  ]);
+});
+
+it('says what to do when there are no sessions', async () => {
+  await openHistory([]);
+
+  expect(await screen.findByText(/Drive or simulate a route/)).toBeVisible();
+});
