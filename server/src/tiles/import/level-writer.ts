@@ -1,0 +1,88 @@
+import { clipPolygon } from 'lineclip';
+import simplify from 'simplify-js';
+import { LEVEL_MAX_ZOOMS, writeDetailLevel } from '../features/detail-levels';
+import { FeatureWriter } from '../features/feature-store';
+import { getBox, getRingArea, padBox, type Box, type Point } from '../features/geometry';
+import {
+  getUnitsPerPixel,
+  type AreaKind,
+  type LabelKind,
+  type LineKind,
+  type RoadKind,
+  type ShapeKind,
+  type TileFeature,
+} from '../features/tile-feature';
+
+const SIMPLIFICATION_TOLERANCE_PX = 0.4;
+const MIN_RING_AREA_PX = 4;
+/** A larger area is divided, so that a tile on the coast does not read the whole coastline. */
+const MAX_AREA_VERTEX_COUNT = 4000;
+/** The pieces of a divided area overlap, because antialiasing would show a seam between edges that only touch. */
+const PIECE_OVERLAP_PX = 2;
+
+/** Adds each feature to every detail level that shows it. */
+export class LevelWriter {
+  /** Ordered from the most to the least detailed, so that each level simplifies the result of the one before. */
+  private readonly levels = LEVEL_MAX_ZOOMS.map((maxZoom, index) => ({
+    maxZoom,
+    unitsPerPixel: getUnitsPerPixel(maxZoom),
+    pieceOverlap: PIECE_OVERLAP_PX * getUnitsPerPixel((LEVEL_MAX_ZOOMS[index - 1] ?? 0) + 1),
+    shapes: new FeatureWriter<ShapeKind>(),
+    labels: new FeatureWriter<LabelKind>(),
+  })).reverse();
+
+  addArea(kind: AreaKind, sourceRings: Point[][], minZoom: number): void {
+    let rings = sourceRings;
+    for (const { maxZoom, unitsPerPixel, pieceOverlap, shapes } of this.levels) {
+      if (maxZoom < minZoom) return;
+      rings = simplifyParts(rings, unitsPerPixel).filter(
+        (ring) => getRingArea(ring) >= MIN_RING_AREA_PX * unitsPerPixel ** 2,
+      );
+      for (const parts of divideArea(rings, pieceOverlap)) shapes.addFeature({ kind, parts }, minZoom);
+    }
+  }
+
+  addLine(feature: TileFeature<LineKind | RoadKind>, minZoom: number): void {
+    for (const { maxZoom, unitsPerPixel, shapes } of this.levels) {
+      if (maxZoom >= minZoom)
+        shapes.addFeature({ ...feature, parts: simplifyParts(feature.parts, unitsPerPixel) }, minZoom);
+    }
+  }
+
+  addLabel(feature: TileFeature<LabelKind>, minZoom: number): void {
+    for (const { maxZoom, unitsPerPixel, labels } of this.levels) {
+      if (maxZoom >= minZoom)
+        labels.addFeature({ ...feature, parts: simplifyParts(feature.parts, unitsPerPixel) }, minZoom);
+    }
+  }
+
+  async writeFiles(importDirectory: string): Promise<void> {
+    for (const { maxZoom, shapes, labels } of this.levels.splice(0)) {
+      await writeDetailLevel(importDirectory, { maxZoom, shapes: shapes.toArrays(), labels: labels.toArrays() });
+    }
+  }
+}
+
+function simplifyParts(parts: Point[][], unitsPerPixel: number): Point[][] {
+  return parts.map((points) => simplify(points, SIMPLIFICATION_TOLERANCE_PX * unitsPerPixel, true));
+}
+
+/** Halves an area across its longer side until each piece is small. */
+function divideArea(rings: Point[][], overlap: number): Point[][][] {
+  if (rings.length === 0) return [];
+  if (rings.reduce((count, ring) => count + ring.length, 0) <= MAX_AREA_VERTEX_COUNT) return [rings];
+  const [minX, minY, maxX, maxY] = getBox(rings);
+  const [width, height] = [maxX - minX, maxY - minY];
+  if (Math.max(width, height) < 8 * overlap) return [rings];
+  const [middleX, middleY] = [minX + width / 2, minY + height / 2];
+  const firstHalf: Box = width > height ? [minX, minY, middleX, maxY] : [minX, minY, maxX, middleY];
+  const secondHalf: Box = width > height ? [middleX, minY, maxX, maxY] : [minX, middleY, maxX, maxY];
+  return [firstHalf, secondHalf].flatMap((half) => divideArea(clipRings(rings, padBox(half, overlap)), overlap));
+}
+
+function clipRings(rings: Point[][], box: Box): Point[][] {
+  return rings
+    .map((ring) => ring.map(({ x, y }): [number, number] => [x, y]))
+    .map((positions) => clipPolygon(positions, box).map(([x, y]) => ({ x, y })))
+    .filter((ring) => getRingArea(ring) > 0);
+}

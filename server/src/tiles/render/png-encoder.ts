@@ -1,0 +1,25 @@
+import { TILE_SIZE_PX } from '@third-exit/core/geo';
+import { encode } from 'fast-png';
+import { findNearestColourIndex, type Rgb } from './palette';
+
+const RGB_COLOUR_COUNT = 2 ** 24;
+const RGBA_CHANNEL_COUNT = 4;
+
+/** Returns a function that encodes the RGBA pixels of a tile as an 8-bit PNG with `palette`. */
+export function createPngEncoder(palette: Rgb[]): (pixels: Uint8Array) => Uint8Array {
+  /** Holds the palette index plus 1 of each colour seen so far, and 0 for the others. */
+  const lookupTable = new Uint8Array(RGB_COLOUR_COUNT);
+
+  return (pixels) => {
+    const data = new Uint8Array(TILE_SIZE_PX * TILE_SIZE_PX);
+    for (let pixelIndex = 0; pixelIndex < data.length; pixelIndex += 1) {
+      const red = pixels[pixelIndex * RGBA_CHANNEL_COUNT]!;
+      const green = pixels[pixelIndex * RGBA_CHANNEL_COUNT + 1]!;
+      const blue = pixels[pixelIndex * RGBA_CHANNEL_COUNT + 2]!;
+      const key = (red << 16) | (green << 8) | blue;
+      lookupTable[key] ||= findNearestColourIndex(palette, [red, green, blue]) + 1;
+      data[pixelIndex] = lookupTable[key] - 1;
+    }
+    return encode({ width: TILE_SIZE_PX, height: TILE_SIZE_PX, channels: 1, data, palette }, { zlib: { level: 6 } });
+  };
+}

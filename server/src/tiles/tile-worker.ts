@@ -1,0 +1,1 @@
+export { createTileRenderer as createTaskHandler } from './render/tile-renderer';
