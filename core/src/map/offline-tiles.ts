@@ -1,17 +1,22 @@
 import type { TileStyle } from '../api';
-import { createPath, decodePolyline, getBoundsAround, getCoordinateAt, projectToWorld } from '../geo';
+import { createPath, decodePolyline, getBoundsAround, getCoordinateAt, projectToWorld, type Path } from '../geo';
 import { fitCamera } from './camera-fit';
 import { expandRect, getBoundingRect, listGridCells } from './plane';
 import { getTileKey, listVisibleTiles, MAX_TILE_ZOOM_BY_STYLE, type StyledTile } from './tiles';
 
-const SAMPLE_INTERVAL_M = 80;
 export const THUMBNAIL_HEIGHT_PT = 168;
 /** Typical sizes of the views that show a whole route. */
 const THUMBNAIL_SIZE = { width: 400, height: THUMBNAIL_HEIGHT_PT };
 const PREVIEW_SIZE = { width: 430, height: 330 };
 
+interface Corridor {
+  style: TileStyle;
+  z: number;
+  radiusM: number;
+}
+
 /** The tiles within `radiusM` of the route are stored at level `z`. A view scales them up to fill the other levels. */
-const CORRIDORS: { style: TileStyle; z: number; radiusM: number }[] = [
+const CORRIDORS: Corridor[] = [
   { style: 'drive', z: 14, radiusM: 600 },
   { style: 'drive', z: MAX_TILE_ZOOM_BY_STYLE.drive, radiusM: 150 },
   { style: 'preview', z: 12, radiusM: 1500 },
@@ -24,20 +29,20 @@ const CORRIDORS: { style: TileStyle; z: number; radiusM: number }[] = [
 /** Returns the tiles that Preview, Simulation and Drive need for a route without a network, in download order. */
 export function listOfflineTiles(geometry: string): StyledTile[] {
   const path = createPath(decodePolyline(geometry));
-  const sampleCount = Math.ceil(path.lengthM / SAMPLE_INTERVAL_M) + 1;
-  const samples = Array.from({ length: sampleCount }, (_, index) =>
-    projectToWorld(getCoordinateAt(path, index * SAMPLE_INTERVAL_M)),
-  );
-  const { west, east } = getBoundsAround(path.coordinates[0]!, 0.5);
-  const worldUnitsPerM = (east - west) / 360;
+  const positions = path.coordinates.map(projectToWorld);
+  const tiles = [
+    ...[THUMBNAIL_SIZE, PREVIEW_SIZE].flatMap((size) => listVisibleTiles('preview', fitCamera(positions, size), size)),
+    ...CORRIDORS.flatMap((corridor) => listCorridorTiles(path, corridor)),
+  ];
+  return [...new Map(tiles.map((tile) => [getTileKey(tile), tile])).values()];
+}
 
-  const overviewTiles = [THUMBNAIL_SIZE, PREVIEW_SIZE].flatMap((size) =>
-    listVisibleTiles('preview', fitCamera(samples, size), size),
-  );
-  const corridorTiles = CORRIDORS.flatMap(({ style, z, radiusM }) =>
-    samples
-      .flatMap((sample) => listGridCells(expandRect(getBoundingRect([sample]), radiusM * worldUnitsPerM), 2 ** -z))
-      .map(({ x, y }) => ({ style, z, x, y })),
-  );
-  return [...new Map([...overviewTiles, ...corridorTiles].map((tile) => [getTileKey(tile), tile])).values()];
+/** Returns the tiles that touch a square around each sample of the path. The result contains duplicates. */
+function listCorridorTiles(path: Path, { style, z, radiusM }: Corridor): StyledTile[] {
+  const { west, east } = getBoundsAround(path.coordinates[0]!, radiusM);
+  const worldRadius = (east - west) / 2 / 360;
+  const sampleCount = Math.ceil(path.lengthM / radiusM) + 1;
+  return Array.from({ length: sampleCount }, (_, index) => projectToWorld(getCoordinateAt(path, index * radiusM)))
+    .flatMap((sample) => listGridCells(expandRect(getBoundingRect([sample]), worldRadius), 2 ** -z))
+    .map(({ x, y }) => ({ style, z, x, y }));
 }

@@ -20,7 +20,7 @@ export function useOfflineRoute(route: Route): { status: OfflineStatus; retryDow
   const download = useSyncExternalStore(tileDownloader.subscribe, () => tileDownloader.getStatus(route.id));
   // With a map version, the downloader makes this check itself.
   const hasStoredTiles = useMemo(
-    () => !mapVersion && hasCompletePack(tileStore, route),
+    () => mapVersion === null && hasCompletePack(tileStore, route),
     [mapVersion, tileStore, route],
   );
 

@@ -1,4 +1,4 @@
-import { TILE_SIZE_PT, type WorldPoint } from '@third-exit/core/geo';
+import { MAX_TILE_ZOOM, TILE_SIZE_PT, type WorldPoint } from '@third-exit/core/geo';
 import { getTileKey, scalePoint, type StyledTile } from '@third-exit/core/map';
 import { memo, useMemo, useState } from 'react';
 import { Image } from 'react-native';
@@ -17,17 +17,21 @@ interface TileLayerProps {
 
 export function TileLayer({ tiles, routeId, origin }: TileLayerProps) {
   const images = useTileImages(useTilesWithPreviousLevel(tiles), routeId);
-  return images.map((image) => <Tile key={getTileKey(image.tile)} image={image} origin={origin} />);
+  // The requested level is drawn last, over the others in order of detail.
+  const getDrawingOrder = ({ tile }: TileImage) => (tile.z === tiles[0]?.z ? MAX_TILE_ZOOM + 1 : tile.z);
+  return [...images]
+    .sort((first, second) => getDrawingOrder(first) - getDrawingOrder(second))
+    .map((image) => <Tile key={getTileKey(image.tile)} image={image} origin={origin} />);
 }
 
 /** Keeps the previous level underneath while the next one loads. The result changes only when the set of tiles does. */
 function useTilesWithPreviousLevel(tiles: readonly StyledTile[]): StyledTile[] {
-  const [levels, setLevels] = useState({ previous: [] as readonly StyledTile[], current: tiles });
-  if (tiles.map(getTileKey).join() !== levels.current.map(getTileKey).join()) {
-    const isSameLevel = tiles[0]?.z === levels.current[0]?.z;
-    setLevels({ previous: isSameLevel ? levels.previous : levels.current, current: tiles });
+  const [levels, setLevels] = useState({ previous: [] as readonly StyledTile[], latest: tiles });
+  if (tiles.map(getTileKey).join() !== levels.latest.map(getTileKey).join()) {
+    const isSameLevel = tiles[0]?.z === levels.latest[0]?.z;
+    setLevels({ previous: isSameLevel ? levels.previous : levels.latest, latest: tiles });
   }
-  return useMemo(() => [...levels.previous, ...levels.current], [levels]);
+  return useMemo(() => [...levels.previous, ...levels.latest], [levels]);
 }
 
 const Tile = memo(function Tile({ image: { tile, uri }, origin }: { image: TileImage; origin: WorldPoint }) {

@@ -1,4 +1,4 @@
-import { getParentTile, getTileKey, MIN_CAMERA_ZOOM, type StyledTile } from '@third-exit/core/map';
+import { getParentTile, getTileKey, type StyledTile } from '@third-exit/core/map';
 import { useMemo } from 'react';
 import { useMapVersion } from '../../hooks/queries/useMapVersion';
 import { useAdapters } from '../../platform/adapters';
@@ -13,7 +13,7 @@ export interface TileImage {
 }
 
 /**
- * Returns the images that cover `tiles`, in drawing order. A tile that is not stored loads from the server when it is
+ * Returns the images that cover `tiles`. A tile that is not stored loads from the server when it is
  * reachable, over the nearest stored tile of a lower level.
  */
 export function useTileImages(tiles: readonly StyledTile[], routeId: string | undefined): TileImage[] {
@@ -28,27 +28,18 @@ export function useTileImages(tiles: readonly StyledTile[], routeId: string | un
     }
     const packs = listPackIds().map((packId) => ({ packId, tileKeys: new Set(tileStore.listTileKeys(packId)) }));
 
-    function findStoredImage(tile: StyledTile): TileImage | null {
+    function findStoredImage(tile: StyledTile, minZ: number): TileImage | null {
       const tileKey = getTileKey(tile);
       const pack = packs.find(({ tileKeys }) => tileKeys.has(tileKey));
       if (pack) return { tile, uri: tileStore.getTileUri(pack.packId, tileKey) };
-      return tile.z > MIN_CAMERA_ZOOM ? findStoredImage(getParentTile(tile)) : null;
+      return tile.z > minZ ? findStoredImage(getParentTile(tile), minZ) : null;
     }
 
-    const storedImages = tiles.flatMap((tile) => {
-      const image = findStoredImage(tile);
-      return image && tile.z - image.tile.z <= MAX_UPSCALE_LEVEL_COUNT ? [image] : [];
-    });
     const images = new Map<string, TileImage>();
-    for (const image of storedImages.sort((first, second) => first.tile.z - second.tile.z)) {
-      images.set(getTileKey(image.tile), image);
-    }
     for (const tile of tiles) {
-      const tileKey = getTileKey(tile);
-      const uri = images.get(tileKey)?.uri ?? (mapVersion && getTileUrl(apiUrl, mapVersion, tile));
-      // A Map iterates in insertion order, so inserting again moves the tile above the scaled-up ones.
-      images.delete(tileKey);
-      if (uri) images.set(tileKey, { tile, uri });
+      if (mapVersion) images.set(getTileKey(tile), { tile, uri: getTileUrl(apiUrl, mapVersion, tile) });
+      const storedImage = findStoredImage(tile, tile.z - MAX_UPSCALE_LEVEL_COUNT);
+      if (storedImage) images.set(getTileKey(storedImage.tile), storedImage);
     }
     return [...images.values()];
   }, [apiUrl, mapVersion, routeId, tileStore, tiles]);

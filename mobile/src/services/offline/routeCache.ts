@@ -8,6 +8,7 @@ import {
   type RouteSummary,
   type SavedRoute,
 } from '@third-exit/core/api';
+import { decodePolyline } from '@third-exit/core/geo';
 import { z } from 'zod';
 import type { PlatformAdapters } from '../../platform/adapters';
 import { createStoredValue, getStoredKeys, type StoredValue } from '../storage/storedValue';
@@ -22,6 +23,7 @@ function createUserValue<Value>(key: string, schema: z.ZodType<Value>): StoredVa
   return createStoredValue({ scope: 'user', key, version: 1, schema });
 }
 
+const drawableRouteSchema = routeSchema.refine(({ geometry }) => decodePolyline(geometry).length >= 2);
 const indexEntrySchema = z.object({ routeId: idSchema, jsonLength: z.int(), tileBytes: z.int() });
 type IndexEntry = z.infer<typeof indexEntrySchema>;
 
@@ -32,7 +34,7 @@ const storedTownRoutes = createUserValue(
   'townRoutes',
   z.object({ townId: townIdSchema, routes: routeSummarySchema.array() }),
 );
-const getStoredRoute = (routeId: string) => createUserValue(`${ROUTE_KEY_PREFIX}${routeId}`, routeSchema);
+const getStoredRoute = (routeId: string) => createUserValue(`${ROUTE_KEY_PREFIX}${routeId}`, drawableRouteSchema);
 
 export type RouteCache = ReturnType<typeof createRouteCache>;
 
