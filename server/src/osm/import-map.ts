@@ -2,6 +2,7 @@ import { randomBytes } from 'node:crypto';
 import { mkdir, readdir, rm } from 'node:fs/promises';
 import path from 'node:path';
 import { getImportDirectory, writeManifest } from '../map-data/map-files';
+import { createTileFeatureBuilder } from '../tiles/tile-feature-builder';
 import { ElementReader, type ProgressListener } from './element-reader';
 import type { OsmSource } from './osm-elements';
 import { createPlaceBuilder } from './place-builder';
@@ -36,6 +37,7 @@ async function buildLayers(source: OsmSource, outputDirectory: string, onProgres
   const builders = {
     'road graph': new RoadGraphBuilder(reader),
     'place index': createPlaceBuilder(reader),
+    'tile features': createTileFeatureBuilder(reader),
   };
   await reader.readElements(Object.values(builders));
   for (const [layerName, builder] of Object.entries(builders)) {
