@@ -1,0 +1,61 @@
+import { readdirSync, readFileSync } from 'node:fs';
+import { join } from 'node:path';
+import { createTemporaryDirectory, MOBILE_DIRECTORY, runExpoTool } from './projectCopy';
+
+const API_URL = 'https://api.example.com';
+
+function exportBundles(apiUrl: string | undefined) {
+  const outputDirectory = createTemporaryDirectory();
+  // The Hermes compiler has no build for Linux on Arm, and the assertions need the bundle as text.
+  const args = [
+    'export',
+    '-p',
+    'ios',
+    '-p',
+    'android',
+    '--source-maps',
+    '--no-bytecode',
+    '--output-dir',
+    outputDirectory,
+  ];
+  runExpoTool('cli', args, MOBILE_DIRECTORY, { EXPO_PUBLIC_API_URL: apiUrl });
+  return outputDirectory;
+}
+
+it.each([undefined, 'http://api.example.com', 'https://'])('fails when EXPO_PUBLIC_API_URL is %s', (apiUrl) => {
+  expect(() => exportBundles(apiUrl)).toThrow('A release build needs EXPO_PUBLIC_API_URL to be an https:// address');
+});
+
+describe('the exported bundles', () => {
+  let outputDirectory: string;
+  beforeAll(() => {
+    outputDirectory = exportBundles(API_URL);
+  });
+
+  describe.each(['ios', 'android'])('%s', (platform) => {
+    function readOutput(extension: string) {
+      const directory = join(outputDirectory, '_expo/static/js', platform);
+      const fileNames = readdirSync(directory).filter((name) => name.endsWith(extension));
+      return fileNames.map((name) => readFileSync(join(directory, name), 'utf8'));
+    }
+
+    function listProjectSources() {
+      const sources: string[] = readOutput('.map').flatMap((text) => JSON.parse(text).sources);
+      return sources.filter((source) => source.startsWith('/') && !source.includes('/node_modules/'));
+    }
+
+    it('contains project code only from mobile/src, core/src and the production entry', () => {
+      const shippedPathPattern = /^\/(mobile\/(index\.ts$|src\/|assets\/)|core\/src\/)/;
+
+      expect(listProjectSources().filter((source) => !shippedPathPattern.test(source))).toEqual([]);
+    });
+
+    it('contains the native adapters', () => {
+      expect(listProjectSources()).toContain('/mobile/src/platform/native/nativeSpeech.ts');
+    });
+
+    it('contains the API address', () => {
+      expect(readOutput('.js').some((code) => code.includes(API_URL))).toBe(true);
+    });
+  });
+});
