@@ -2,14 +2,16 @@ import { createLogger } from '@third-exit/server/logger';
 import { BUNDLED_TOWNS } from '@third-exit/server/places/bundled-towns';
 import type { SmsSender } from '@third-exit/server/sms/sms-sender';
 import { startServer } from '@third-exit/server/start-server';
+import cors from 'cors';
 import type { Pool } from 'pg';
-import { BROWSER_ACCESS_MIDDLEWARE } from './browser-access';
 import { consoleSmsSender } from './console-sms-sender';
 import { selectSeedTown } from './seed-town';
 import { prepareDatabase } from './prepare-database';
 import { prepareMap } from './prepare-map';
 import { seedRoutes } from './seed-routes';
 import { seedUsers } from './seed-users';
+
+const PREFLIGHT_MAX_AGE_S = 600;
 
 export interface DevServerOptions {
   databaseUrl: string;
@@ -45,7 +47,8 @@ export async function startDevServer(options: DevServerOptions): Promise<DevServ
     smsSender,
     authSecret: 'development-only-secret',
     trustProxyHops: 0,
-    middleware: BROWSER_ACCESS_MIDDLEWARE,
+    // The browser preview has its own origin. A phone needs no CORS headers.
+    middleware: [cors({ maxAge: PREFLIGHT_MAX_AGE_S })],
   });
 
   try {

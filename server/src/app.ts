@@ -25,8 +25,9 @@ export function createApp(dependencies: AppDependencies): Express {
   const app = express();
   app.set('trust proxy', dependencies.trustProxyHops);
   app.use(createRequestLogger(logger), helmet(), ...dependencies.middleware);
-  app.use(createRateLimiter('requestsPerAddress'));
+  // Tiles have no rate limit, because the iOS map would cache the body of a 429 as a tile. The render queue is bounded.
   app.use('/tiles', dependencies.tileRouter, rejectUnknownEndpoint);
+  app.use(createRateLimiter('requestsPerAddress'));
 
   // The phone's HTTP cache must not keep one user's responses for the next user.
   app.use((_request, response, next) => {

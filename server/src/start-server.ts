@@ -40,7 +40,7 @@ export async function startServer(options: ServerOptions): Promise<RunningServer
 
     const routeBuilder = createRouteBuilder(mapData);
     closeActions.push(() => routeBuilder.close());
-    const tileService = await createTileService(mapData);
+    const tileService = await createTileService(mapData, settings.logger);
     closeActions.push(() => tileService.close());
     const geocoder = createGeocoder(towns, mapData);
     const dependencies = { ...settings, pool, routeBuilder, geocoder, tileRouter: tileService.router };
