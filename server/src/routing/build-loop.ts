@@ -1,7 +1,7 @@
 import type { RoadGraph } from './graph/road-graph';
 import { findLoop } from './loop/find-loop';
-import { MAX_START_DISTANCE_M } from './loop/loop-starts';
 import { getLoopWaypoints } from './loop/loop-waypoints';
+import { MAX_START_DISTANCE_M } from './loop/search-scope';
 import type { LoopRequest, RouteBuildResult } from './route-builder';
 import { findRouteSkills } from './route-skills';
 

@@ -9,7 +9,7 @@ import type { LoopSearch } from './loop-search';
 import { growSearchTree, type SearchTree } from './search-tree';
 
 const MAX_OVERLAP_CHECK_COUNT = 400;
-const MAX_EVALUATION_COUNT = 6;
+const MAX_EVALUATION_COUNT = 16;
 /** Applies while no legal loop is known. */
 const MAX_INITIAL_EVALUATION_COUNT = 60;
 const BAN_COST = 500;
@@ -81,9 +81,8 @@ function findJoins(
       const backward = backwardTree.labelsByLinkIndex[transition.to.index];
       // Along a transition of the backward tree, the join one link earlier is the same loop.
       if (!backward || transition === treeTransition) continue;
-      const join = { forward, transition, backward };
-      const score = getScore(search, ends, getJoinTotals(join));
-      if (score < maxScore) joins.push(join, score);
+      const score = getScore(search, ends, sumTotals(forward, transition, backward));
+      if (score < maxScore) joins.push({ forward, transition, backward }, score);
     }
   }
   return joins;
@@ -95,7 +94,7 @@ function rankByOverlap(search: LoopSearch, { ends, head, tails }: OpenLoop, join
   const rankedJoins = new FlatQueue<Join>();
   while (joins.length > 0 && rankedJoins.length < MAX_OVERLAP_CHECK_COUNT) {
     const join = joins.pop()!;
-    const totals = getJoinTotals(join);
+    const totals = sumTotals(join.forward, join.transition, join.backward);
     usedRoads.clear();
     for (let label = join.forward; label !== head; label = label.parent!) usedRoads.add(label.link);
     for (let label = join.backward; label.parent && label !== tails[0]; label = label.parent) {
@@ -108,12 +107,12 @@ function rankByOverlap(search: LoopSearch, { ends, head, tails }: OpenLoop, join
   return rankedJoins;
 }
 
-function getJoinTotals({ forward, transition, backward }: Join): LoopTotals {
+function sumTotals(forward: LinkLabel, transition: Transition, backward: LinkLabel): LoopTotals {
   return {
     lengthM: forward.lengthM + backward.lengthM,
     penalty: forward.penalty + transition.penalty + backward.penalty,
     featureAmount: forward.featureAmount + (transition.isFeature ? POINT_FEATURE_AMOUNT : 0) + backward.featureAmount,
-    sweptAreaHa: forward.sweptAreaHa + backward.sweptAreaHa,
+    sweptAreaM2: forward.sweptAreaM2 + backward.sweptAreaM2,
   };
 }
 

@@ -8,6 +8,10 @@ import type { LoopStart } from './loop-starts';
 /** The range of the share of a loop that one step replaces. */
 const MIN_SECTION_SHARE = 0.12;
 const MAX_SECTION_SHARE = 0.6;
+const MAX_CONSECUTIVE_FAILURE_COUNT = 5;
+const IMPROVEMENT_LABEL_COUNT = 18_000;
+/** The extra budget for a loop that is still improving and has not reached the requested length. */
+const GROWTH_LABEL_COUNT = 60_000;
 
 /** Returns the best loop that two search trees from `start` contain. It can be far shorter than requested. */
 export function createInitialLoop(search: LoopSearch, start: LoopStart): Loop | null {
@@ -22,17 +26,17 @@ export function createInitialLoop(search: LoopSearch, start: LoopStart): Loop | 
   });
 }
 
-export interface SearchBudget {
-  stepCount: number;
-  labelCount: number;
-}
-
-/** Replaces random sections of the loop with better ones until either limit of `budget` is reached. */
-export function improveLoop(search: LoopSearch, initialLoop: Loop, budget: SearchBudget): Loop {
-  const maxLabelCount = search.labelCount + budget.labelCount;
+/** Replaces random sections of the loop with better ones, until that stops helping or the budget is spent. */
+export function improveLoop(search: LoopSearch, initialLoop: Loop): Loop {
+  const maxLabelCount = search.labelCount + IMPROVEMENT_LABEL_COUNT;
   let loop = initialLoop;
-  for (let step = 0; step < budget.stepCount && search.labelCount < maxLabelCount; step += 1) {
-    loop = replaceSection(search, loop, search.random() * loop.lengthM);
+  let failureCount = 0;
+  while (failureCount < MAX_CONSECUTIVE_FAILURE_COUNT) {
+    const isStillGrowing = failureCount === 0 && getLengthError(search, loop.lengthM) > LENGTH_TOLERANCE;
+    if (search.labelCount >= maxLabelCount + (isStillGrowing ? GROWTH_LABEL_COUNT : 0)) break;
+    const nextLoop = replaceSection(search, loop, search.random() * loop.lengthM);
+    failureCount = nextLoop === loop ? failureCount + 1 : 0;
+    loop = nextLoop;
   }
   return loop;
 }

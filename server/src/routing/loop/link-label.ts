@@ -1,19 +1,20 @@
 import type { Link, Transition } from './loop-network';
 import type { LoopSearch } from './loop-search';
-import { FINISH_CLEARANCE_M, START_CLEARANCE_M } from './loop-starts';
+import { FINISH_CLEARANCE_M, START_CLEARANCE_M } from './start-clearance';
 
 export const REPEATED_ROAD_PENALTY_RATE = 4;
 /** The feature amount of one point, which makes amount per metre of loop equal to points per kilometre. */
 export const POINT_FEATURE_AMOUNT = 1000;
 /** The score that a point adds when it cannot be announced in time. It outweighs length, skill and repetition. */
-export const UNANNOUNCEABLE_POINT_SCORE = 1;
+const UNANNOUNCEABLE_POINT_SCORE = 3;
 
 /** Predicted points this close together are parts of one junction, such as the two halves of a divided road. */
 const MAX_JUNCTION_EXTENT_M = 20;
 const CHAINED_POINT_PENALTY = 120;
-/** A search cannot reward a feature with a negative cost, so it discounts the road after the feature instead. */
-const FEATURE_DISCOUNT_LENGTH_M = 400;
-const FEATURE_DISCOUNT_RATE = 0.6;
+/** Costs cannot be negative, so a feature earns credit that pays for up to this share of the road from there on. */
+const MAX_DISCOUNT_SHARE = 0.75;
+/** The share of the first feature's worth that each feature earns as credit. */
+const CREDIT_SHARE = 0.4;
 
 export type SearchDirection = 'forward' | 'backward';
 
@@ -27,13 +28,15 @@ export interface LinkLabel {
   cost: number;
   lengthM: number;
   penalty: number;
+  /** The number of points that cannot be announced in time. */
+  faultCount: number;
   featureAmount: number;
-  /** The signed area that the path sweeps around the requested start, in hectares. */
-  sweptAreaHa: number;
+  /** The signed area that the path sweeps around the requested start. */
+  sweptAreaM2: number;
   /** Distance since the last predicted point. */
   pointGapM: number;
-  /** Distance since the last point that practises the skill. */
-  featureGapM: number;
+  /** The discount that features have earned and that `cost` has not yet received. */
+  credit: number;
   /** The last point is too close to the one before it for a prompt of its own. */
   isChained: boolean;
 }
@@ -46,10 +49,11 @@ export function createRootLabel(link: Link): LinkLabel {
     cost: 0,
     lengthM: link.lengthM,
     penalty: link.penalty,
+    faultCount: 0,
     featureAmount: link.featureLengthM,
-    sweptAreaHa: getSweptAreaHa(link),
+    sweptAreaM2: getSweptAreaM2(link),
     pointGapM: link.lengthM,
-    featureGapM: FEATURE_DISCOUNT_LENGTH_M,
+    credit: 0,
     isChained: false,
   };
 }
@@ -63,32 +67,35 @@ export function extendLabel(
   isRepeated: boolean,
 ): LinkLabel {
   const link = direction === 'forward' ? transition.to : transition.from;
-  let { pointGapM, featureGapM, featureAmount, isChained } = parent;
+  let { pointGapM, featureAmount, credit, isChained } = parent;
   let penalty = transition.penalty + link.penalty;
+  let isFault = transition.isUnannounceable;
+  const faultPenalty = UNANNOUNCEABLE_POINT_SCORE * search.targetLengthM;
 
   if (transition.isPoint) {
+    const { minPointGapM, weight, saturationRate } = search.preference;
     const clearanceM = direction === 'forward' ? START_CLEARANCE_M : FINISH_CLEARANCE_M;
-    const faultPenalty = UNANNOUNCEABLE_POINT_SCORE * search.targetLengthM;
     if (parent.lengthM < clearanceM) penalty += Math.round(faultPenalty * (1 - parent.lengthM / clearanceM));
     if (pointGapM > MAX_JUNCTION_EXTENT_M) {
       const isTooClose = pointGapM < parent.link.minPromptGapM;
-      if (isTooClose) penalty += isChained ? faultPenalty : CHAINED_POINT_PENALTY;
+      if (isTooClose) penalty += CHAINED_POINT_PENALTY;
+      if (isTooClose && isChained) isFault = true;
       isChained = isTooClose;
     }
-    if (transition.isFeature && !isRepeated && pointGapM >= search.preference.minPointGapM) {
+    if (transition.isFeature && !isRepeated && pointGapM >= minPointGapM) {
       featureAmount += POINT_FEATURE_AMOUNT;
-      featureGapM = 0;
+      credit += Math.floor((CREDIT_SHARE * POINT_FEATURE_AMOUNT * weight) / saturationRate);
     }
     pointGapM = 0;
   }
 
+  if (isFault) penalty += faultPenalty;
   if (isRepeated) penalty += link.lengthM * REPEATED_ROAD_PENALTY_RATE;
   else featureAmount += link.featureLengthM;
-  const discountedLengthM = Math.max(
-    link.featureLengthM,
-    Math.min(link.lengthM, FEATURE_DISCOUNT_LENGTH_M - featureGapM),
+  const discount = Math.min(
+    credit + link.featureLengthM,
+    Math.floor((link.lengthM + link.penalty) * MAX_DISCOUNT_SHARE),
   );
-  const discount = Math.floor(discountedLengthM * FEATURE_DISCOUNT_RATE);
   return {
     link,
     parent,
@@ -96,15 +103,16 @@ export function extendLabel(
     cost: parent.cost + link.lengthM - discount + penalty + transition.banCost,
     lengthM: parent.lengthM + link.lengthM,
     penalty: parent.penalty + penalty,
+    faultCount: parent.faultCount + Number(isFault),
     featureAmount,
-    sweptAreaHa: parent.sweptAreaHa + getSweptAreaHa(link),
+    sweptAreaM2: parent.sweptAreaM2 + getSweptAreaM2(link),
     pointGapM: link.isRoundabout ? pointGapM : pointGapM + link.lengthM,
-    featureGapM: featureGapM + link.lengthM,
+    credit: Math.max(0, credit - discount),
     isChained,
   };
 }
 
-/** One term of the shoelace formula. */
-function getSweptAreaHa({ startEastM, startNorthM, endEastM, endNorthM }: Link): number {
-  return (startEastM * endNorthM - endEastM * startNorthM) / 20_000;
+/** One term of the shoelace formula. V8 stores an integer field without a separate allocation. */
+function getSweptAreaM2({ startEastM, startNorthM, endEastM, endNorthM }: Link): number {
+  return ((startEastM * endNorthM - endEastM * startNorthM) / 2) | 0;
 }

@@ -7,8 +7,6 @@ import { getPointPenalty, getRoadPenaltyRate, type SkillPreference } from './loo
 import { predictPoint } from './predict-point';
 import type { SearchArea } from './search-area';
 
-/** Bounds the time and memory of one request, whatever the size of the graph. */
-const MAX_LINK_COUNT = 9000;
 /** Keeps the polygon through the ends of a loop's links close to the loop's shape. */
 const MAX_LINK_LENGTH_M = 600;
 
@@ -18,6 +16,7 @@ export interface Link {
   /** The index of a link along the same road in the opposite direction, or `index` on a one-way road. */
   reverseIndex: number;
   edges: number[];
+  endNode: number;
   lengthM: number;
   penalty: number;
   /** The length on the type of road that the requested skill practises. */
@@ -39,6 +38,8 @@ export interface Transition {
   isPoint: boolean;
   /** The point is one that the requested skill practises. */
   isFeature: boolean;
+  /** A finished loop had a real point here that could not be announced in time. */
+  isUnannounceable: boolean;
   penalty: number;
   /** Steers searches away without changing scores. It grows each time that the turn completes a ban. */
   banCost: number;
@@ -76,7 +77,7 @@ export function createLoopNetwork(
     const distanceM = queue.peekValue()!;
     const from = queue.pop()!;
     const canGrow =
-      network.links.length < MAX_LINK_COUNT && area.isWithinReach(from.endEastM, from.endNorthM, distanceM);
+      network.links.length < area.maxLinkCount && area.isWithinReach(from.endEastM, from.endNorthM, distanceM);
     const lastEdge = from.edges[from.edges.length - 1]!;
     const node = graph.getEndNode(lastEdge);
     for (let armIndex = 0; armIndex < graph.getArmCount(node); armIndex += 1) {
@@ -146,6 +147,7 @@ function createLink(
     index,
     reverseIndex: index,
     edges,
+    endNode,
     lengthM: Math.round(lengthM),
     penalty: Math.round(penalty),
     featureLengthM: Math.round(featureLengthM),
@@ -162,12 +164,14 @@ function createLink(
 
 function addTransition(graph: RoadGraph, preference: SkillPreference, from: Link, to: Link): void {
   const point = predictPoint(graph, from.edges, to.edges[0]!);
+  const isFeature = point !== null && !point.isSharp && preference.isFeature(point);
   const transition = {
     from,
     to,
     isPoint: point !== null,
-    isFeature: point !== null && !point.isSharp && preference.isFeature?.(point) === true,
-    penalty: point ? getPointPenalty(point) : 0,
+    isFeature,
+    isUnannounceable: false,
+    penalty: point ? getPointPenalty(point, isFeature) : 0,
     banCost: 0,
   };
   from.outgoing.push(transition);

@@ -15,50 +15,70 @@ const LIVING_STREET_PENALTY_RATE = 1.5;
 const RURAL_LANE_PENALTY_RATE = 0.3;
 const HIGH_SPEED_PENALTY_RATE = 2;
 const HIGH_SPEED_LIMIT_KMH = 100;
-const TURN_PENALTY = 70;
-const ESTATE_TURN_PENALTY = 130;
+const POINT_PENALTY = 170;
+const ESTATE_POINT_PENALTY = 60;
 const SHARP_TURN_PENALTY = 400;
-const CROSSING_PENALTY = 25;
 
 /** How the search values the feature of a skill. */
 export interface SkillPreference {
   /** The type of road whose length counts as the feature. */
-  roadType?: RoadType;
-  isFeature?: (point: PredictedPoint) => boolean;
+  roadType: RoadType | null;
+  isFeature: (point: PredictedPoint) => boolean;
   /** A point counts only this far after the previous point, so that a zigzag earns nothing. */
   minPointGapM: number;
   /** The greatest reduction of the score. */
   weight: number;
   /** The feature amount per kilometre that earns half of `weight`. Further amounts earn less and less. */
   saturationRate: number;
+  /** Beyond this distance from the start, the loop keeps to through roads. */
+  residentialRadiusM: number;
 }
 
-const SKILL_PREFERENCES: Record<Skill, SkillPreference> = {
-  roundabouts: { isFeature: ({ kind }) => kind === 'roundabout', minPointGapM: 0, weight: 3, saturationRate: 2 },
-  junctions: {
-    isFeature: ({ kind, isInEstate }) => kind !== 'roundabout' && !isInEstate,
-    minPointGapM: 100,
-    weight: 2.4,
-    saturationRate: 4,
-  },
-  right_turns: {
-    isFeature: ({ kind, isInEstate }) => kind === 'right' && !isInEstate,
-    minPointGapM: 100,
-    weight: 2,
-    saturationRate: 2,
-  },
-  left_turns: {
-    isFeature: ({ kind, isInEstate }) => kind === 'left' && !isInEstate,
-    minPointGapM: 100,
-    weight: 2,
-    saturationRate: 2,
-  },
-  traffic_lights: { isFeature: ({ hasLights }) => hasLights, minPointGapM: 60, weight: 2, saturationRate: 2.5 },
-  dual_carriageways: { roadType: 'dual_carriageway', minPointGapM: 0, weight: 1.5, saturationRate: 0.6 },
-  country_roads: { roadType: 'country', minPointGapM: 0, weight: 2, saturationRate: 1 },
-  quiet_roads: { roadType: 'residential', minPointGapM: 0, weight: 2, saturationRate: 1 },
+const NO_SKILL_PREFERENCE: SkillPreference = {
+  roadType: null,
+  isFeature: () => false,
+  minPointGapM: 0,
+  weight: 0,
+  saturationRate: 1,
+  residentialRadiusM: 900,
 };
-const NO_SKILL_PREFERENCE: SkillPreference = { minPointGapM: 0, weight: 0, saturationRate: 1 };
+
+const TURN_PREFERENCE = {
+  ...NO_SKILL_PREFERENCE,
+  minPointGapM: 100,
+  weight: 3,
+  saturationRate: 2.5,
+  residentialRadiusM: 2000,
+};
+
+const SKILL_PREFERENCES: Record<Skill, SkillPreference> = {
+  roundabouts: {
+    ...NO_SKILL_PREFERENCE,
+    isFeature: ({ kind }) => kind === 'roundabout',
+    weight: 6,
+    saturationRate: 3,
+    residentialRadiusM: 1500,
+  },
+  junctions: {
+    ...TURN_PREFERENCE,
+    isFeature: ({ kind, isInEstate }) => kind !== 'roundabout' && !isInEstate,
+    minPointGapM: 65,
+    weight: 12,
+    saturationRate: 15,
+  },
+  right_turns: { ...TURN_PREFERENCE, isFeature: ({ kind, isInEstate }) => kind === 'right' && !isInEstate },
+  left_turns: { ...TURN_PREFERENCE, isFeature: ({ kind, isInEstate }) => kind === 'left' && !isInEstate },
+  traffic_lights: {
+    ...NO_SKILL_PREFERENCE,
+    isFeature: ({ hasLights }) => hasLights,
+    minPointGapM: 60,
+    weight: 4,
+    saturationRate: 5,
+  },
+  dual_carriageways: { ...NO_SKILL_PREFERENCE, roadType: 'dual_carriageway', weight: 1.5, saturationRate: 0.5 },
+  country_roads: { ...NO_SKILL_PREFERENCE, roadType: 'country', weight: 3 },
+  quiet_roads: { ...NO_SKILL_PREFERENCE, roadType: 'residential', weight: 3, residentialRadiusM: Infinity },
+};
 
 export function getSkillPreference(skill: Skill | null): SkillPreference {
   return skill ? SKILL_PREFERENCES[skill] : NO_SKILL_PREFERENCE;
@@ -76,8 +96,7 @@ export function getRoadPenaltyRate(graph: RoadGraph, edge: number, preference: S
   return rate;
 }
 
-export function getPointPenalty({ kind, isSharp, isInEstate }: PredictedPoint): number {
-  if (isSharp) return SHARP_TURN_PENALTY;
-  if (kind === 'ahead' || kind === 'roundabout') return CROSSING_PENALTY;
-  return isInEstate ? ESTATE_TURN_PENALTY : TURN_PENALTY;
+export function getPointPenalty({ isSharp, isInEstate }: PredictedPoint, isFeature: boolean): number {
+  if (isFeature) return 0;
+  return (isSharp ? SHARP_TURN_PENALTY : POINT_PENALTY) + (isInEstate ? ESTATE_POINT_PENALTY : 0);
 }

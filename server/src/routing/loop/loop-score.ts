@@ -3,6 +3,7 @@ import { createRootLabel, extendLabel, type LinkLabel } from './link-label';
 import type { LoopEnds } from './loop-ends';
 import type { Link, Transition } from './loop-network';
 import type { LoopSearch } from './loop-search';
+import { getShapePenalty } from './loop-shape';
 import { getDuplication } from './loop-variety';
 
 /** Slightly inside the promised 5% and 20%, because the lengths of links are rounded. */
@@ -11,17 +12,13 @@ export const MAX_LENGTH_ERROR = 0.195;
 
 // A score is a penalty per metre of loop. The lowest score wins.
 const SCORE_PER_LENGTH_ERROR = 1;
-const OUT_OF_TOLERANCE_SCORE = 0.8;
+const OUT_OF_TOLERANCE_SCORE = 1.6;
 const SCORE_PER_EXCESS_LENGTH_ERROR = 6;
 const ROUNDNESS_WEIGHT = 0.4;
 const DUPLICATE_SCORE = 1.5;
 const SCORE_PER_START_COST = 1 / 1000;
-const SELF_CROSSING_PENALTY = 200;
-/** Returning to a junction within this distance, other than by a roundabout, is a U-turn around a block. */
-const MIN_CIRCUIT_LENGTH_M = 800;
-const SMALL_CIRCUIT_SCORE = 0.3;
 
-export type LoopTotals = Pick<LinkLabel, 'lengthM' | 'penalty' | 'featureAmount' | 'sweptAreaHa'>;
+export type LoopTotals = Pick<LinkLabel, 'lengthM' | 'penalty' | 'featureAmount' | 'sweptAreaM2'>;
 
 export interface Loop {
   ends: LoopEnds;
@@ -49,7 +46,7 @@ export function getScore(search: LoopSearch, ends: LoopEnds, totals: LoopTotals)
   const lengthM = Math.max(totals.lengthM, search.targetLengthM);
   const featureRate = totals.featureAmount / lengthM;
   const skillReward = (weight * featureRate) / (featureRate + saturationRate);
-  const roundness = (4 * Math.PI * Math.abs(totals.sweptAreaHa) * 10_000) / (lengthM * lengthM);
+  const roundness = (4 * Math.PI * Math.abs(totals.sweptAreaM2)) / (lengthM * lengthM);
   const startScore = ends.start.cost * SCORE_PER_START_COST;
   return lengthScore + startScore + totals.penalty / search.targetLengthM - skillReward - roundness * ROUNDNESS_WEIGHT;
 }
@@ -78,28 +75,9 @@ export function evaluateLoop(search: LoopSearch, ends: LoopEnds, transitions: Tr
     label.lengthM,
     search.previousLoops,
   );
-  const score = getScore(search, ends, label) + getRevisitScore(search, labels) + duplication * DUPLICATE_SCORE;
+  const score =
+    getScore(search, ends, label) + getShapePenalty(labels) / search.targetLengthM + duplication * DUPLICATE_SCORE;
   return { ends, labels, transitions, lengthM: label.lengthM, repeatedLengthM, score };
-}
-
-/** Scores the junctions that the loop passes through more than once. */
-function getRevisitScore({ graph, targetLengthM }: LoopSearch, labels: readonly LinkLabel[]): number {
-  const offsetsByNode = new Map<number, number>();
-  let score = 0;
-  let roundaboutOffsetM = -1;
-  let wasRevisit = false;
-  for (const { link, lengthM: offsetM } of labels.slice(0, -1)) {
-    if (link.isRoundabout) roundaboutOffsetM = offsetM;
-    const node = graph.getEndNode(link.edges[link.edges.length - 1]!);
-    const previousOffsetM = offsetsByNode.get(node);
-    if (previousOffsetM !== undefined && !wasRevisit) {
-      const isSmallCircuit = offsetM - previousOffsetM < MIN_CIRCUIT_LENGTH_M && roundaboutOffsetM < previousOffsetM;
-      score += isSmallCircuit ? SMALL_CIRCUIT_SCORE : SELF_CROSSING_PENALTY / targetLengthM;
-    }
-    wasRevisit = previousOffsetM !== undefined;
-    offsetsByNode.set(node, offsetM);
-  }
-  return score;
 }
 
 export function getLoopPath({ graph }: LoopSearch, { ends: { start }, labels }: Loop): EdgePath {

@@ -7,6 +7,7 @@ import type { LoopStart } from './loop-starts';
 import { addVarietyPenalties, findPreviousLoops, type PreviousLoop } from './loop-variety';
 import { RoadSet } from './road-set';
 import { SearchArea } from './search-area';
+import type { SearchScope } from './search-scope';
 
 /** The state of one request's search. */
 export interface LoopSearch {
@@ -22,9 +23,14 @@ export interface LoopSearch {
   labelCount: number;
 }
 
-export function createLoopSearch(graph: RoadGraph, request: LoopRequest, starts: readonly LoopStart[]): LoopSearch {
+export function createLoopSearch(
+  graph: RoadGraph,
+  request: LoopRequest,
+  starts: readonly LoopStart[],
+  scope: SearchScope,
+): LoopSearch {
   const preference = getSkillPreference(request.skill);
-  const area = new SearchArea(graph, request, starts);
+  const area = new SearchArea(graph, request, starts, scope);
   const network = createLoopNetwork(
     graph,
     area,

@@ -3,6 +3,7 @@ import { EdgeFlag, getReverseEdge, RoadClass, TrafficControl, type RoadGraph } f
 import { getEdgeTurnAngleDeg, MIN_TURN_ANGLE_DEG } from '../search/edge-search';
 
 const MIN_SHARP_TURN_ANGLE_DEG = 130;
+const ANNOUNCED_CONTROLS = [TrafficControl.TrafficLights, TrafficControl.StopSign, TrafficControl.YieldSign];
 
 export interface PredictedPoint {
   kind: 'roundabout' | 'left' | 'right' | 'ahead';
@@ -65,7 +66,7 @@ function findStopLineControl(graph: RoadGraph, approachEdges: readonly number[])
   let distanceM = 0;
   for (let index = approachEdges.length - 1; index >= 0 && distanceM <= MAX_STOP_LINE_DISTANCE_M; index -= 1) {
     const control = graph.getEndControl(approachEdges[index]!);
-    if (control === TrafficControl.TrafficLights || control === TrafficControl.StopSign) return control;
+    if (ANNOUNCED_CONTROLS.includes(control)) return control;
     distanceM += graph.getLengthM(approachEdges[index]!);
   }
   return TrafficControl.None;

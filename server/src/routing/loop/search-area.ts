@@ -2,17 +2,18 @@ import { getDistanceM, type Coordinate } from '@third-exit/core/geo';
 import { EdgeFlag, RoadClass, type RoadGraph } from '../graph/road-graph';
 import type { LoopRequest } from '../route-builder';
 import { createEdgeFilter, isOnCycle, type EdgeFilter } from '../search/road-rules';
+import { getSkillPreference } from './loop-preferences';
 import type { LoopStart } from './loop-starts';
+import type { SearchScope } from './search-scope';
 
-/** Beyond this distance from the start, a loop keeps to through roads unless it practises quiet roads. */
-const RESIDENTIAL_RADIUS_M = 2200;
 /** Covers a way into a dead end that differs from the way out, as at a splitter island. */
 const DEAD_END_MARGIN_M = 100;
 
 /** The roads that one loop may use, on a plane whose origin is the requested start. */
 export class SearchArea {
+  readonly maxLinkCount: number;
   private readonly origin: Coordinate;
-  private readonly loopLengthM: number;
+  private readonly maxReachM: number;
   private readonly metresPerLonDeg: number;
   private readonly metresPerLatDeg: number;
   private readonly residentialRadiusM: number;
@@ -23,13 +24,16 @@ export class SearchArea {
     private readonly graph: RoadGraph,
     { start, distanceM, skill, avoid }: LoopRequest,
     starts: readonly LoopStart[],
+    scope: SearchScope,
   ) {
     this.origin = start;
-    this.loopLengthM = distanceM;
+    this.maxLinkCount = scope.maxLinkCount;
+    this.maxReachM = distanceM * scope.maxReachShare + scope.startRadiiM[0]!;
     this.metresPerLonDeg = getDistanceM(start, { lat: start.lat, lon: start.lon + 1 });
     this.metresPerLatDeg = getDistanceM(start, { lat: start.lat + 1, lon: start.lon });
     this.deadEndRadiusM = Math.max(...starts.map(({ deadEndRadiusM }) => deadEndRadiusM)) + DEAD_END_MARGIN_M;
-    this.residentialRadiusM = skill === 'quiet_roads' ? Infinity : this.deadEndRadiusM + RESIDENTIAL_RADIUS_M;
+    this.residentialRadiusM =
+      this.deadEndRadiusM + getSkillPreference(skill).residentialRadiusM * scope.residentialRadiusFactor;
     this.isUsable = createEdgeFilter(graph, avoid);
   }
 
@@ -52,7 +56,7 @@ export class SearchArea {
 
   /** Returns true when a loop that has driven `drivenM` to a position could still return in time. */
   isWithinReach(eastM: number, northM: number, drivenM: number): boolean {
-    return drivenM + getPlaneDistanceM(eastM, northM) <= this.loopLengthM * 1.2;
+    return drivenM + getPlaneDistanceM(eastM, northM) <= this.maxReachM;
   }
 
   private isEdgeWithin(edge: number, radiusM: number): boolean {

@@ -1,16 +1,14 @@
 import { createPath, getDistanceM, type Coordinate } from '@third-exit/core/geo';
-import { EdgeFlag, getNodeCoordinate, type RoadGraph } from '../graph/road-graph';
+import { getNodeCoordinate, type RoadGraph } from '../graph/road-graph';
 import type { EdgePath, PathRequest, RouteBuildResult } from '../route-builder';
 import { getPathLengthM, trimPath } from './edge-path';
 import { findCycleEntry, getAncestry, getRoadCost, searchEdges, type EdgeLabel } from './edge-search';
-import { findRoadPositions, type SnappedPosition } from './road-positions';
+import type { SnappedPosition } from './road-positions';
 import { createEdgeFilter, isOnCycle, type EdgeFilter } from './road-rules';
+import { snapWaypoints } from './snap-waypoints';
 
 const MIN_PATH_LENGTH_M = 20;
 const MAX_PATH_LENGTH_M = 60_000;
-const MAX_SNAP_DISTANCE_M = 250;
-/** Roads this much further from a waypoint than the nearest one are candidates too, such as the other carriageway. */
-const SNAP_TOLERANCE_M = 25;
 /** The cost of each metre between a waypoint and the position that stands for it. */
 const SNAP_COST_PER_M = 30;
 /** A candidate position is dropped when reaching it costs this much more than reaching the best one. */
@@ -40,9 +38,7 @@ interface PathSearch {
  */
 export function findPath(graph: RoadGraph, { waypoints, avoid }: PathRequest): PathResult {
   const search = { graph, isUsable: createEdgeFilter(graph, avoid), remainingLabelCount: MAX_LABEL_COUNT };
-  const candidates = waypoints.map((waypoint, index) =>
-    snapWaypoint(search, waypoint, index === 0 || index === waypoints.length - 1),
-  );
+  const candidates = snapWaypoints(graph, waypoints, search.isUsable);
   const offRoadIndex = candidates.findIndex((positions) => positions.length === 0);
   if (offRoadIndex >= 0) return { status: 'waypoint_unreachable', waypointIndex: offRoadIndex };
   if (createPath(waypoints).lengthM > MAX_PATH_LENGTH_M) return { status: 'route_too_long' };
@@ -78,13 +74,6 @@ export function findPath(graph: RoadGraph, { waypoints, avoid }: PathRequest): P
   if (lengthM < MIN_PATH_LENGTH_M) return { status: 'route_not_built' };
   if (lengthM > MAX_PATH_LENGTH_M) return { status: 'route_too_long' };
   return { status: 'found', path: trimPath(graph, path) };
-}
-
-function snapWaypoint({ graph, isUsable }: PathSearch, waypoint: Coordinate, isEndpoint: boolean): SnappedPosition[] {
-  // A route that starts or finishes on a roundabout has no exit number to announce.
-  const isAccepted = (edge: number) => isUsable(edge) && !(isEndpoint && graph.hasFlag(edge, EdgeFlag.Roundabout));
-  const positions = findRoadPositions(graph, waypoint, MAX_SNAP_DISTANCE_M, isAccepted);
-  return positions.filter(({ distanceM }) => distanceM <= positions[0]!.distanceM + SNAP_TOLERANCE_M);
 }
 
 function findArrivals(

@@ -16,12 +16,16 @@ export function isOnCycle(graph: RoadGraph, edge: number): boolean {
   return graph.getComponentId(edge) !== NO_COMPONENT;
 }
 
-/** Returns the index of the first edge that is entered by a banned turn, or -1. */
+/** Returns the index of the first edge that is entered by a banned turn or begins a second lap of a roundabout, or -1. */
 export function findBannedTurnIndex(graph: RoadGraph, edges: readonly number[]): number {
   let index = 1;
+  let ringEntryEdge = NO_EDGE;
   const getPreviousEdge = (depth: number) => edges[index - 1 - depth] ?? NO_EDGE;
   for (; index < edges.length; index += 1) {
-    if (!graph.isTurnAllowed(edges[index - 1]!, edges[index]!, getPreviousEdge)) return index;
+    const edge = edges[index]!;
+    if (edge === ringEntryEdge || !graph.isTurnAllowed(edges[index - 1]!, edge, getPreviousEdge)) return index;
+    if (!graph.hasFlag(edge, EdgeFlag.Roundabout)) ringEntryEdge = NO_EDGE;
+    else if (ringEntryEdge === NO_EDGE) ringEntryEdge = edge;
   }
   return -1;
 }

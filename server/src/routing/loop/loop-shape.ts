@@ -1,0 +1,56 @@
+import type { LinkLabel } from './link-label';
+import { getPlaneDistanceM } from './search-area';
+
+const SELF_CROSSING_PENALTY = 250;
+/** Exceeds what the turns of a tiny detour earn under any skill. */
+const TINY_DETOUR_PENALTY = 2000;
+/** A tiny detour, such as three sides of a small block, has this many points and gets almost nowhere. */
+const MIN_DETOUR_POINT_COUNT = 3;
+const MAX_DETOUR_LENGTH_M = 600;
+const MAX_DETOUR_DIRECTNESS = 0.45;
+
+/** Returns the penalty for the faults of shape that no sum over links can show. */
+export function getShapePenalty(labels: readonly LinkLabel[]): number {
+  return getRevisitPenalty(labels) + countTinyDetours(labels) * TINY_DETOUR_PENALTY;
+}
+
+/** Penalises each return to an earlier node. A stretch of repeated road counts once. */
+function getRevisitPenalty(labels: readonly LinkLabel[]): number {
+  const offsetsByNode = new Map<number, number>();
+  let penalty = 0;
+  let wasVisited = false;
+  for (const { link, lengthM: offsetM } of labels.slice(0, -1)) {
+    const previousOffsetM = offsetsByNode.get(link.endNode);
+    if (previousOffsetM !== undefined && !wasVisited) {
+      const circuit = labels.filter(({ lengthM }) => lengthM > previousOffsetM && lengthM <= offsetM);
+      const isTiny =
+        offsetM - previousOffsetM <= MAX_DETOUR_LENGTH_M && !circuit.some((label) => label.link.isRoundabout);
+      penalty += isTiny ? TINY_DETOUR_PENALTY : SELF_CROSSING_PENALTY;
+    }
+    wasVisited = previousOffsetM !== undefined;
+    offsetsByNode.set(link.endNode, offsetM);
+  }
+  return penalty;
+}
+
+function countTinyDetours(labels: readonly LinkLabel[]): number {
+  let detourCount = 0;
+  /** The labels that end at the recent points. */
+  let approaches: LinkLabel[] = [];
+  for (const { link, parent, transition } of labels) {
+    if (!parent || !transition?.isPoint) continue;
+    approaches = [...approaches.filter(({ lengthM }) => parent.lengthM - lengthM <= MAX_DETOUR_LENGTH_M), parent];
+    const isDetour = approaches
+      .slice(0, 1 - MIN_DETOUR_POINT_COUNT)
+      .some((first) => getDirectness(first, parent) < MAX_DETOUR_DIRECTNESS);
+    if (isDetour) detourCount += 1;
+    // Turning back is the purpose of a roundabout.
+    if (isDetour || link.isRoundabout) approaches = [];
+  }
+  return detourCount;
+}
+
+function getDirectness(from: LinkLabel, to: LinkLabel): number {
+  const distanceM = getPlaneDistanceM(to.link.endEastM - from.link.endEastM, to.link.endNorthM - from.link.endNorthM);
+  return distanceM / (to.lengthM - from.lengthM);
+}
