@@ -1,9 +1,9 @@
-import type { ElementLookup, MapLayerBuilder, OsmTags } from '../osm/osm-elements';
+import type { ElementLookup, MapLayerBuilder, OsmMember, OsmTags } from '../osm/osm-elements';
 import { readRoadClass } from '../osm/tags/way-tags';
-import { getRingArea, isInsideRing, isRing, type Point } from './features/geometry';
+import { getRingArea, type Point } from './features/geometry';
 import { projectToMapUnits, type AreaKind, type LineKind, type RoadKind } from './features/tile-feature';
+import { assembleRings } from './import/area-rings';
 import { readAreaKind, readLayer, readLineKind } from './import/feature-tags';
-import { joinLines } from './import/join-lines';
 import { LabelCollector } from './import/label-collector';
 import { LevelWriter } from './import/level-writer';
 import { getMinZoomForSize, MIN_ZOOMS } from './import/min-zooms';
@@ -31,9 +31,11 @@ export function createTileFeatureBuilder(lookup: ElementLookup): MapLayerBuilder
     return lines.filter((line) => line.length >= 2);
   }
 
-  /** An outline that the extract cuts is left out, since closing it with a straight line could flood a town. */
-  function addArea(kind: AreaKind, tags: OsmTags, outlines: Point[][]): void {
-    const rings = outlines.filter(isRing);
+  function resolveMemberLines({ type, ref }: OsmMember): Point[][] {
+    return type === 'way' ? resolveLines(lookup.getMemberWay(ref)?.refs ?? []) : [];
+  }
+
+  function addArea(kind: AreaKind, tags: OsmTags, rings: Point[][]): void {
     if (rings.length === 0) return;
     const area = rings.reduce((largest, ring) => Math.max(largest, getRingArea(ring)), 0);
     writer.addArea(kind, rings, getMinZoomForSize(kind, Math.sqrt(area), MIN_AREA_SIDE_PX));
@@ -49,14 +51,12 @@ export function createTileFeatureBuilder(lookup: ElementLookup): MapLayerBuilder
   }
 
   return {
-    addNode(node) {
-      if (node.tags.name !== undefined) labels.addPoint(node.tags, projectToMapUnits(node));
-    },
+    addNode: (node) => labels.addPoint(node.tags, projectToMapUnits(node)),
 
     addWay({ tags, refs }) {
       if (tags.natural === 'coastline') coastlines.push(...resolveLines(refs));
       const areaKind = refs[0] === refs.at(-1) ? readAreaKind(tags) : null;
-      if (areaKind) addArea(areaKind, tags, resolveLines(refs));
+      if (areaKind) addArea(areaKind, tags, assembleRings(resolveLines(refs)));
       const lineKind = areaKind === 'building' ? null : readLineKind(tags);
       if (lineKind) resolveLines(refs).forEach((line) => addLine(lineKind, tags, line));
     },
@@ -64,16 +64,9 @@ export function createTileFeatureBuilder(lookup: ElementLookup): MapLayerBuilder
     addRelation({ tags, members }) {
       const areaKind = tags.type === 'multipolygon' ? readAreaKind(tags) : null;
       if (!areaKind) return;
-      const [outerRings, innerRings] = [false, true].map((isInner) => {
-        const ways = members.filter(({ type, role }) => type === 'way' && (role === 'inner') === isInner);
-        const lines = ways.flatMap(({ ref }) => resolveLines(lookup.getMemberWay(ref)?.refs ?? []));
-        return joinLines(lines, { isDirected: false }).filter(isRing);
-      }) as [Point[][], Point[][]];
-      // Without its outer ring, an island would be filled as if it were the lake.
-      const holes = innerRings.filter((hole) =>
-        outerRings.some((ring) => hole.slice(0, 3).some((point) => isInsideRing(point, ring))),
-      );
-      addArea(areaKind, tags, [...outerRings, ...holes]);
+      const outerLines = members.filter(({ role }) => role !== 'inner').flatMap(resolveMemberLines);
+      const innerLines = members.filter(({ role }) => role === 'inner').flatMap(resolveMemberLines);
+      addArea(areaKind, tags, assembleRings(outerLines, innerLines));
     },
 
     async writeFiles(outputDirectory) {

@@ -13,6 +13,8 @@ import { createTileRouter } from './tile-router';
 
 const MAX_CACHE_SIZE_BYTES = 512 * 1024 * 1024;
 const MAX_THREAD_COUNT = 2;
+/** A tile further back in the queue would arrive after the phone's timeout. */
+const MAX_QUEUED_TILE_COUNT = 1000;
 /** Coverage extends this far beyond the routable roads, to take in the coast, islands and labels at the edge. */
 const COVERAGE_MARGIN_DEG = 0.5;
 /** Every tile outside the coverage is served from this address in the Arctic Ocean, so it is rendered and stored once. */
@@ -44,9 +46,14 @@ export async function createTileService(
     onError: (error) => logger?.warn({ error }, 'Tile cache update failed'),
   });
 
+  async function renderTile(request: TileRequest): Promise<Uint8Array> {
+    if (pool.queueSize >= MAX_QUEUED_TILE_COUNT) throw new Error(`The render queue holds ${pool.queueSize} tiles`);
+    return pool.run(request);
+  }
+
   function getTile(request: TileRequest): Promise<Uint8Array> {
     const tile = isCovered(request, bounds) ? request : { ...request, ...BLANK_TILE };
-    return cache.getOrRender(`${tile.style}-${tile.z}-${tile.x}-${tile.y}.png`, () => pool.run(tile));
+    return cache.getOrRender(`${tile.style}-${tile.z}-${tile.x}-${tile.y}.png`, () => renderTile(tile));
   }
 
   return {

@@ -39,6 +39,8 @@ export const LABEL_KINDS = [
   'town_name',
   'village_name',
   'suburb_name',
+  'mini_roundabout',
+  'traffic_lights',
   'motorway_number',
   'national_number',
   'main_road_name',

@@ -23,7 +23,7 @@ const matchAreaKind = compileTagRules<AreaKind>({
   industrial: { landuse: 'industrial commercial retail railway port quarry', aeroway: 'aerodrome' },
   built_up: { landuse: 'residential' },
   paved: { amenity: 'parking', aeroway: 'apron' },
-  pier: { man_made: 'pier breakwater' },
+  pier: { man_made: 'pier breakwater bridge' },
 });
 
 const matchLineKind = compileTagRules<LineKind | RoadKind>({
@@ -44,6 +44,11 @@ export const readPointLabelKind = compileTagRules<LabelKind>({
   suburb_name: { place: 'suburb' },
   locality_name: { place: 'hamlet quarter neighbourhood' },
   landmark_name: { railway: 'station' },
+});
+
+export const readSymbolKind = compileTagRules<LabelKind>({
+  mini_roundabout: { highway: 'mini_roundabout' },
+  traffic_lights: { highway: 'traffic_signals' },
 });
 
 export const readAreaLabelKind = compileTagRules<LabelKind>({
@@ -88,7 +93,8 @@ export function readLineKind(tags: OsmTags): LineKind | RoadKind | null {
 
 export function readLayer(tags: OsmTags): number {
   if (isTagSet(tags.tunnel) && tags.tunnel !== 'building_passage') return -1;
-  if (!isTagSet(tags.bridge)) return 0;
+  // A tramway shares its bridges with the street, and is drawn under that street as elsewhere.
+  if (!isTagSet(tags.bridge) || tags.railway === 'tram') return 0;
   return Math.min(Math.max(Number.parseInt(tags.layer ?? '') || 1, 1), MAX_BRIDGE_LAYER);
 }
 

@@ -5,12 +5,13 @@ import { BUNDLED_TOWNS } from '../../places/bundled-towns';
 import { FeatureWriter } from '../features/feature-store';
 import { getLineLength, getRingArea, type Point } from '../features/geometry';
 import { projectToMapUnits, type LabelKind, type LineKind, type RoadKind } from '../features/tile-feature';
-import { readAreaLabelKind, readPointLabelKind } from './feature-tags';
+import { readAreaLabelKind, readPointLabelKind, readSymbolKind } from './feature-tags';
 import { joinLines } from './join-lines';
 import type { LevelWriter } from './level-writer';
 import { getMinZoomForSize, MIN_ZOOMS } from './min-zooms';
 
 const MAX_TEXT_LENGTH = 48;
+const MAX_ROAD_NUMBER_LENGTH = 7;
 const MIN_LABELLED_AREA_RADIUS_PX = 36;
 const MIN_LABELLED_LINE_LENGTH_PX = 70;
 const MIN_CITY_POPULATION = 80_000;
@@ -30,7 +31,16 @@ const LINE_LABEL_KINDS: Partial<Record<LineKind | RoadKind, { name?: LabelKind; 
   };
 
 const ABBREVIATIONS = new Map(
-  Object.entries({ Avenue: 'Ave', Crescent: 'Cres', Road: 'Rd', Saint: 'St', Square: 'Sq', Street: 'St' }),
+  Object.entries({
+    Avenue: 'Ave',
+    Crescent: 'Cres',
+    Lower: 'Lwr',
+    Road: 'Rd',
+    Saint: 'St',
+    Square: 'Sq',
+    Street: 'St',
+    Upper: 'Upr',
+  }),
 );
 
 /** Derives the labels of the map from the names, road numbers and one-way tags of its features. */
@@ -43,6 +53,8 @@ export class LabelCollector {
   constructor(private readonly writer: LevelWriter) {}
 
   addPoint(tags: OsmTags, point: Point): void {
+    const symbolKind = readSymbolKind(tags);
+    if (symbolKind) this.writer.addLabel({ kind: symbolKind, parts: [[point]] }, MIN_ZOOMS[symbolKind]);
     const kind = readPointLabelKind(tags);
     const text = kind && readText(tags.name);
     if (!kind || !text) return;
@@ -53,14 +65,7 @@ export class LabelCollector {
   addArea(tags: OsmTags, rings: Point[][]): void {
     const text = readText(tags.name);
     const kind = text && readAreaLabelKind(tags);
-    // A river is named along its centre line.
-    if (
-      !kind ||
-      tags.water === 'river' ||
-      tags.water === 'canal' ||
-      (/\b(River|Canal)\b/.test(text) && kind === 'lake_name')
-    )
-      return;
+    if (!kind || (kind === 'lake_name' && isWaterway(tags))) return;
     const ringsByArea = rings.toSorted((first, second) => getRingArea(second) - getRingArea(first));
     const precision = Math.max(1, Math.sqrt(getRingArea(ringsByArea[0]!)) / 20);
     const pole = polylabel(
@@ -76,7 +81,7 @@ export class LabelCollector {
     if (!kinds || isRoundabout(tags)) return;
     const [name, ref] = [readText(tags.name), readText(tags.ref)];
     if (kinds.name && name && name !== ref) this.addSegment(kinds.name, abbreviateName(name), line);
-    if (kinds.ref && ref) this.addSegment(kinds.ref, ref, line);
+    if (kinds.ref && ref && ref.length <= MAX_ROAD_NUMBER_LENGTH) this.addSegment(kinds.ref, ref, line);
     if (kinds.hasArrows && tags.oneway === 'yes') this.addSegment('one_way_arrow', '', line);
     if (kinds.hasArrows && tags.oneway === '-1') this.addSegment('one_way_arrow', '', line.toReversed());
   }
@@ -106,6 +111,11 @@ export class LabelCollector {
     if (segmentIndices) segmentIndices.push(segmentIndex);
     else this.segmentIndicesByLabel.set(key, [segmentIndex]);
   }
+}
+
+/** A river or canal is named along its centre line, and not on its area. */
+function isWaterway({ water, name = '' }: OsmTags): boolean {
+  return water === 'river' || water === 'canal' || /\b(River|Canal)\b/.test(name);
 }
 
 function readText(tagValue: string | undefined): string | null {

@@ -2,7 +2,7 @@ import { clipPolygon } from 'lineclip';
 import simplify from 'simplify-js';
 import { LEVEL_MAX_ZOOMS, writeDetailLevel } from '../features/detail-levels';
 import { FeatureWriter } from '../features/feature-store';
-import { getBox, getRingArea, padBox, type Box, type Point } from '../features/geometry';
+import { getBox, getLineLength, getRingArea, padBox, type Box, type Point } from '../features/geometry';
 import {
   getUnitsPerPixel,
   type AreaKind,
@@ -19,6 +19,8 @@ const MIN_RING_AREA_PX = 4;
 const MAX_AREA_VERTEX_COUNT = 4000;
 /** The pieces of a divided area overlap, because antialiasing would show a seam between edges that only touch. */
 const PIECE_OVERLAP_PX = 2;
+/** A longer labelled line is divided, so that a tile does not lay out the labels of a whole national road. */
+const MAX_LABEL_LINE_LENGTH_PX = 40_000;
 
 /** Adds each feature to every detail level that shows it. */
 export class LevelWriter {
@@ -44,15 +46,18 @@ export class LevelWriter {
 
   addLine(feature: TileFeature<LineKind | RoadKind>, minZoom: number): void {
     for (const { maxZoom, unitsPerPixel, shapes } of this.levels) {
-      if (maxZoom >= minZoom)
-        shapes.addFeature({ ...feature, parts: simplifyParts(feature.parts, unitsPerPixel) }, minZoom);
+      if (maxZoom < minZoom) return;
+      shapes.addFeature({ ...feature, parts: simplifyParts(feature.parts, unitsPerPixel) }, minZoom);
     }
   }
 
   addLabel(feature: TileFeature<LabelKind>, minZoom: number): void {
     for (const { maxZoom, unitsPerPixel, labels } of this.levels) {
-      if (maxZoom >= minZoom)
-        labels.addFeature({ ...feature, parts: simplifyParts(feature.parts, unitsPerPixel) }, minZoom);
+      if (maxZoom < minZoom) return;
+      const lines = simplifyParts(feature.parts, unitsPerPixel).flatMap((line) =>
+        divideLine(line, MAX_LABEL_LINE_LENGTH_PX * unitsPerPixel),
+      );
+      for (const line of lines) labels.addFeature({ ...feature, parts: [line] }, minZoom);
     }
   }
 
@@ -65,6 +70,12 @@ export class LevelWriter {
 
 function simplifyParts(parts: Point[][], unitsPerPixel: number): Point[][] {
   return parts.map((points) => simplify(points, SIMPLIFICATION_TOLERANCE_PX * unitsPerPixel, true));
+}
+
+function divideLine(line: Point[], maxLength: number): Point[][] {
+  if (line.length <= 2 || getLineLength(line) <= maxLength) return [line];
+  const middleIndex = Math.floor(line.length / 2);
+  return [line.slice(0, middleIndex + 1), line.slice(middleIndex)].flatMap((half) => divideLine(half, maxLength));
 }
 
 /** Halves an area across its longer side until each piece is small. */

@@ -26,7 +26,7 @@ export const MIN_ZOOMS: Record<FeatureKind, number> = {
 
   driveway: 16,
   pedestrian: 14,
-  service: 14,
+  service: 15,
   street: 12,
   local: 11,
   tertiary: 10,
@@ -40,6 +40,8 @@ export const MIN_ZOOMS: Record<FeatureKind, number> = {
   town_name: 8,
   village_name: 10,
   suburb_name: 12,
+  mini_roundabout: 16,
+  traffic_lights: 17,
   motorway_number: 9,
   national_number: 10,
   main_road_name: 13,

@@ -29,6 +29,7 @@ FontLibrary.use(
 );
 
 const context = new Canvas(1, 1, { gpu: false }).getContext('2d');
+const symbolOutlines = new Map<string, Path2D>();
 
 const measureWidthPx = memoiseByFont((text) => context.measureText(text).width);
 
@@ -39,17 +40,33 @@ const getOutline = memoiseByFont((character, font) =>
   ),
 );
 
+/** Returns the last glyph of one or two characters. Its advance includes the kerning between them. */
+const getLastGlyph = memoiseByFont((characters, font) => {
+  const [character, previous = ''] = [...characters].reverse() as [string, string?];
+  return {
+    outline: getOutline(character, font),
+    widthPx: measureWidthPx(character, font),
+    advancePx: measureWidthPx(characters, font) - measureWidthPx(previous, font),
+  };
+});
+
 /** Converts `text` to kerned outlines. Unlike hinted text, an outline is drawn identically on both sides of a tile edge. */
 export function shapeText(text: string, font: Font): TextRun {
   const glyphs: TextRun['glyphs'] = [];
   let widthPx = 0;
   let previous = '';
   for (const character of text) {
-    widthPx += measureWidthPx(previous + character, font) - measureWidthPx(previous, font) + LETTER_SPACING_PX;
-    glyphs.push({ outline: getOutline(character, font), offsetPx: widthPx - measureWidthPx(character, font) / 2 });
+    const glyph = getLastGlyph(previous + character, font);
+    widthPx += glyph.advancePx + LETTER_SPACING_PX;
+    glyphs.push({ outline: glyph.outline, offsetPx: widthPx - glyph.widthPx / 2 });
     previous = character;
   }
   return { widthPx, glyphs };
+}
+
+export function getSymbolOutline(pathData: string): Path2D {
+  if (!symbolOutlines.has(pathData)) symbolOutlines.set(pathData, new Path2D(pathData));
+  return symbolOutlines.get(pathData)!;
 }
 
 /** Caches the results of `compute`, which runs with `font` selected on the context. */

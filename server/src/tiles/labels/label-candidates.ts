@@ -1,7 +1,7 @@
-import { Path2D } from 'skia-canvas';
+import type { Path2D } from 'skia-canvas';
 import { getBox, getDistance, getLineLength, padBox, type Box, type Point } from '../features/geometry';
 import { getUnitsPerPixel, LABEL_KINDS, type LabelKind, type TileFeature } from '../features/tile-feature';
-import { shapeText, type TextRun } from './glyphs';
+import { getSymbolOutline, shapeText, type TextRun } from './glyphs';
 import { LABEL_STYLES, type LabelStyle } from './label-styles';
 
 const MAX_LINE_WIDTH_EM = 8;
@@ -10,9 +10,10 @@ const LINE_HEIGHT_EM = 1.15;
 const SECTION_LENGTHS_PX = { line: 560, shield: 800, arrow: 220 };
 /** The positions that are tried in each section, as fractions of its length. */
 const SECTION_FRACTIONS = [0.5, 0.35, 0.65, 0.2, 0.8];
-const MAX_GLYPH_TURN_RAD = 0.3;
+const MAX_GLYPH_TURN_RAD = 0.2;
 const MAX_TEXT_TURN_RAD = 1;
-const ARROW_OUTLINE = new Path2D('M-10 -1.1H3V-4.5L11 0L3 4.5V1.1H-10Z');
+/** An arrow nearer to the end of its street could be read as belonging to the cross street. */
+const MIN_ARROW_END_DISTANCE_PX = 45;
 
 export interface PlacedGlyph extends Point {
   outline: Path2D;
@@ -39,6 +40,7 @@ export function listLabelCandidates(
   zoom: number,
 ): LabelCandidate[] {
   const style = LABEL_STYLES[kind];
+  if (zoom > (style.maxZoom ?? Infinity)) return [];
   const unitsPerPixel = getUnitsPerPixel(zoom);
   const line = parts[0]!.map(({ x, y }) => ({ x: x / unitsPerPixel, y: y / unitsPerPixel }));
   const lengthPx = getLineLength(line);
@@ -51,22 +53,25 @@ export function listLabelCandidates(
     candidates.push({ text, style, anchor, glyphs, radiusPx, box: padBox(getBox([glyphs]), radiusPx), priority });
   }
 
+  const symbol = style.symbolPath === undefined ? null : getSymbolOutline(style.symbolPath);
   if (style.placement === 'point') {
-    addCandidate(line[0]!, placeHorizontally(wrapText(text, style), line[0]!, style), 0);
+    const runs = symbol ? [{ widthPx: 0, glyphs: [{ outline: symbol, offsetPx: 0 }] }] : wrapText(text, style);
+    addCandidate(line[0]!, placeHorizontally(runs, line[0]!, style), 0);
     return candidates;
   }
   const run = shapeText(text, style);
+  const minEndDistancePx = symbol ? MIN_ARROW_END_DISTANCE_PX : run.widthPx / 2;
   const getPointAt = createLineInterpolator(line);
   const sectionCount = Math.max(1, Math.floor(lengthPx / SECTION_LENGTHS_PX[style.placement]));
   const placeGlyphs = {
-    line: (offsetPx: number) =>
-      Math.min(offsetPx, lengthPx - offsetPx) < run.widthPx / 2 ? [] : placeAlongLine(run, getPointAt, offsetPx, style),
+    line: (offsetPx: number) => placeAlongLine(run, getPointAt, offsetPx, style),
     shield: (offsetPx: number) => placeHorizontally([run], getPointAt(offsetPx), style),
-    arrow: (offsetPx: number) => [placeGlyph(ARROW_OUTLINE, getPointAt, offsetPx, style.sizePx / 2)],
+    arrow: (offsetPx: number) => [placeGlyph(symbol!, getPointAt, offsetPx, style.sizePx / 2)],
   }[style.placement];
   for (let sectionIndex = 0; sectionIndex < sectionCount; sectionIndex += 1) {
     SECTION_FRACTIONS.forEach((fraction, attemptIndex) => {
       const offsetPx = ((sectionIndex + fraction) * lengthPx) / sectionCount;
+      if (Math.min(offsetPx, lengthPx - offsetPx) < minEndDistancePx) return;
       addCandidate(getPointAt(offsetPx), placeGlyphs(offsetPx), attemptIndex);
     });
   }

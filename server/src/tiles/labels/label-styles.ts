@@ -2,8 +2,10 @@ import type { LabelKind } from '../features/tile-feature';
 import type { FontWeight } from './glyphs';
 
 export interface LabelStyle {
-  /** `point`: horizontal text; `line`: text that follows a line; `shield`: a number on a plate; `arrow`: no text. */
+  /** `point`: upright at a point; `line`: following a line; `shield`: upright on a line; `arrow`: pointing along one. */
   placement: 'point' | 'line' | 'shield' | 'arrow';
+  /** SVG path data, centred on the origin, that is drawn in place of text. */
+  symbolPath?: string;
   sizePx: number;
   weight: FontWeight;
   colour: string;
@@ -11,8 +13,10 @@ export interface LabelStyle {
   background: string;
   /** The space that is kept free round the label. */
   marginPx: number;
+  maxZoom?: number;
 }
 
+export const SHIELD_BORDER_COLOUR = '#D9CDB8';
 const HALO = '#FCFAF4';
 const PLACE_TEXT = '#3F3A33';
 const ROAD_TEXT = '#5E564A';
@@ -20,25 +24,37 @@ const QUIET_TEXT = '#75695A';
 const WATER_TEXT = '#356781';
 const PARK_TEXT = '#456B3B';
 
+const ARROW_PATH = 'M-10 -1.1H3V-4.5L11 0L3 4.5V1.1H-10Z';
+const RING_PATH = 'M-9 0a9 9 0 0 1 18 0a9 9 0 0 1 -18 0Z' + createHolePath(0, 5.5);
+const TRAFFIC_LIGHTS_PATH =
+  'M-6.5 -8.5a6.5 6.5 0 0 1 13 0v17a6.5 6.5 0 0 1 -13 0Z' + [-8, 0, 8].map((y) => createHolePath(y, 3)).join('');
+
 const PLACE = { placement: 'point', weight: 600, background: HALO } as const;
 const LINE = { placement: 'line', weight: 500, background: HALO, marginPx: 4 } as const;
 const SHIELD = { placement: 'shield', sizePx: 18, weight: 700, marginPx: 18 } as const;
 
 /** Shields follow Irish direction signs: blue for motorways, green for national roads, white for regional roads. */
 export const LABEL_STYLES: Record<LabelKind, LabelStyle> = {
-  city_name: { ...PLACE, sizePx: 32, weight: 700, colour: PLACE_TEXT, marginPx: 18 },
-  town_name: { ...PLACE, sizePx: 26, colour: PLACE_TEXT, marginPx: 18 },
-  village_name: { ...PLACE, sizePx: 22, colour: ROAD_TEXT, marginPx: 18 },
-  suburb_name: { ...PLACE, sizePx: 23, colour: QUIET_TEXT, marginPx: 16 },
+  city_name: { ...PLACE, sizePx: 32, weight: 700, colour: PLACE_TEXT, marginPx: 18, maxZoom: 14 },
+  town_name: { ...PLACE, sizePx: 26, colour: PLACE_TEXT, marginPx: 18, maxZoom: 15 },
+  village_name: { ...PLACE, sizePx: 22, colour: ROAD_TEXT, marginPx: 18, maxZoom: 16 },
+  suburb_name: { ...PLACE, sizePx: 23, colour: QUIET_TEXT, marginPx: 16, maxZoom: 16 },
+  mini_roundabout: { ...PLACE, sizePx: 20, colour: QUIET_TEXT, marginPx: 3, symbolPath: RING_PATH },
+  traffic_lights: { ...PLACE, sizePx: 30, colour: QUIET_TEXT, marginPx: 24, symbolPath: TRAFFIC_LIGHTS_PATH },
   motorway_number: { ...SHIELD, colour: '#FFFFFF', background: '#4B76AB' },
   national_number: { ...SHIELD, colour: '#FFFFFF', background: '#4E8163' },
   main_road_name: { ...LINE, sizePx: 21, weight: 600, colour: ROAD_TEXT },
   regional_number: { ...SHIELD, colour: QUIET_TEXT, background: '#FFFFFF' },
   river_name: { ...LINE, sizePx: 21, colour: WATER_TEXT },
   street_name: { ...LINE, sizePx: 20, colour: ROAD_TEXT },
-  locality_name: { ...PLACE, sizePx: 21, colour: QUIET_TEXT, marginPx: 12 },
+  locality_name: { ...PLACE, sizePx: 21, colour: QUIET_TEXT, marginPx: 12, maxZoom: 17 },
   lake_name: { ...PLACE, sizePx: 21, weight: 500, colour: WATER_TEXT, marginPx: 6 },
   park_name: { ...PLACE, sizePx: 20, weight: 500, colour: PARK_TEXT, marginPx: 6 },
   landmark_name: { ...PLACE, sizePx: 20, weight: 500, colour: QUIET_TEXT, marginPx: 6 },
-  one_way_arrow: { ...LINE, placement: 'arrow', sizePx: 20, colour: '#B3A791' },
+  one_way_arrow: { ...LINE, placement: 'arrow', sizePx: 20, colour: '#B3A791', symbolPath: ARROW_PATH },
 };
+
+/** Returns an anticlockwise circle, which cuts a hole in a clockwise outline. */
+function createHolePath(y: number, radius: number): string {
+  return `M${-radius} ${y}a1 1 0 0 0 ${2 * radius} 0a1 1 0 0 0 ${-2 * radius} 0Z`;
+}

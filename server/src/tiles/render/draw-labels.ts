@@ -1,17 +1,17 @@
 import type { TileAddress } from '@third-exit/core/geo';
 import type { CanvasRenderingContext2D, Path2D } from 'skia-canvas';
-import type { FeatureStore } from '../features/feature-store';
 import { getBox } from '../features/geometry';
-import { getTileBoxPx, type LabelKind } from '../features/tile-feature';
+import { getTileBoxPx } from '../features/tile-feature';
 import type { LabelCandidate } from '../labels/label-candidates';
-import { placeLabels } from '../labels/label-placement';
+import type { LabelPlacer } from '../labels/label-placement';
+import { SHIELD_BORDER_COLOUR } from '../labels/label-styles';
 
 const HALO_WIDTH_PX = 2.5;
 const SHIELD_PADDING_PX = 13;
 const SHIELD_CORNER_RADIUS_PX = 6;
 const SHIELD_BORDER_WIDTH_PX = 1.5;
 
-export function drawLabels(context: CanvasRenderingContext2D, store: FeatureStore<LabelKind>, tile: TileAddress): void {
+export function drawLabels(context: CanvasRenderingContext2D, placeLabels: LabelPlacer, tile: TileAddress): void {
   const tileBoxPx = getTileBoxPx(tile);
   const [leftPx, topPx] = tileBoxPx;
 
@@ -37,7 +37,7 @@ export function drawLabels(context: CanvasRenderingContext2D, store: FeatureStor
     );
     context.fillStyle = style.background;
     context.fill();
-    context.strokeStyle = style.colour;
+    context.strokeStyle = SHIELD_BORDER_COLOUR;
     context.lineWidth = SHIELD_BORDER_WIDTH_PX;
     context.stroke();
   }
@@ -48,7 +48,7 @@ export function drawLabels(context: CanvasRenderingContext2D, store: FeatureStor
     drawGlyphs(label, (outline) => context.stroke(outline));
   }
 
-  for (const label of placeLabels(store, tileBoxPx, tile.z)) {
+  for (const label of placeLabels(tileBoxPx)) {
     if (label.style.placement === 'shield') drawPlate(label);
     else if (label.style.placement !== 'arrow') drawHalo(label);
     context.fillStyle = label.style.colour;

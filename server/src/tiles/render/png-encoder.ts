@@ -3,6 +3,8 @@ import { encode } from 'fast-png';
 import { findNearestColourIndex, type Rgb } from './palette';
 
 const RGB_COLOUR_COUNT = 2 ** 24;
+/** Higher levels save about 4% of the size, for half as much time again. */
+const COMPRESSION_LEVEL = 4;
 const RGBA_CHANNEL_COUNT = 4;
 
 /** Returns a function that encodes the RGBA pixels of a tile as an 8-bit PNG with `palette`. */
@@ -20,6 +22,9 @@ export function createPngEncoder(palette: Rgb[]): (pixels: Uint8Array) => Uint8A
       lookupTable[key] ||= findNearestColourIndex(palette, [red, green, blue]) + 1;
       data[pixelIndex] = lookupTable[key] - 1;
     }
-    return encode({ width: TILE_SIZE_PX, height: TILE_SIZE_PX, channels: 1, data, palette }, { zlib: { level: 6 } });
+    return encode(
+      { width: TILE_SIZE_PX, height: TILE_SIZE_PX, channels: 1, data, palette },
+      { zlib: { level: COMPRESSION_LEVEL } },
+    );
   };
 }

@@ -1,5 +1,5 @@
 import type { TileStyle } from '@third-exit/core/api';
-import { TILE_SIZE_PX, type TileAddress } from '@third-exit/core/geo';
+import { MAX_TILE_ZOOM, TILE_SIZE_PX, type TileAddress } from '@third-exit/core/geo';
 import { Canvas } from 'skia-canvas';
 import type { DetailLevel } from '../features/detail-levels';
 import { FeatureStore } from '../features/feature-store';
@@ -16,11 +16,13 @@ export interface TileRequest extends TileAddress {
 
 /** Returns a function that renders one tile as a PNG. It blocks its thread, so the server calls it in a worker. */
 export function createTileRenderer(detailLevels: readonly DetailLevel[]): (request: TileRequest) => Uint8Array {
-  const levels = detailLevels.map(({ maxZoom, shapes, labels }) => ({
-    maxZoom,
-    shapes: new FeatureStore<ShapeKind>(shapes),
-    labels: new FeatureStore<LabelKind>(labels),
-  }));
+  const layersByZoom = Array.from({ length: MAX_TILE_ZOOM + 1 }, (_, zoom) => {
+    const { shapes, labels } = detailLevels.find(({ maxZoom }) => zoom <= maxZoom)!;
+    return {
+      shapes: new FeatureStore<ShapeKind>(shapes),
+      placeLabels: createLabelPlacer(new FeatureStore<LabelKind>(labels), zoom),
+    };
+  });
   const encoders = {
     preview: createPngEncoder(createPalette(MAP_STYLES.preview)),
     drive: createPngEncoder(createPalette(MAP_STYLES.drive)),
@@ -28,12 +30,12 @@ export function createTileRenderer(detailLevels: readonly DetailLevel[]): (reque
 
   return (request) => {
     const style = MAP_STYLES[request.style];
-    const { shapes, labels } = levels.find(({ maxZoom }) => request.z <= maxZoom)!;
+    const { shapes, placeLabels } = layersByZoom[request.z]!;
     const canvas = new Canvas(TILE_SIZE_PX, TILE_SIZE_PX, { gpu: false });
     try {
       const context = canvas.getContext('2d');
       drawShapes(context, shapes, request, style);
-      if (style.hasLabels) drawLabels(context, labels, request);
+      if (style.hasLabels) drawLabels(context, placeLabels, request);
       return encoders[request.style](canvas.toBufferSync('raw'));
     } finally {
       canvas.dispose();
