@@ -73,10 +73,14 @@ const DISPLAY_NAMES: Record<string, string> = {
 /** Maps the GeoNames id of a duplicate record to the id of the record that is kept. */
 const DUPLICATE_IDS = {
   2962580: 3314017, // Moate
+  2964261: 2963246, // Kilmuckridge
   2964650: 7870948, // Dromcollogher
   2966414: 7838897, // Ballisodare
   7870950: 2963419, // Kilfinane
 };
+
+/** South Dublin is a council area, and Scarriff in Kerry is an uninhabited island. */
+const EXCLUDED_IDS = ['6697759', '3297735'];
 
 function parseTown(columns: string[]): TownRecord {
   const name = columns[COLUMN.name]!;
@@ -123,7 +127,8 @@ await runEntryPoint(async () => {
   const [dumpPath] = process.argv.slice(2);
   if (!dumpPath) throw new OperatorError('Usage: tsx dev/towns/reduce-geonames.ts cities500.txt');
   const rows = (await readFile(dumpPath, 'utf8')).split('\n').map((line) => line.split('\t'));
-  const records = mergeDuplicates(rows.filter((columns) => columns[COLUMN.country] === 'IE').map(parseTown));
+  const irishPlaces = rows.filter((columns) => columns[COLUMN.country] === 'IE').map(parseTown);
+  const records = mergeDuplicates(irishPlaces.filter(({ id }) => !EXCLUDED_IDS.includes(id)));
   const towns = records
     .map((town) => ({ ...town, id: createTownId(town, records), alternateNames: listDistinctAlternateNames(town) }))
     .sort((first, second) => first.id.localeCompare(second.id));

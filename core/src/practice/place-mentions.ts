@@ -1,4 +1,4 @@
-import { isClauseBoundary, type Phrase } from './phrases';
+import type { Phrase } from './phrases';
 import { findLeadingMarker } from './stances';
 import { COUNTY_WORDS, PERSONAL_WORDS, PLACE_ADJECTIVES, PLACE_NOUNS } from './word-lists';
 
