@@ -80,8 +80,8 @@ CREATE TABLE routes (
   avoid text[] NOT NULL CHECK (avoid <@ ARRAY['motorways', 'tolls', 'dual_carriageways']),
   distance_m integer NOT NULL CHECK (distance_m > 0),
   duration_s integer NOT NULL CHECK (duration_s >= 0),
-  start_lat double precision NOT NULL,
-  start_lon double precision NOT NULL,
+  -- Web Mercator, whose scale is equal in both axes, so that planar distance orders nearby starts correctly.
+  start_point point NOT NULL,
   geometry text NOT NULL,
   thumbnail_geometry text NOT NULL,
   facts jsonb NOT NULL,
@@ -92,8 +92,8 @@ CREATE TABLE routes (
   CONSTRAINT unpublished_route_has_owner CHECK (owner_id IS NOT NULL OR status = 'published')
 );
 CREATE INDEX ON routes (owner_id);
-CREATE INDEX ON routes (town_id) WHERE status = 'published';
-CREATE INDEX ON routes (start_lat, start_lon) WHERE status = 'published';
+CREATE INDEX ON routes (town_id) INCLUDE (id, start_point) WHERE status = 'published';
+CREATE INDEX ON routes USING gist (start_point) WHERE status = 'published';
 CREATE INDEX ON routes (updated_at) WHERE status = 'in_review';
 
 CREATE TABLE route_points (

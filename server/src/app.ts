@@ -24,6 +24,8 @@ export function createApp(dependencies: AppDependencies): Express {
   const { pool, logger } = dependencies;
   const app = express();
   app.set('trust proxy', dependencies.trustProxyHops);
+  // API responses are not cached and tiles set their own ETag, so hashing each body would gain nothing.
+  app.set('etag', false);
   app.use(createRequestLogger(logger), helmet(), ...dependencies.middleware);
   // Tiles have no rate limit, because the iOS map would cache the body of a 429 as a tile. The render queue is bounded.
   app.use('/tiles', dependencies.tileRouter, rejectUnknownEndpoint);

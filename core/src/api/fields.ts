@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-export const idSchema = z.uuid();
+export const idSchema = z.guid();
 export const timestampSchema = z.iso
   .datetime({ offset: true })
   .refine((text) => Date.parse(text) >= 0 && Date.parse(text) < Date.UTC(3000, 0), 'Year must be from 1970 to 2999');

@@ -10,12 +10,14 @@ export class DatabaseUnavailableError extends Error {}
 const TRANSIENT_SQLSTATE_PATTERN = /^(08|25|40|53|57)/;
 const FOREIGN_KEY_VIOLATION = '23503';
 
+const statementNamesBySql = new Map<string, string>();
+
 export async function queryRows<Row extends pg.QueryResultRow>(
   database: Queryable,
   sql: string,
   values: unknown[] = [],
 ): Promise<Row[]> {
-  const { rows } = await database.query<Row>(sql, values).catch(throwClassifiedError);
+  const { rows } = await runStatement<Row>(database, sql, values);
   return rows;
 }
 
@@ -42,7 +44,7 @@ export async function queryRow<Row extends pg.QueryResultRow>(
 
 /** Runs a statement and returns the number of rows that it changed. */
 export async function executeStatement(database: Queryable, sql: string, values: unknown[] = []): Promise<number> {
-  const { rowCount } = await database.query(sql, values).catch(throwClassifiedError);
+  const { rowCount } = await runStatement(database, sql, values);
   return rowCount ?? 0;
 }
 
@@ -70,6 +72,16 @@ export async function runTransaction<Result>(
 
 export function isForeignKeyViolation(error: unknown): boolean {
   return error instanceof pg.DatabaseError && error.code === FOREIGN_KEY_VIOLATION;
+}
+
+/** Names each statement, so that a connection parses and plans it once. `sql` must not contain a variable value. */
+function runStatement<Row extends pg.QueryResultRow>(
+  database: Queryable,
+  sql: string,
+  values: unknown[],
+): Promise<pg.QueryResult<Row>> {
+  if (!statementNamesBySql.has(sql)) statementNamesBySql.set(sql, `statement_${statementNamesBySql.size}`);
+  return database.query<Row>({ name: statementNamesBySql.get(sql), text: sql, values }).catch(throwClassifiedError);
 }
 
 /** pg reports a socket failure or a timeout as a plain Error, and a server response as a DatabaseError. */

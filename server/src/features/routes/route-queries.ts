@@ -1,5 +1,5 @@
 import type { Route, RouteSummary, Town } from '@third-exit/core/api';
-import { getBoundsAround } from '@third-exit/core/geo';
+import { offsetCoordinate, projectToWorld } from '@third-exit/core/geo';
 import type { PoolClient } from 'pg';
 import { queryOptionalRow, queryRows, type Queryable } from '../../database/query';
 import { formatTimestampSql } from '../../database/timestamps';
@@ -80,18 +80,20 @@ export async function lockVisibleRoute(
 
 /** Returns the published routes that belong to the town or start near it, nearest start first. */
 export function listTownRoutes(database: Queryable, town: Town): Promise<RouteSummary[]> {
-  const { north, east } = getBoundsAround(town, TOWN_RADIUS_M);
-  // $4 and $5 are the radius in degrees of latitude and longitude, so this expression is 1 at the radius.
-  const squaredDistance = '((start_lat - $2) / $4) ^ 2 + ((start_lon - $3) / $5) ^ 2';
+  const centre = projectToWorld(town);
+  const radius = projectToWorld(offsetCoordinate(town, 90, TOWN_RADIUS_M)).x - centre.x;
   return queryRows(
     database,
-    `SELECT ${ROUTE_SUMMARY_COLUMNS} FROM routes
-     WHERE status = 'published' AND (
-       town_id = $1
-       OR (${squaredDistance} <= 1 AND start_lat BETWEEN $2 - $4 AND $2 + $4 AND start_lon BETWEEN $3 - $5 AND $3 + $5)
+    `WITH nearby_routes AS (
+       SELECT id FROM routes WHERE status = 'published' AND start_point <@ circle(point($2, $3), $4)
+       ORDER BY start_point <-> point($2, $3) LIMIT ${MAX_TOWN_ROUTE_COUNT}
+     ), distant_town_routes AS (
+       SELECT id FROM routes WHERE status = 'published' AND town_id = $1 AND start_point <-> point($2, $3) > $4
      )
-     ORDER BY ${squaredDistance}, distance_m, id LIMIT ${MAX_TOWN_ROUTE_COUNT}`,
-    [town.id, town.lat, town.lon, north - town.lat, east - town.lon],
+     SELECT ${ROUTE_SUMMARY_COLUMNS} FROM routes
+     WHERE id = ANY (ARRAY(TABLE nearby_routes UNION ALL TABLE distant_town_routes))
+     ORDER BY start_point <-> point($2, $3), distance_m, id LIMIT ${MAX_TOWN_ROUTE_COUNT}`,
+    [town.id, centre.x, centre.y, radius],
   );
 }
 

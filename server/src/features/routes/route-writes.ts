@@ -1,5 +1,5 @@
 import { AVOID_OPTIONS, type AvoidOption, type Manoeuvre, type Route, type RouteStatus } from '@third-exit/core/api';
-import { decodePolyline, encodePolyline, simplifyCoordinates } from '@third-exit/core/geo';
+import { decodePolyline, encodePolyline, projectToWorld, simplifyCoordinates } from '@third-exit/core/geo';
 import type { PoolClient } from 'pg';
 import { executeStatement, type Queryable } from '../../database/query';
 import type { BuiltRoute } from '../../routing/route-builder';
@@ -19,12 +19,12 @@ export async function writeRoute(transaction: PoolClient, definition: RouteDefin
   const { skills, distanceM, durationS, geometry, facts, waypoints, points } = builtRoute;
   const avoid = AVOID_OPTIONS.filter((option) => option === 'motorways' || definition.avoid.includes(option));
   const coordinates = decodePolyline(geometry);
-  const start = coordinates[0]!;
+  const start = projectToWorld(coordinates[0]!);
   const thumbnailGeometry = encodePolyline(simplifyCoordinates(coordinates, distanceM * THUMBNAIL_TOLERANCE_RATIO));
 
   const contentColumns = `town_id, title, skills, avoid, distance_m, duration_s,
-    start_lat, start_lon, geometry, thumbnail_geometry, facts, waypoints, updated_at`;
-  const contentValues = '$4, $5, $6, $7, $8, $9, $10, $11, $12, $13, $14, $15, now()';
+    start_point, geometry, thumbnail_geometry, facts, waypoints, updated_at`;
+  const contentValues = '$4, $5, $6, $7, $8, $9, point($10, $11), $12, $13, $14, $15, now()';
   await executeStatement(
     transaction,
     `INSERT INTO routes (id, owner_id, visibility, ${contentColumns}) VALUES ($1, $2, $3, ${contentValues})
@@ -39,8 +39,8 @@ export async function writeRoute(transaction: PoolClient, definition: RouteDefin
       avoid,
       distanceM,
       durationS,
-      start.lat,
-      start.lon,
+      start.x,
+      start.y,
       geometry,
       thumbnailGeometry,
       JSON.stringify(facts),
