@@ -40,6 +40,7 @@ export async function createTileService(
     sharedData: detailLevels,
     threadCount: Math.min(MAX_THREAD_COUNT, Math.ceil(availableParallelism() / 2)),
   });
+  pool.on('error', (error) => logger?.error({ error }, 'Tile worker failed'));
   const cache = createTileCache({
     directory: path.join(importDirectory, 'tile-cache'),
     maxSizeBytes: MAX_CACHE_SIZE_BYTES,

@@ -4,6 +4,7 @@ import { Canvas } from 'skia-canvas';
 import type { DetailLevel } from '../features/detail-levels';
 import { FeatureStore } from '../features/feature-store';
 import type { LabelKind, ShapeKind } from '../features/tile-feature';
+import { createLabelPlacer } from '../labels/label-placement';
 import { drawLabels } from './draw-labels';
 import { drawShapes } from './draw-shapes';
 import { MAP_STYLES } from './map-styles';
