@@ -4,7 +4,7 @@ import { convertKmhToMps } from '../geo';
 /** Distance in which noisy fixes confirm that the car has left a junction. */
 const EXIT_CONFIRMATION_DISTANCE_M = 25;
 /** One fix interval plus the shortest instruction. */
-const MIN_PROMPT_TIME_S = 2.5;
+export const MIN_PROMPT_TIME_S = 2.5;
 
 /** Returns the shortest distance from a junction's exit to the next point that leaves room for a separate prompt. */
 export function getMinPromptGapM(speedLimitKmh: number): number {

@@ -1,9 +1,11 @@
 import { getBearingDeg, getDistanceM } from '../geo';
-import { isStaleFix, isValidFix, normalizeFix, type LocationFix } from '../motion';
+import { isValidFix, normalizeFix, type LocationFix } from '../motion';
 
 /** The usable fixes of a drive, and the relation between their clock and the device's. */
 export interface FixHistory {
   latestFix: LocationFix | null;
+  /** Time between `latestFix` and the usable fix before it. */
+  latestIntervalMs: number;
   /** Recent fixes at least TRAIL_SPACING_M apart, newest first. */
   trail: readonly LocationFix[];
   /** The previous fix, if it was rejected as a jump. A second fix that agrees with it is accepted. */
@@ -24,24 +26,23 @@ const MIN_HEADING_SPEED_MPS = 2;
 const COURSE_BASELINE_M = 30;
 /** A displacement speed above this contradicts a reported speed of 0. */
 const MAX_STATIONARY_DRIFT_MPS = 5;
-/** Lets `clockOffsetMs` follow a changed device clock without absorbing the delay of a batch. */
-const MAX_CLOCK_CORRECTION_MS = 500;
+const MAX_DELIVERY_JITTER_MS = 500;
 
 export const EMPTY_FIX_HISTORY: FixHistory = {
   latestFix: null,
+  latestIntervalMs: Infinity,
   trail: [],
   outlierFix: null,
   clockOffsetMs: Infinity,
   receivedAtMs: -Infinity,
 };
 
-/** Adds a fix. `latestFix` is unchanged if the fix is invalid, inaccurate, duplicated, out of order or a jump. */
+/** Adds a fix. `latestFix` is unchanged if the fix is invalid, inaccurate or a jump. */
 export function addFix(history: FixHistory, reportedFix: LocationFix, nowMs: number): FixHistory {
   const { latestFix, outlierFix } = history;
   const fix = discardFalseStandstill(normalizeFix(reportedFix), latestFix);
   if (!isValidFix(fix) || (fix.accuracyM ?? 0) > MAX_ACCURACY_M) return history;
   if (!latestFix) return appendFix(history, fix, nowMs);
-  if (isStaleFix(fix, latestFix)) return history;
   if (isReachable(latestFix, fix)) return appendFix(history, fix, nowMs);
   if (outlierFix && isReachable(outlierFix, fix)) return appendFix(EMPTY_FIX_HISTORY, fix, nowMs);
   return { ...history, outlierFix: fix };
@@ -71,14 +72,22 @@ export function getCourseDeg(history: FixHistory): number | null {
 function appendFix(history: FixHistory, fix: LocationFix, nowMs: number): FixHistory {
   const { trail } = history;
   const isSpaced = !trail[0] || getDistanceM(trail[0], fix) >= TRAIL_SPACING_M;
-  const correctionMs = Math.min(MAX_CLOCK_CORRECTION_MS, Math.max(0, nowMs - history.receivedAtMs));
+  const latencyMs = nowMs - fix.timestampMs;
   return {
     latestFix: fix,
+    latestIntervalMs: fix.timestampMs - (history.latestFix?.timestampMs ?? -Infinity),
     trail: isSpaced ? [fix, ...trail].slice(0, MAX_TRAIL_LENGTH) : trail,
     outlierFix: null,
-    clockOffsetMs: Math.min(nowMs - fix.timestampMs, history.clockOffsetMs + correctionMs),
+    clockOffsetMs: isDeliveredLive(history, fix, nowMs) ? latencyMs : Math.min(latencyMs, history.clockOffsetMs),
     receivedAtMs: nowMs,
   };
+}
+
+/** Live fixes arrive as far apart as their timestamps are. The fixes of a batch arrive together. */
+function isDeliveredLive({ latestFix, receivedAtMs }: FixHistory, fix: LocationFix, nowMs: number): boolean {
+  if (!latestFix) return true;
+  const intervalMs = fix.timestampMs - latestFix.timestampMs;
+  return Math.abs(nowMs - receivedAtMs - intervalMs) <= Math.min(MAX_DELIVERY_JITTER_MS, intervalMs / 2);
 }
 
 function isReachable(from: LocationFix, to: LocationFix): boolean {

@@ -1,4 +1,4 @@
-import type { LocationFix } from '../motion';
+import { isStaleFix, type LocationFix } from '../motion';
 import { estimateCar, MAX_EXTRAPOLATION_S, type CarEstimate } from './car-estimate';
 import { addFix, getFixAgeS } from './fix-history';
 import type { GuidanceEvent, ProgressEvent } from './guidance-events';
@@ -30,10 +30,13 @@ export function updateGuidance(
   fix: LocationFix,
   device: DeviceStatus = { nowMs: fix.timestampMs, isSpeaking: false },
 ): GuidanceUpdate {
-  if (state.messages.isFinishAnnounced) return { state, events: [] };
+  const previousFix = state.history.latestFix;
+  if (state.messages.isFinishAnnounced || (previousFix && isStaleFix(fix, previousFix))) return { state, events: [] };
+
   const history = addFix(state.history, fix, device.nowMs);
   const { latestFix } = history;
-  if (!latestFix || latestFix === state.history.latestFix) return { state: { ...state, history }, events: [] };
+  // Timers can stop in the background, so a rejected fix still serves as a clock tick.
+  if (!latestFix || latestFix === previousFix) return tickGuidance({ ...state, history }, device);
 
   const progress = updateProgress(state.route, state.progress, history, latestFix);
   const isNewApproach = progress.status === 'joining' || hasRejoinedBehind(state.progress, progress);

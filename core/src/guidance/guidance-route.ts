@@ -51,9 +51,9 @@ export function findProjections(route: GuidanceRoute, target: Coordinate, limits
 export function findPointIndex(
   { points }: GuidanceRoute,
   startIndex: number,
-  predicate: (point: Manoeuvre) => boolean,
+  predicate: (point: Manoeuvre, followingPoint: Manoeuvre) => boolean,
 ): number {
   let index = startIndex;
-  while (index < points.length - 1 && !predicate(points[index]!)) index += 1;
+  while (index < points.length - 1 && !predicate(points[index]!, points[index + 1]!)) index += 1;
   return index;
 }

@@ -1,6 +1,9 @@
 import type { Direction, Landmark, Manoeuvre } from '../api';
 
-export type Instruction = Pick<Manoeuvre, 'kind' | 'direction' | 'landmark' | 'exitNumber'>;
+export type Instruction = Pick<Manoeuvre, 'kind' | 'direction' | 'landmark' | 'exitNumber'> &
+  Partial<Pick<Manoeuvre, 'turnAngleDeg'>>;
+
+const MIN_SHARP_ANGLE_DEG = 130;
 
 const ORDINALS = ['first', 'second', 'third', 'fourth', 'fifth', 'sixth', 'seventh', 'eighth', 'ninth', 'tenth'];
 
@@ -12,6 +15,8 @@ const ACTIONS: Record<Direction, string> = {
   keep_right: 'keep right',
   back: 'go all the way round',
 };
+
+const SHORT_ACTIONS: Record<Direction, string> = { ...ACTIONS, straight: 'straight ahead', back: 'all the way round' };
 
 const DIRECTION_WORDS: Record<Direction, string> = {
   left: 'left',
@@ -66,11 +71,13 @@ export function formatFullClause(instruction: Instruction, sideRoadCount: number
     const landmarkPhrase = LANDMARK_PHRASES[landmark === 'mini_roundabout' ? landmark : 'roundabout'];
     return `${landmarkPhrase}, ${ACTIONS[direction]}${formatExitSuffix(exitNumber)}`;
   }
+  const isSharp = isTurn(instruction) && Math.abs(instruction.turnAngleDeg ?? 0) >= MIN_SHARP_ANGLE_DEG;
   if (isIdentifiedByOrdinal(instruction) && (sideRoadCount > 0 || landmark === 'side_road')) {
-    return `take the ${formatRoadOrdinal(sideRoadCount)} road on the ${side}`;
+    return `take the ${formatRoadOrdinal(sideRoadCount)} road on the ${side}${isSharp ? ', a sharp turn' : ''}`;
   }
-  if (landmark === 'slip_road' && direction !== 'straight') return `take the slip road on the ${side}`;
-  return `${LANDMARK_PHRASES[landmark]}, ${ACTIONS[direction]}`;
+  const action = isSharp ? `turn sharp ${side}` : ACTIONS[direction];
+  if (landmark !== 'slip_road' || direction === 'straight') return `${LANDMARK_PHRASES[landmark]}, ${action}`;
+  return isTurn(instruction) ? `take the slip road and ${action}` : `take the slip road on the ${side}`;
 }
 
 /** Returns the wording of the second point of a chain, which follows "then". */
@@ -83,9 +90,9 @@ export function formatChainedClause(instruction: Instruction, sideRoadCount: num
 
 /** Returns the shortest wording that a driver can follow without having heard another. */
 export function formatShortClause(instruction: Instruction, sideRoadCount: number): string {
-  const { kind, direction } = instruction;
+  const { kind, direction, exitNumber } = instruction;
   if (kind === 'finish') return 'the route ends';
-  if (kind === 'roundabout') return `roundabout, ${formatRepeatClause(instruction, 0)}`;
+  if (kind === 'roundabout') return `${SHORT_ACTIONS[direction]} at the roundabout${formatExitSuffix(exitNumber)}`;
   if (isTurn(instruction) && sideRoadCount > 0) return `take the ${formatOrdinalTurn(direction, sideRoadCount)}`;
   return formatRepeatClause(instruction, 0);
 }
@@ -97,7 +104,13 @@ export function formatRepeatClause(instruction: Instruction, sideRoadCount: numb
     return `${DIRECTION_WORDS[direction]}${formatExitSuffix(exitNumber)}`;
   }
   if (isTurn(instruction) && sideRoadCount > 0) return formatOrdinalTurn(direction, sideRoadCount);
-  return direction === 'straight' ? 'straight ahead' : ACTIONS[direction];
+  return SHORT_ACTIONS[direction];
+}
+
+/** Returns the words that defer a following clause until the driver has completed `instruction`. */
+export function formatAfterPhrase(instruction: Instruction): string {
+  if (instruction.kind === 'roundabout') return 'after this roundabout,';
+  return isTurn(instruction) ? 'after this turn,' : 'after this junction,';
 }
 
 /** Returns "next left", "second right" and so on. */

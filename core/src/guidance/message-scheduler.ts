@@ -18,6 +18,8 @@ export const GPS_LOSS_DURATION_S = 20;
 /** iOS may send no fixes while the car is stationary, so this outlasts a red light. */
 const STATIONARY_GPS_LOSS_DURATION_S = 150;
 const MAX_STATIONARY_SPEED_MPS = 1.5;
+/** A signal that gives only occasional fixes counts as one loss, so that the message does not recur. */
+const MAX_STEADY_FIX_INTERVAL_MS = 2000;
 const MESSAGE_MAX_DELAY_MS = 10_000;
 /** The distance that a car covers during the full opening if it moves off at once. */
 const OPENING_TRAVEL_M = 30;
@@ -53,7 +55,8 @@ export function scheduleMessage(state: GuidanceState, car: CarEstimate | null, n
   if (car && messages.isOffRouteAnnounced) {
     return announceRecovery('back_on_route', { isOffRouteAnnounced: false, isGpsLossAnnounced: false });
   }
-  return car && messages.isGpsLossAnnounced ? announceRecovery('gps_restored', { isGpsLossAnnounced: false }) : null;
+  const isGpsRestored = messages.isGpsLossAnnounced && state.history.latestIntervalMs <= MAX_STEADY_FIX_INTERVAL_MS;
+  return car && isGpsRestored ? announceRecovery('gps_restored', { isGpsLossAnnounced: false }) : null;
 }
 
 function getOpeningText({ route }: GuidanceState): string {

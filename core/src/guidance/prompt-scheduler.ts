@@ -11,6 +11,7 @@ import {
   getFirstPromptDistanceM,
   hasReachedMark,
   isLastChance,
+  MIN_PAUSE_BEFORE_REPEAT_S,
   REPEAT_DISTANCE_M,
 } from './prompt-timing';
 import type { Approach } from './prompt-wording';
@@ -23,19 +24,19 @@ export interface ScheduledPrompt {
 
 /** A prompt's distance and ordinal hold only for the position at which it was worded. */
 const PROMPT_MAX_DELAY_MS = 1500;
-const MIN_PAUSE_BEFORE_REPEAT_MS = 1000;
+/** A repeat can be left out, so it needs more certainty than a first prompt that the last junction is behind. */
+const MIN_REPEAT_EXIT_CLEARANCE = 2;
 
 /** Returns the prompt that is due now, if any. The caller has checked that nothing is being spoken. */
 export function schedulePrompt(state: GuidanceState, car: CarEstimate, nowMs: number): ScheduledPrompt | null {
   const { route, progress, prompts } = state;
   const index = findPointIndex(route, progress.nextPointIndex, ({ exitOffsetM }) => exitOffsetM >= car.offsetM);
   const approach = createApproach(state, car, index);
-  const { point, chainedPoint } = approach;
+  const { point, chainedPoint, unclearedPoint, isAnnounced } = approach;
   if (point.offsetM < car.offsetM) return null;
 
-  const isAnnounced = index <= prompts.lastAnnouncedIndex;
   const unannouncedChainedPoint = index === prompts.lastAnnouncedIndex ? chainedPoint : null;
-  if (progress.status === 'starting' || !approach.isPreviousExitCleared) {
+  if (progress.status === 'starting' || unclearedPoint) {
     // The car may be facing the other way, or waiting at the previous junction. Only an urgent instruction is spoken.
     const unannouncedPoint = isAnnounced ? unannouncedChainedPoint : point;
     const isPreviousAnnounced = index - 1 <= prompts.lastAnnouncedIndex;
@@ -46,7 +47,8 @@ export function schedulePrompt(state: GuidanceState, car: CarEstimate, nowMs: nu
   if (index <= prompts.lastRepeatedIndex || point.kind === 'finish') return null;
   if (!hasReachedMark(approach, REPEAT_DISTANCE_M)) return null;
   if (unannouncedChainedPoint) return scheduleRepeat(approach, chooseAnnouncingRepeat(approach), index, nowMs);
-  return nowMs < prompts.earliestRepeatMs ? null : scheduleRepeat(approach, chooseRepeat(approach), index, nowMs);
+  if (nowMs < prompts.earliestRepeatMs || getExitClearance(state, car, index) < MIN_REPEAT_EXIT_CLEARANCE) return null;
+  return scheduleRepeat(approach, chooseRepeat(approach), index, nowMs);
 }
 
 /** Returns whether a prompt may become due within `durationS`. */
@@ -61,16 +63,26 @@ export function isPromptImminent(
   return car.offsetM + car.errorM + car.speedMps * durationS >= point.offsetM - markM;
 }
 
-function createApproach({ route, progress, settings }: GuidanceState, car: CarEstimate, index: number): Approach {
+function createApproach(state: GuidanceState, car: CarEstimate, index: number): Approach {
+  const { route, progress, prompts, settings } = state;
+  // A car can be back at an exit that it has cleared, after reversing or when a position error subsides.
+  const isExitCleared = index === progress.nextPointIndex && getExitClearance(state, car, index) >= 1;
   const point = route.points[index]!;
   const followingPoint = route.points[index + 1];
   return {
     car,
     point,
     chainedPoint: followingPoint && isTooCloseToAnnounce(point, followingPoint) ? followingPoint : null,
-    isPreviousExitCleared: index === progress.nextPointIndex,
+    unclearedPoint: isExitCleared ? null : (route.points[index - 1] ?? null),
+    isAnnounced: index <= prompts.lastAnnouncedIndex,
     speechRate: settings.speechRate,
   };
+}
+
+/** Returns the car's distance beyond the exit that precedes the point at `index`, in units of position error. */
+function getExitClearance({ route, progress }: GuidanceState, car: CarEstimate, index: number): number {
+  const exitOffsetM = route.points[index - 1]?.exitOffsetM ?? -Infinity;
+  return (car.offsetM - exitOffsetM) / (progress.track ?? car).errorM;
 }
 
 function scheduleFirstPrompt(
@@ -96,10 +108,11 @@ function scheduleFirstPrompt(
       seq: point.seq,
     });
   }
+  const replacesRepeat = !approach.unclearedPoint && hasReachedMark(approach, REPEAT_DISTANCE_M);
   const prompts = {
     lastAnnouncedIndex: chainedPoint ? index + 1 : index,
-    lastRepeatedIndex: hasReachedMark(approach, REPEAT_DISTANCE_M) ? index : index - 1,
-    earliestRepeatMs: nowMs + prompt.durationMs + MIN_PAUSE_BEFORE_REPEAT_MS,
+    lastRepeatedIndex: replacesRepeat ? index : index - 1,
+    earliestRepeatMs: nowMs + prompt.durationMs + MIN_PAUSE_BEFORE_REPEAT_S * 1000,
   };
   return { utterances, prompts };
 }

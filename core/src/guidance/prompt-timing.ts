@@ -1,5 +1,6 @@
 import type { Manoeuvre } from '../api';
 import { predictMaxTravelM } from './car-estimate';
+import { MIN_PROMPT_TIME_S } from './close-points';
 import { MESSAGES } from './messages';
 import {
   formatUncountedPrompt,
@@ -11,6 +12,7 @@ import {
 import { estimateSpeechDurationS, estimateUtteranceDurationS } from './speech-duration';
 
 export const REPEAT_DISTANCE_M = 60;
+export const MIN_PAUSE_BEFORE_REPEAT_S = 1;
 
 const URBAN_SPEED_LIMIT_KMH = 50;
 const URBAN_PROMPT_DISTANCE_M = 150;
@@ -21,7 +23,8 @@ const MIN_SPOKEN_DISTANCE_M = 90;
 const MAX_SPOKEN_DISTANCE_ERROR_M = 25;
 /** A stationary car may move off at any moment, so the time available for speech assumes at least this speed. */
 const MIN_PLANNING_SPEED_MPS = 5;
-const TYPICAL_PROMPT_DURATION_S = 3;
+/** From nearer than this, the repeat would follow so soon that the reminder takes precedence over it. */
+const MIN_REPEAT_PRECEDENCE_DISTANCE_M = 120;
 /** The duration of a first prompt with its distance and reminder. */
 const PLANNING_HORIZON_S = 8;
 
@@ -43,8 +46,7 @@ export function hasReachedMark({ car, point }: Approach, distanceM: number): boo
 
 /** Returns whether a prompt that waits for another fix might not end before `point`. */
 export function isLastChance({ car }: Approach, point: Manoeuvre): boolean {
-  const travelM = car.speedMps * (FIX_INTERVAL_S + TYPICAL_PROMPT_DURATION_S);
-  return point.offsetM - car.offsetM <= car.errorM + travelM;
+  return point.offsetM - car.offsetM <= car.errorM + car.speedMps * MIN_PROMPT_TIME_S;
 }
 
 /** Drops the distance first and the reminder second. Returns null while it is better to wait for a side road to pass. */
@@ -54,12 +56,11 @@ export function chooseFirstPrompt(approach: Approach, isReminderEnabled: boolean
   if (text === null) return null;
 
   const getDurationS = (promptText: string) => estimateUtteranceDurationS(promptText, speechRate);
-  const repeatDelayS = getTimeToMarkS(approach, REPEAT_DISTANCE_M);
-  const hasRoomForRepeat = point.kind !== 'finish' && getDurationS(text) + FIX_INTERVAL_S <= repeatDelayS;
-  const availableS = hasRoomForRepeat ? repeatDelayS : getTimeToMarkS(approach, car.errorM);
+  const availableS = getTimeForFirstPromptS(approach);
   const needsReminder = isReminderEnabled && point.kind !== 'finish';
-  const maxDurationS = availableS - (needsReminder ? estimateSpeechDurationS(MESSAGES.reminder, speechRate) : 0);
-  if (!approach.isPreviousExitCleared || getDurationS(text) > maxDurationS) return { text, reminderMaxDelayS: null };
+  const maxDurationS =
+    availableS - (needsReminder ? estimateSpeechDurationS(MESSAGES.reminder, speechRate) : MIN_PAUSE_BEFORE_REPEAT_S);
+  if (approach.unclearedPoint || getDurationS(text) > maxDurationS) return { text, reminderMaxDelayS: null };
 
   const isDistanceUseful =
     point.offsetM - car.offsetM >= MIN_SPOKEN_DISTANCE_M && car.errorM <= MAX_SPOKEN_DISTANCE_ERROR_M;
@@ -96,6 +97,15 @@ function chooseInstruction(approach: Approach): string | null {
 function endsBeforePoint({ car, point, speechRate }: Approach, text: string): boolean {
   const travelM = car.speedMps * estimateUtteranceDurationS(text, speechRate);
   return car.offsetM + travelM + car.errorM / 2 <= point.offsetM;
+}
+
+/** Returns the time until the fix at which the repeat is due, or else until the car may reach the point. */
+function getTimeForFirstPromptS(approach: Approach): number {
+  const { car, point } = approach;
+  if (point.kind === 'finish' || point.offsetM - car.offsetM < MIN_REPEAT_PRECEDENCE_DISTANCE_M) {
+    return getTimeToMarkS(approach, car.errorM);
+  }
+  return Math.ceil(getTimeToMarkS(approach, REPEAT_DISTANCE_M) / FIX_INTERVAL_S) * FIX_INTERVAL_S;
 }
 
 /** Returns the time until the car is `distanceM` before the point, at its mean speed over the next prompt. */

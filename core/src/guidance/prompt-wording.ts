@@ -1,6 +1,7 @@
 import type { Manoeuvre } from '../api';
 import { predictMaxTravelM, predictMinTravelM, type CarEstimate } from './car-estimate';
 import {
+  formatAfterPhrase,
   formatChainedClause,
   formatFullClause,
   formatOrdinalTurn,
@@ -23,8 +24,10 @@ export interface Approach {
   point: Manoeuvre;
   /** The following point, if it is too close to be announced separately. */
   chainedPoint: Manoeuvre | null;
-  /** False while the car may still be at the previous junction, where only a prompt that starts with "Then" is true. */
-  isPreviousExitCleared: boolean;
+  /** The previous point, while the car may still be there. The prompt must then be unusable at that junction. */
+  unclearedPoint: Manoeuvre | null;
+  /** Whether the driver has already heard the instruction for `point`. */
+  isAnnounced: boolean;
   speechRate: number;
 }
 
@@ -88,12 +91,21 @@ function listTrueTexts(
 }
 
 /** Completes `clause` with each wording of the chained point, longest first. */
-function listSentences({ chainedPoint, isPreviousExitCleared }: Approach, clause: string): string[] {
-  const firstClause = isPreviousExitCleared ? clause : `then ${clause}`;
+function listSentences(approach: Approach, clause: string): string[] {
+  const { point, chainedPoint } = approach;
+  const firstClause = addLeadIn(approach, clause);
   if (!chainedPoint) return [formatSentence(firstClause)];
-  return [formatChainedClause, formatShortClause].map((formatClause) =>
-    formatSentence(`${firstClause}, then ${formatClause(chainedPoint, chainedPoint.sideRoadOffsetsM.length)}`),
-  );
+  return [formatChainedClause, formatShortClause].map((formatClause) => {
+    const chainedClause = formatClause(chainedPoint, chainedPoint.sideRoadOffsetsM.length);
+    const isSameAction = point.kind !== 'roundabout' && chainedClause === formatShortClause(point, 0);
+    return formatSentence(`${firstClause}, then ${chainedClause}${isSameAction ? ' again' : ''}`);
+  });
+}
+
+function addLeadIn({ unclearedPoint, isAnnounced }: Approach, clause: string): string {
+  if (!unclearedPoint) return clause;
+  // An announced point was the second half of a chain, which "then" takes up again.
+  return `${isAnnounced ? 'then' : formatAfterPhrase(unclearedPoint)} ${clause}`;
 }
 
 function isWithinDurationLimit(text: string): boolean {

@@ -2,7 +2,7 @@ import type { Manoeuvre } from '../api';
 import type { LocationFix } from '../motion';
 import type { FixHistory } from './fix-history';
 import { findPointIndex, type GuidanceRoute } from './guidance-route';
-import { hasClearedExit, isBeyondOffset, isHeadingAligned, MIN_DRIVING_SPEED_MPS } from './junction-exit';
+import { hasClearedExit, hasMovedOff, MIN_DRIVING_SPEED_MPS } from './junction-exit';
 import { findFollowedStretches, getLastLegOffsetM, matchStart, type FollowedStretch } from './route-joining';
 import { advanceTrack, getHeadingErrorDeg, type Track } from './track';
 
@@ -63,8 +63,7 @@ export function updateProgress(
   const track = advanceTrack(route, progress.track, fix, progress.deviation?.fixCount ?? 0);
   if (progress.status === 'starting') {
     if (!track) return INITIAL_PROGRESS;
-    const hasMovedOff = isHeadingAligned(track) || isBeyondOffset(track, progress.joinOffsetM);
-    return hasMovedOff ? applyTrack(route, progress, track) : { ...progress, track };
+    return hasMovedOff(track, progress.joinOffsetM) ? applyTrack(route, progress, track) : { ...progress, track };
   }
 
   const exitTrack =
@@ -178,7 +177,11 @@ function applyTrack(route: GuidanceRoute, progress: RouteProgress, track: Track)
     status: 'on_route',
     track,
     furthestOffsetM: Math.max(progress.furthestOffsetM, track.offsetM),
-    nextPointIndex: findPointIndex(route, progress.nextPointIndex, (point) => !hasClearedExit(track, point)),
+    nextPointIndex: findPointIndex(
+      route,
+      progress.nextPointIndex,
+      (point, followingPoint) => !hasClearedExit(track, point, followingPoint),
+    ),
     nextUnpassedIndex,
     passedSeqs,
     deviation: null,

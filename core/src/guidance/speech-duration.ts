@@ -9,9 +9,9 @@ export const MAX_UTTERANCE_DURATION_S = 8;
 export const AUDIO_START_DELAY_S = 0.3;
 
 // Coefficients at DEFAULT_SPEECH_RATE. bench/guidance checks them against espeak-ng.
-const BASE_DURATION_S = 0.55;
-const CHARACTER_DURATION_S = 0.052;
-const PAUSE_DURATION_S = 0.25;
+const BASE_DURATION_S = 0.6;
+const CHARACTER_DURATION_S = 0.049;
+const PAUSE_DURATION_S = 0.24;
 /** Pauses scale more than words do, so duration is not quite inversely proportional to the rate. */
 const SPEECH_RATE_EXPONENT = 1.1;
 

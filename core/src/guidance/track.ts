@@ -1,5 +1,5 @@
 import { getDistanceM, getTurnAngleDeg, type PathProjection } from '../geo';
-import type { LocationFix } from '../motion';
+import { getAccuracyM, type LocationFix } from '../motion';
 import { getReportedHeadingDeg } from './fix-history';
 import { findProjections, OFF_ROUTE_DISTANCE_M, type GuidanceRoute } from './guidance-route';
 
@@ -15,8 +15,6 @@ export interface Track {
   errorM: number;
 }
 
-const DEFAULT_ACCURACY_M = 12;
-const MIN_ERROR_M = 6;
 const MAX_ERROR_M = 25;
 /** A reported accuracy is a 68% radius, which is 1.5 standard deviations on each axis. */
 const ERROR_PER_ACCURACY = 2 / 1.5;
@@ -106,6 +104,6 @@ function getReportedSpeedAlongRouteMps(fix: LocationFix, projection: PathProject
   return fix.speedMps * Math.cos(((getHeadingErrorDeg(fix, projection) ?? 0) * Math.PI) / 180);
 }
 
-function getErrorM({ accuracyM }: LocationFix): number {
-  return Math.max(MIN_ERROR_M, Math.min(MAX_ERROR_M, (accuracyM ?? DEFAULT_ACCURACY_M) * ERROR_PER_ACCURACY));
+function getErrorM(fix: LocationFix): number {
+  return Math.min(MAX_ERROR_M, getAccuracyM(fix) * ERROR_PER_ACCURACY);
 }

@@ -9,8 +9,15 @@ export interface LocationFix extends Coordinate {
   accuracyM: number | null;
 }
 
+const DEFAULT_ACCURACY_M = 12;
+/** A smaller reported accuracy is not trusted. */
+const MIN_ACCURACY_M = 5;
 /** A timestamp this much older than the latest means that the clock was set back, not that fixes were reordered. */
 const CLOCK_RESET_MS = 10 * 60_000;
+
+export function getAccuracyM({ accuracyM }: LocationFix): number {
+  return Math.max(MIN_ACCURACY_M, accuracyM ?? DEFAULT_ACCURACY_M);
+}
 
 export function isValidFix({ lat, lon, timestampMs }: LocationFix): boolean {
   return Math.abs(lat) <= 90 && Math.abs(lon) <= 180 && Number.isFinite(timestampMs);

@@ -1,14 +1,10 @@
 import { convertMpsToKmh, getDistanceM } from '../geo';
-import { isStaleFix, isValidFix, type LocationFix } from './location-fix';
+import { getAccuracyM, isStaleFix, isValidFix, type LocationFix } from './location-fix';
 
-const DISPLACEMENT_WINDOW_MS = 8000;
-const DEFAULT_ACCURACY_M = 12;
+const DISPLACEMENT_WINDOW_MS = 20_000;
+const MIN_MOVEMENT_SEPARATION = 2;
 /** A less accurate position can show that the car is moving, but not that it is stationary. */
 const MAX_STATIONARY_ACCURACY_M = 100;
-/** A car's displacement is most of the distance between its successive fixes; that of position noise is not. */
-const MIN_STRAIGHTNESS = 0.8;
-/** A displacement that is mostly one step is a position jump. */
-const MAX_STEP_FRACTION = 0.8;
 
 /** Returns the fixes of the displacement window, and at least three. An invalid or stale fix returns `fixes` itself. */
 export function addRecentFix(fixes: readonly LocationFix[], fix: LocationFix): readonly LocationFix[] {
@@ -21,31 +17,36 @@ export function addRecentFix(fixes: readonly LocationFix[], fix: LocationFix): r
 
 /** Returns the speed at the last of `fixes`, or null if they do not show it. */
 export function estimateSpeedKmh(fixes: readonly LocationFix[]): number | null {
-  const { speedMps, accuracyM } = fixes[fixes.length - 1]!;
-  // Android reports an unknown speed as 0, so only a positive speed is taken as reported.
-  if (speedMps !== null && speedMps > 0) return convertMpsToKmh(speedMps);
-
-  for (let startIndex = fixes.length - 3; startIndex >= 0; startIndex -= 1) {
-    const displacementSpeedMps = measureSteadySpeedMps(fixes.slice(startIndex));
-    if (displacementSpeedMps !== null) return convertMpsToKmh(displacementSpeedMps);
-  }
-  return (accuracyM ?? DEFAULT_ACCURACY_M) <= MAX_STATIONARY_ACCURACY_M ? 0 : null;
-}
-
-/** Returns the speed over `fixes`, or null if position error can explain their displacement. */
-function measureSteadySpeedMps(fixes: readonly LocationFix[]): number | null {
-  const firstFix = fixes[0]!;
   const lastFix = fixes[fixes.length - 1]!;
-  const displacementM = getDistanceM(firstFix, lastFix);
-  const stepsM = fixes.slice(1).map((fix, index) => getDistanceM(fixes[index]!, fix));
-  const travelM = stepsM.reduce((sumM, stepM) => sumM + stepM, 0);
-  const errorM = (firstFix.accuracyM ?? DEFAULT_ACCURACY_M) + (lastFix.accuracyM ?? DEFAULT_ACCURACY_M);
-  const isSteady = displacementM >= travelM * MIN_STRAIGHTNESS && Math.max(...stepsM) <= travelM * MAX_STEP_FRACTION;
-  if (displacementM <= errorM || !isSteady) return null;
-  // The last step shows a stop at once, which the mean over the window would hide.
-  return Math.min(getMeanSpeedMps(firstFix, lastFix), getMeanSpeedMps(fixes[fixes.length - 2]!, lastFix));
+  // Android reports an unknown speed as 0, so only a positive speed is taken as reported.
+  if (lastFix.speedMps !== null && lastFix.speedMps > 0) return convertMpsToKmh(lastFix.speedMps);
+
+  const previousFix = fixes[fixes.length - 2] ?? lastFix;
+  const startFix = findMovementStart(fixes);
+  // The last step shows a stop at once, which the mean since `startFix` would hide.
+  if (startFix) return Math.min(getMeanSpeedKmh(startFix, lastFix), getMeanSpeedKmh(previousFix, lastFix));
+  const isJump = getSeparation(previousFix, lastFix) > MIN_MOVEMENT_SEPARATION;
+  return isJump || getAccuracyM(lastFix) > MAX_STATIONARY_ACCURACY_M ? null : 0;
 }
 
-function getMeanSpeedMps(from: LocationFix, to: LocationFix): number {
-  return getDistanceM(from, to) / ((to.timestampMs - from.timestampMs) / 1000);
+/** Returns the newest fix since which the phone has moved in both halves of the interval, as a single jump has not. */
+function findMovementStart(fixes: readonly LocationFix[]): LocationFix | null {
+  const lastIndex = fixes.length - 1;
+  const lastFix = fixes[lastIndex]!;
+  for (let startIndex = lastIndex - 2; startIndex >= 0; startIndex -= 2) {
+    const startFix = fixes[startIndex]!;
+    const middleFix = fixes[(startIndex + lastIndex) / 2]!;
+    const halfSeparation = Math.min(getSeparation(startFix, middleFix), getSeparation(middleFix, lastFix));
+    if (Math.min(2 * halfSeparation, getSeparation(startFix, lastFix)) > MIN_MOVEMENT_SEPARATION) return startFix;
+  }
+  return null;
+}
+
+/** Returns the distance between two fixes as a multiple of the sum of their accuracies. */
+function getSeparation(from: LocationFix, to: LocationFix): number {
+  return getDistanceM(from, to) / (getAccuracyM(from) + getAccuracyM(to));
+}
+
+function getMeanSpeedKmh(from: LocationFix, to: LocationFix): number {
+  return convertMpsToKmh(getDistanceM(from, to) / ((to.timestampMs - from.timestampMs) / 1000));
 }

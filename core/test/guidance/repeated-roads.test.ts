@@ -1,0 +1,109 @@
+import { describe, expect, it } from 'vitest';
+import { MESSAGES } from '../../src/guidance';
+import { addNoise, driveAlong, driveThrough, runDrive, waitAt } from './support/test-drives';
+import { createTestRoute, LEFT, RIGHT, SQUARE_LOOP, THIRD_EXIT } from './support/test-routes';
+
+/** The fourth leg runs west across the first, 300 m north of the start. */
+const CROSSING_ROUTE = createTestRoute([
+  { lengthM: 600, ...RIGHT },
+  { lengthM: 300, ...RIGHT },
+  { lengthM: 300, ...RIGHT },
+  { lengthM: 900, ...LEFT },
+  { lengthM: 300 },
+]);
+
+describe('a route that meets itself', () => {
+  it('announces each point in order when it crosses itself', () => {
+    expect(runDrive(CROSSING_ROUTE, driveAlong(CROSSING_ROUTE)).listSeqs('first_prompt')).toEqual([1, 2, 3, 4, 5]);
+  });
+
+  it('gives each pass its own prompts when a road is driven twice in one direction', () => {
+    const blockSide = { lengthM: 300, ...RIGHT };
+    const route = createTestRoute([
+      blockSide,
+      blockSide,
+      blockSide,
+      blockSide,
+      { lengthM: 300, ...LEFT },
+      { lengthM: 300 },
+    ]);
+
+    const { utterances } = runDrive(route, driveAlong(route));
+
+    const repeats = utterances.filter(({ type }) => type === 'repeat_prompt').map(({ text }) => text);
+    expect(repeats).toEqual(['Turn right.', 'Turn right.', 'Turn right.', 'Turn right.', 'Turn left.']);
+  });
+
+  it.each([1, 2, 3, 4, 5])(
+    'follows a noisy car round a small roundabout and back along the same road (seed %i)',
+    (seed) => {
+      const route = createTestRoute([
+        { lengthM: 500, ...THIRD_EXIT, direction: 'back', turnAngleDeg: 180, ringRadiusM: 10 },
+        { lengthM: 300, ...LEFT },
+        { lengthM: 300 },
+      ]);
+      const positions = [
+        ...driveAlong(route, 0, 490),
+        ...waitAt(route, 495, 10),
+        ...driveAlong(route, 495, undefined, 5),
+      ];
+
+      expect(runDrive(route, addNoise(positions, 8, seed)).listSeqs('first_prompt')).toEqual([1, 2, 3]);
+    },
+  );
+});
+
+describe('turning onto the later leg at a crossing', () => {
+  it('does not jump at once', () => {
+    const { view } = runDrive(CROSSING_ROUTE, driveThrough([0, 0], [0, 300], [-120, 300]));
+
+    expect(view.offsetM).toBeLessThan(350);
+  });
+
+  it('gives no progress for the skipped points', () => {
+    const { listSeqs } = runDrive(CROSSING_ROUTE, driveThrough([0, 0], [0, 300], [-600, 300], [-600, 0]));
+
+    expect(listSeqs('point_passed')).toEqual([4, 5]);
+  });
+
+  it('resumes without saying that the car has left the route', () => {
+    const { transcript } = runDrive(CROSSING_ROUTE, driveThrough([0, 0], [0, 300], [-500, 300]));
+
+    expect(transcript).toEqual(['In 150 metres, take the next road on the left.']);
+  });
+});
+
+describe('practising a manoeuvre on the way', () => {
+  const plainDrive = runDrive(SQUARE_LOOP, driveAlong(SQUARE_LOOP));
+
+  describe.each([
+    ['pulling in', 450, 450, 1],
+    ['reversing 30 m before a turn', 480, 450, 1],
+    ['reversing round the corner', 520, 485, 1],
+    ['a turnabout', 460, 340, 6],
+  ])('%s', (_name, stopOffsetM, backOffsetM, backSpeedMps) => {
+    const { transcript, view } = runDrive(SQUARE_LOOP, [
+      ...driveAlong(SQUARE_LOOP, 0, stopOffsetM),
+      ...waitAt(SQUARE_LOOP, stopOffsetM, 40),
+      ...driveAlong(SQUARE_LOOP, stopOffsetM, backOffsetM, backSpeedMps),
+      ...driveAlong(SQUARE_LOOP, backOffsetM),
+    ]);
+
+    it('repeats nothing', () => {
+      expect(transcript).toEqual(plainDrive.transcript);
+    });
+
+    it('loses no progress', () => {
+      expect(view.pointsPassed).toBe(5);
+    });
+  });
+
+  it('says that the car has left the route when it keeps going the other way', () => {
+    const { transcript } = runDrive(SQUARE_LOOP, [
+      ...driveAlong(SQUARE_LOOP, 0, 1000),
+      ...driveAlong(SQUARE_LOOP, 1000, 100),
+    ]);
+
+    expect(transcript.slice(2)).toEqual([MESSAGES.off_route]);
+  });
+});
