@@ -40,12 +40,16 @@ const LANDMARK_PHRASES: Record<Landmark, string> = {
   none: 'at the junction',
 };
 
-/** Landmarks that a side road on the approach could be mistaken for. */
-const AMBIGUOUS_LANDMARKS: readonly Landmark[] = ['side_road', 'crossroads', 'slip_road', 'fork', 'none'];
+/** The short names of the landmarks that no side road on the approach could be mistaken for. */
+const DISTINCT_LANDMARK_NAMES: Partial<Record<Landmark, string>> = {
+  traffic_lights: 'traffic lights',
+  end_of_road: 'road ends',
+  stop_sign: 'stop sign',
+};
 
-/** Returns the instruction that is true once no side road lies before the point. */
-export function formatInstruction(instruction: Instruction): string {
-  return formatSentence(formatFullClause(instruction, 0));
+/** Returns a point's instruction. `sideRoadCount` is the number of roads still to pass on the side of the turn. */
+export function formatInstruction(instruction: Instruction, sideRoadCount = 0): string {
+  return formatSentence(formatFullClause(instruction, sideRoadCount));
 }
 
 export function formatSentence(clause: string): string {
@@ -59,10 +63,10 @@ export function isTurn({ kind, direction }: Instruction): boolean {
 
 /** Returns whether the full clause identifies the junction by counting side roads rather than by a landmark. */
 export function isIdentifiedByOrdinal(instruction: Instruction): boolean {
-  return isTurn(instruction) && AMBIGUOUS_LANDMARKS.includes(instruction.landmark);
+  return isTurn(instruction) && !DISTINCT_LANDMARK_NAMES[instruction.landmark];
 }
 
-/** Returns the wording of a first prompt. `sideRoadCount` is the number of roads to pass on the side of the turn. */
+/** Returns the wording of a first prompt. */
 export function formatFullClause(instruction: Instruction, sideRoadCount: number): string {
   const { kind, direction, landmark, exitNumber } = instruction;
   const side = DIRECTION_WORDS[direction];
@@ -84,7 +88,7 @@ export function formatFullClause(instruction: Instruction, sideRoadCount: number
 export function formatChainedClause(instruction: Instruction, sideRoadCount: number): string {
   const { kind, direction, landmark, exitNumber } = instruction;
   if (kind === 'roundabout') return `${ACTIONS[direction]} at the next roundabout${formatExitSuffix(exitNumber)}`;
-  if (kind === 'finish' || AMBIGUOUS_LANDMARKS.includes(landmark)) return formatShortClause(instruction, sideRoadCount);
+  if (kind === 'finish' || !DISTINCT_LANDMARK_NAMES[landmark]) return formatShortClause(instruction, sideRoadCount);
   return `${ACTIONS[direction]} ${landmark === 'traffic_lights' ? 'at the next lights' : LANDMARK_PHRASES[landmark]}`;
 }
 
@@ -94,17 +98,18 @@ export function formatShortClause(instruction: Instruction, sideRoadCount: numbe
   if (kind === 'finish') return 'the route ends';
   if (kind === 'roundabout') return `${SHORT_ACTIONS[direction]} at the roundabout${formatExitSuffix(exitNumber)}`;
   if (isTurn(instruction) && sideRoadCount > 0) return `take the ${formatOrdinalTurn(direction, sideRoadCount)}`;
-  return formatRepeatClause(instruction, 0);
+  return formatRepeatClause(instruction);
 }
 
 /** Returns the two or three words of a repeat. */
-export function formatRepeatClause(instruction: Instruction, sideRoadCount: number): string {
-  const { kind, direction, exitNumber } = instruction;
-  if (kind === 'roundabout' && exitNumber !== null) {
-    return `${DIRECTION_WORDS[direction]}${formatExitSuffix(exitNumber)}`;
-  }
-  if (isTurn(instruction) && sideRoadCount > 0) return formatOrdinalTurn(direction, sideRoadCount);
-  return SHORT_ACTIONS[direction];
+export function formatRepeatClause({ kind, direction, exitNumber }: Instruction): string {
+  const hasExit = kind === 'roundabout' && exitNumber !== null;
+  return hasExit ? `${DIRECTION_WORDS[direction]}${formatExitSuffix(exitNumber)}` : SHORT_ACTIONS[direction];
+}
+
+/** Returns a repeat that cannot be obeyed at a side road, for a turn that is not identified by an ordinal. */
+export function formatLandmarkRepeatClause({ direction, landmark }: Instruction): string {
+  return `${DISTINCT_LANDMARK_NAMES[landmark]}, ${DIRECTION_WORDS[direction]}`;
 }
 
 /** Returns the words that defer a following clause until the driver has completed `instruction`. */

@@ -4,6 +4,7 @@ import {
   formatAfterPhrase,
   formatChainedClause,
   formatFullClause,
+  formatLandmarkRepeatClause,
   formatOrdinalTurn,
   formatRepeatClause,
   formatSentence,
@@ -60,17 +61,20 @@ export function listDistancePrompts(approach: Approach): string[] {
 
 /** Returns a prompt that identifies the point by distance alone, for a car that is level with a side road. */
 export function formatUncountedPrompt(approach: Approach): string {
-  const clause = `${formatDistancePhrase(approach)}, ${formatShortClause(approach.point, 0)}`;
+  const { point } = approach;
+  const junctionRoadCount = point.sideRoadOffsetsM.filter((offsetM) => offsetM >= point.offsetM).length;
+  const clause = `${formatDistancePhrase(approach)}, ${formatShortClause(point, junctionRoadCount)}`;
   return listSentences(approach, clause).pop()!;
 }
 
 /** Returns the repeats that would be true if spoken now, longest first. */
 export function listRepeatPrompts(approach: Approach): string[] {
   const { point } = approach;
-  const hasSideRoads = isTurn(point) && point.sideRoadOffsetsM.length > 0;
-  return listTrueTexts(approach, hasSideRoads, (count) =>
-    hasSideRoads ? formatOrdinalTurn(point.direction, count) : formatRepeatClause(point, 0),
-  );
+  if (!isTurn(point) || point.sideRoadOffsetsM.length === 0) return listSentences(approach, formatRepeatClause(point));
+  if (isIdentifiedByOrdinal(point))
+    return listTrueTexts(approach, true, (count) => formatOrdinalTurn(point.direction, count));
+  const plainTexts = listTrueTexts(approach, true, (count) => (count === 0 ? formatRepeatClause(point) : null));
+  return plainTexts.length > 0 ? plainTexts : listSentences(approach, formatLandmarkRepeatClause(point));
 }
 
 /** An ordinal changes the duration of speech, which decides the ordinal, so each count is tried against its own text. */
@@ -118,7 +122,8 @@ function countSideRoadsAfter({ car, point, speechRate }: Approach, text: string)
   const minOffsetM = car.offsetM - car.errorM + predictMinTravelM(car, durationS * MIN_DURATION_FRACTION);
   const maxOffsetM = car.offsetM + car.errorM + predictMaxTravelM(car, point.approachSpeedLimitKmh, durationS);
   const offsetsAheadM = point.sideRoadOffsetsM.filter((offsetM) => offsetM > minOffsetM);
-  return offsetsAheadM.every((offsetM) => offsetM > maxOffsetM) ? offsetsAheadM.length : null;
+  // A road that leaves the point's own junction stays ahead until the turn.
+  return offsetsAheadM.every((offsetM) => offsetM >= Math.min(maxOffsetM, point.offsetM)) ? offsetsAheadM.length : null;
 }
 
 function formatDistancePhrase({ car, point }: Approach): string {

@@ -36,6 +36,14 @@ describe('side roads before a turn', () => {
     );
   });
 
+  it('repeats the landmark while a side road may still be ahead', () => {
+    expect(listApproachTexts({ sideRoadsM: [35], landmark: 'traffic_lights' })[1]).toBe('Traffic lights, left.');
+  });
+
+  it('counts a road that leaves the same junction until the turn', () => {
+    expect(listApproachTexts({ sideRoadsM: [50, 0] })).toEqual(['Take the third road on the left.', 'Second left.']);
+  });
+
   it('gives the distance when side roads are too dense for any count to be certain', () => {
     expect(listApproachTexts({ sideRoadsM: [140, 115, 90, 65, 40, 15] })[0]).toBe('In 60 metres, turn left.');
   });
