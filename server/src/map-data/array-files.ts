@@ -1,4 +1,4 @@
-import { mkdir, readFile, writeFile } from 'node:fs/promises';
+import { mkdir, open, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 
 export type NumericArray = Uint8Array | Uint16Array | Int32Array | Uint32Array | Float32Array | Float64Array;
@@ -31,10 +31,20 @@ export async function readArrayFiles<T extends Record<keyof T, NumericArray>>(
 ): Promise<T> {
   const arrays: Record<string, NumericArray> = {};
   for (const [name, ArrayType] of Object.entries<NumericArrayConstructor<NumericArray>>(layout)) {
-    const bytes = await readFile(path.join(directory, `${name}.bin`));
-    const buffer = new SharedArrayBuffer(bytes.length);
-    bytes.copy(new Uint8Array(buffer));
-    arrays[name] = new ArrayType(buffer);
+    arrays[name] = new ArrayType(await readSharedBuffer(path.join(directory, `${name}.bin`)));
   }
   return arrays as T;
+}
+
+async function readSharedBuffer(filePath: string): Promise<SharedArrayBuffer> {
+  const file = await open(filePath);
+  try {
+    const buffer = new SharedArrayBuffer((await file.stat()).size);
+    const { bytesRead } = await file.read(new Uint8Array(buffer), 0, buffer.byteLength);
+    if (bytesRead !== buffer.byteLength)
+      throw new Error(`read ${bytesRead} of ${buffer.byteLength} bytes from ${filePath}`);
+    return buffer;
+  } finally {
+    await file.close();
+  }
 }

@@ -1,5 +1,5 @@
 import { getDistanceM, type Coordinate } from '@third-exit/core/geo';
-import { EdgeFlag, type RoadGraph } from '../../routing/graph/road-graph';
+import { EdgeFlag, getReverseEdge, type RoadGraph } from '../../routing/graph/road-graph';
 import type { RoadGraphArrays } from '../../routing/graph/road-graph-arrays';
 import type { OsmTags } from '../osm-elements';
 
@@ -19,6 +19,8 @@ export function closeBorderRoads(
     for (const edge of graph.findEdgesNear(borderSegment[0], getDistanceM(...borderSegment) + 1)) {
       if (getSegments(graph.getCoordinates(edge)).some((segment) => hasIntersection(segment, borderSegment))) {
         arrays.edgeFlags[edge]! &= ~EdgeFlag.Routable;
+        arrays.edgeFlags[edge]! |= EdgeFlag.Border;
+        arrays.edgeFlags[getReverseEdge(edge)]! |= EdgeFlag.Border;
       }
     }
   }

@@ -110,7 +110,7 @@ function packGeometry(roads: readonly Road[], nodeTable: NodeTable) {
 }
 
 function packAttributes(roads: readonly Road[]) {
-  const edgeFlags = new Uint8Array(2 * roads.length);
+  const edgeFlags = new Uint16Array(2 * roads.length);
   const edgeSpeedLimitsKmh = new Uint8Array(2 * roads.length);
   roads.forEach(({ way }, roadIndex) => {
     edgeFlags.set([way.forwardFlags, way.backwardFlags], 2 * roadIndex);

@@ -13,7 +13,7 @@ export interface RoadGraphArrays {
   nodeArmOffsets: Uint32Array;
   armEdges: Int32Array;
   edgeEndNodes: Int32Array;
-  edgeFlags: Uint8Array;
+  edgeFlags: Uint16Array;
   edgeSpeedLimitsKmh: Uint8Array;
   edgeEndControls: Uint8Array;
   edgeStartBearingsDeg: Float32Array;
@@ -41,7 +41,7 @@ export const ROAD_GRAPH_LAYOUT: ArrayLayout<RoadGraphArrays> = {
   nodeArmOffsets: Uint32Array,
   armEdges: Int32Array,
   edgeEndNodes: Int32Array,
-  edgeFlags: Uint8Array,
+  edgeFlags: Uint16Array,
   edgeSpeedLimitsKmh: Uint8Array,
   edgeEndControls: Uint8Array,
   edgeStartBearingsDeg: Float32Array,

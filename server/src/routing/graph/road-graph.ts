@@ -29,6 +29,8 @@ export enum EdgeFlag {
   Toll = 1 << 5,
   DualCarriageway = 1 << 6,
   BuiltUp = 1 << 7,
+  /** Not routable because it crosses or touches a national border. */
+  Border = 1 << 8,
 }
 
 /** The control that applies to a car that arrives at the end node of an edge. */
