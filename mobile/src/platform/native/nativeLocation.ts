@@ -6,21 +6,27 @@ import { watchPosition } from './nativeLocationWatch';
 
 /** Defines the background task, so the entry point calls it once, at module scope. */
 export function createNativeLocation(): LocationAdapter {
+  let wasRequestRefused = false;
+
+  async function convertToAccess(permission: Location.LocationPermissionResponse): Promise<LocationAccess> {
+    if (!(await Location.hasServicesEnabledAsync())) return 'disabled';
+    // Android reports an expired "Only this time" grant as denied, so `status` cannot show whether to ask.
+    if (!permission.granted) return permission.canAskAgain && !wasRequestRefused ? 'undetermined' : 'denied';
+    const isApproximate = permission.android?.accuracy === 'coarse' || permission.ios?.accuracy === 'reduced';
+    return isApproximate ? 'approximate' : 'granted';
+  }
+
   return {
     getAccess: async () => convertToAccess(await Location.getForegroundPermissionsAsync()),
-    requestAccess: async () => convertToAccess(await Location.requestForegroundPermissionsAsync()),
+    async requestAccess() {
+      const permission = await Location.requestForegroundPermissionsAsync();
+      wasRequestRefused = !permission.granted;
+      return convertToAccess(permission);
+    },
     openSettings,
     watchPosition,
     trackPosition: defineLocationTask(),
   };
-}
-
-async function convertToAccess(permission: Location.LocationPermissionResponse): Promise<LocationAccess> {
-  if (!(await Location.hasServicesEnabledAsync())) return 'disabled';
-  if (permission.status === Location.PermissionStatus.UNDETERMINED) return 'undetermined';
-  if (!permission.granted) return 'denied';
-  const isApproximate = permission.android?.accuracy === 'coarse' || permission.ios?.accuracy === 'reduced';
-  return isApproximate ? 'approximate' : 'granted';
 }
 
 /** iOS lets an app open only its own page of the settings. */

@@ -18,6 +18,9 @@ const ACCESS_POLL_INTERVAL_MS = 3000;
 /** A smaller change is not published, so that GPS noise does not render a screen every second. */
 const MIN_POSITION_CHANGE_M = 25;
 
+/** A later return counts as a launch. Otherwise an app that was left in a moving car would stay locked indoors. */
+const MAX_SUSPENSION_MS = 5 * 60_000;
+
 export interface MotionSnapshot {
   access: LocationAccess;
   status: MotionStatus;
@@ -44,6 +47,7 @@ export function createMotionMonitor(location: LocationAdapter, crashReporter: Cr
   let snapshot: MotionSnapshot = { access: 'undetermined', status: 'parked', position: null };
   let motionState = createMotionState(Date.now());
   let stopWatching: (() => void) | undefined;
+  let suspendedAtMs: number | null = null;
   let isDriveActive = false;
   let isRunning = false;
 
@@ -74,10 +78,18 @@ export function createMotionMonitor(location: LocationAdapter, crashReporter: Cr
     location.getAccess().then(setAccess, crashReporter.recordError);
   }
 
+  /** The watch is suspended in the background, and the phone can be anywhere when the app returns. */
   function handleAppStateChange(appState: AppStateStatus): void {
-    // The watch is suspended in the background, and the phone can be far away when the app returns.
-    if (appState === 'background') publishSnapshot({ position: null });
-    else refreshAccess();
+    if (appState === 'background') {
+      suspendedAtMs = Date.now();
+      publishSnapshot({ position: null });
+    } else if (appState === 'active') {
+      const isMotionOutdated = suspendedAtMs !== null && Date.now() - suspendedAtMs > MAX_SUSPENSION_MS;
+      if (isMotionOutdated) motionState = createMotionState(Date.now());
+      suspendedAtMs = null;
+      publishSnapshot();
+      refreshAccess();
+    }
   }
 
   return {
@@ -101,7 +113,8 @@ export function createMotionMonitor(location: LocationAdapter, crashReporter: Cr
       return () => listeners.delete(listener);
     },
     async requestAccess() {
-      await location.requestAccess().then(setAccess, crashReporter.recordError);
+      // On Android a request pauses the activity, in which state the location service of a drive cannot start.
+      if (snapshot.access !== 'granted') await location.requestAccess().then(setAccess, crashReporter.recordError);
       return snapshot.access;
     },
     setDriveActive(isActive) {
