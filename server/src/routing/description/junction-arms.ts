@@ -17,8 +17,6 @@ export type Side = 'left' | 'right';
 export interface Arm {
   /** Starts at the junction and leads away from it. */
   edge: number;
-  /** The start node of `edge`. */
-  node: number;
   /** The turn that leads into the arm: negative to the left, positive to the right. */
   angleDeg: number;
   /** The same turn, measured between the two segments that touch the junction. It is smaller on a curve. */
@@ -50,7 +48,6 @@ export function createJunctionArms(
   const approachBearingDeg = getArmBearingDeg(graph, getReverseEdge(approachEdge)) + 180;
   const createArm = (edge: number): Arm => ({
     edge,
-    node: graph.getStartNode(edge),
     angleDeg: getTurnAngleDeg(approachBearingDeg, getArmBearingDeg(graph, edge)),
     vertexAngleDeg: getTurnAngleDeg(graph.getEndBearingDeg(approachEdge), graph.getStartBearingDeg(edge)),
     roadClass: graph.getRoadClass(edge),
@@ -111,4 +108,9 @@ export function getSideArms(arms: readonly Arm[], side: Side): Arm[] {
 
 export function liesAhead(arm: Arm): boolean {
   return getDeviationDeg(arm) <= MAX_AHEAD_ANGLE_DEG;
+}
+
+/** Returns true when the turn into `arm` happens at the junction itself and not along a curve. */
+export function isSquareCorner(arm: Arm): boolean {
+  return Math.abs(arm.vertexAngleDeg) > MAX_BEND_ANGLE_DEG;
 }

@@ -1,7 +1,7 @@
-import { getReverseEdge, TrafficControl, type RoadGraph } from '../graph/road-graph';
+import { EdgeFlag, getReverseEdge, TrafficControl, type RoadGraph } from '../graph/road-graph';
 import { isStreetArm } from './junction-arms';
 import type { JunctionPassage } from './passage';
-import { getOnwardStreetEdges } from './road-sections';
+import { findContinuationEdge, getOnwardStreetEdges } from './road-sections';
 import type { RouteTrace } from './route-trace';
 
 /** The greatest distance from a stop line to the junction that it controls. */
@@ -44,6 +44,17 @@ export function endsAtLights(graph: RoadGraph, edge: number): boolean {
   return control === TrafficControl.TrafficLights || control === TrafficControl.PedestrianLights;
 }
 
+/** Returns true when the end node of `edge` has lights, or when all the other roads into it have. */
+export function endsAtSignalisedJunction(graph: RoadGraph, edge: number): boolean {
+  if (endsAtLights(graph, edge)) return true;
+  const armEdges = getOnwardStreetEdges(graph, edge);
+  const unsignalisedEdges = armEdges.filter((armEdge) => !hasLightsOnArm(graph, armEdge));
+  return (
+    unsignalisedEdges.length < armEdges.length &&
+    !unsignalisedEdges.some((armEdge) => graph.hasFlag(getReverseEdge(armEdge), EdgeFlag.LegalDirection))
+  );
+}
+
 function endsAtStreetJunction(graph: RoadGraph, edge: number): boolean {
   return getOnwardStreetEdges(graph, edge).length > 1;
 }
@@ -53,8 +64,8 @@ function hasLightsOnArm(graph: RoadGraph, armEdge: number): boolean {
   let edge = armEdge;
   let distanceM = graph.getLengthM(edge);
   while (distanceM <= MAX_STOP_LINE_DISTANCE_M) {
-    const [nextEdge, ...branchEdges] = getOnwardStreetEdges(graph, edge);
-    if (nextEdge === undefined || branchEdges.length > 0) return false;
+    const nextEdge = findContinuationEdge(graph, edge);
+    if (nextEdge === undefined || nextEdge === armEdge) return false;
     if (endsAtLights(graph, getReverseEdge(nextEdge))) return true;
     edge = nextEdge;
     distanceM += graph.getLengthM(edge);

@@ -1,10 +1,12 @@
 import { getBearingDeg, getDistanceM, getTurnAngleDeg } from '@third-exit/core/geo';
 import { EdgeFlag, getNodeCoordinate, getReverseEdge, getRoadIndex, type RoadGraph } from '../graph/road-graph';
+import { endsAtSignalisedJunction } from './junction-control';
 import {
   findRoadSection,
   getArmBearingDeg,
   getOnwardStreetEdges,
   getStreetEdges,
+  getVertexTurnDeg,
   type RoadSection,
 } from './road-sections';
 
@@ -15,7 +17,9 @@ const MAX_ISLAND_PERIMETER_M = 110;
 const MIN_ISLAND_SIDE_COUNT = 3;
 const MAX_ISLAND_SIDE_COUNT = 4;
 /** Side roads that are staggered by less than this look like one crossroads. */
-const MAX_STAGGER_M = 12;
+export const MAX_STAGGER_M = 12;
+/** The same, when one set of lights controls both side roads. */
+const MAX_SIGNALISED_STAGGER_M = 30;
 const MAX_JUNCTION_RADIUS_M = 60;
 const MIN_OPPOSING_ANGLE_DEG = 135;
 const MIN_CROSSING_ANGLE_DEG = 35;
@@ -26,18 +30,35 @@ export interface JunctionExtent {
   internalRoadIndices: Set<number>;
 }
 
-export function findJunctionExtent(graph: RoadGraph, entryNode: number): JunctionExtent {
+export function createNodeExtent(node: number): JunctionExtent {
+  return { nodes: new Set([node]), internalRoadIndices: new Set() };
+}
+
+/** Returns the junction between two route edges. It grows neither back along the route nor into `excludedNodes`. */
+export function findJunctionExtent(
+  graph: RoadGraph,
+  approachEdge: number,
+  nextEdge: number,
+  excludedNodes: ReadonlySet<number>,
+): JunctionExtent {
+  const entryNode = graph.getEndNode(approachEdge);
   const entry = getNodeCoordinate(graph, entryNode);
-  const extent: JunctionExtent = { nodes: new Set([entryNode]), internalRoadIndices: new Set() };
+  const extent = createNodeExtent(entryNode);
   // Iterating a Set also visits the elements that are added during the iteration.
   for (const node of extent.nodes) {
     const streetEdges = getStreetEdges(graph, node);
     if (streetEdges.length < 3) continue;
     for (const edge of streetEdges) {
-      if (extent.internalRoadIndices.has(getRoadIndex(edge))) continue;
+      if (edge === getReverseEdge(approachEdge) || extent.internalRoadIndices.has(getRoadIndex(edge))) continue;
       const section = findRoadSection(graph, edge, MAX_INTERNAL_LENGTH_M);
-      if (!section || getDistanceM(entry, getNodeCoordinate(graph, section.endNode)) > MAX_JUNCTION_RADIUS_M) continue;
-      if (!isStagger(section) && !crossesMedian(graph, section) && !bordersIsland(graph, [section])) continue;
+      if (!section || excludedNodes.has(section.endNode)) continue;
+      const isPassedBy = node === entryNode && edge !== nextEdge;
+      const isInternal = isPassedBy
+        ? leadsToFarSide(graph, section, approachEdge, nextEdge)
+        : isInsideJunction(graph, section);
+      if (!isInternal) continue;
+      const isTooFar = getDistanceM(entry, getNodeCoordinate(graph, section.endNode)) > MAX_JUNCTION_RADIUS_M;
+      if (isTooFar && section.lengthM > MAX_STAGGER_M) continue;
       for (const internalEdge of section.edges) {
         extent.internalRoadIndices.add(getRoadIndex(internalEdge));
         extent.nodes.add(graph.getEndNode(internalEdge));
@@ -47,8 +68,25 @@ export function findJunctionExtent(graph: RoadGraph, entryNode: number): Junctio
   return extent;
 }
 
-function isStagger(section: RoadSection): boolean {
-  return section.lengthM <= MAX_STAGGER_M;
+/**
+ * A road that the route passes by is one arm, however it divides later. The exceptions lead to the far side of the
+ * junction: a gap in a median, and the stagger of a crossroads at which the route turns.
+ */
+function leadsToFarSide(graph: RoadGraph, section: RoadSection, approachEdge: number, nextEdge: number): boolean {
+  const isTurn = (edge: number) => getVertexTurnDeg(graph, approachEdge, edge) >= MIN_CROSSING_ANGLE_DEG;
+  return (
+    (section.lengthM <= MAX_STAGGER_M && isTurn(section.edges[0]!) && isTurn(nextEdge)) || crossesMedian(graph, section)
+  );
+}
+
+function isInsideJunction(graph: RoadGraph, section: RoadSection): boolean {
+  return isStagger(graph, section) || crossesMedian(graph, section) || bordersIsland(graph, [section]);
+}
+
+function isStagger(graph: RoadGraph, { edges, lengthM }: RoadSection): boolean {
+  if (lengthM <= MAX_STAGGER_M) return true;
+  const arrivalEdges = [getReverseEdge(edges[0]!), edges.at(-1)!];
+  return lengthM <= MAX_SIGNALISED_STAGGER_M && arrivalEdges.every((edge) => endsAtSignalisedJunction(graph, edge));
 }
 
 /** Returns true when one-way roads cross both ends of `section` in opposite directions. */

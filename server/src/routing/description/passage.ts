@@ -15,6 +15,8 @@ export interface RoundaboutPassage extends JunctionSpan {
 
 export interface JunctionPassage extends JunctionSpan, JunctionArms {
   type: 'junction';
+  /** The nodes that make up the junction, on the route or not. */
+  nodes: ReadonlySet<number>;
   /** The route leaves by a slip lane, and `exit` is the road that the slip lane joins. */
   usesSlipLane: boolean;
 }
@@ -22,4 +24,13 @@ export interface JunctionPassage extends JunctionSpan, JunctionArms {
 /** One pass through a roundabout or junction. It becomes a route point when it needs an instruction. */
 export type Passage = RoundaboutPassage | JunctionPassage;
 
-export type PassageInstruction = Pick<Manoeuvre, 'kind' | 'direction' | 'landmark' | 'exitNumber' | 'turnAngleDeg'>;
+export type PassageInstruction = Pick<
+  Manoeuvre,
+  'kind' | 'direction' | 'landmark' | 'exitNumber' | 'turnAngleDeg' | 'sideRoadOffsetsM'
+>;
+
+/** The part of the route since the previous point. */
+export interface Leg {
+  firstEdgeIndex: number;
+  silentJunctions: JunctionPassage[];
+}

@@ -4,6 +4,7 @@ import {
   getSeparationDeg,
   getSideArms,
   isSameRoad,
+  isSquareCorner,
   isStreetArm,
   liesAhead,
   MAX_BEND_ANGLE_DEG,
@@ -23,7 +24,9 @@ const MIN_VISIBLE_CLASS_DIFFERENCE = 2;
 /** Returns true when a driver who hears no prompt leaves by the route's exit. */
 export function isObviousExit(junction: JunctionArms): boolean {
   if (joinsThroughRoad(junction) || leavesThroughRoad(junction)) return false;
-  if (getDeviationDeg(junction.exit) > MAX_BEND_ANGLE_DEG) return isMainRoadCorner(junction);
+  if (getDeviationDeg(junction.exit) > MAX_BEND_ANGLE_DEG || isSquareCorner(junction.exit)) {
+    return isMainRoadCorner(junction);
+  }
   return !junction.otherArms.some((arm) => isCompetingArm(junction, arm));
 }
 
@@ -75,10 +78,6 @@ function isMainRoadCorner({ approach, exit, otherArms }: JunctionArms): boolean 
     otherArms.filter(isStreetArm).length <= 1 &&
     otherArms.every((arm) => (isSquareCorner(exit) ? isVisiblyLesser(arm, exit) : arm.rank > exit.rank))
   );
-}
-
-function isSquareCorner(arm: Arm): boolean {
-  return Math.abs(arm.vertexAngleDeg) > MAX_BEND_ANGLE_DEG;
 }
 
 function isVisiblyLesser(arm: Arm, road: Arm): boolean {

@@ -19,6 +19,8 @@ import {
 const BEARING_LENGTH_M = 20;
 /** A road is followed through a junction only when it turns by less than this. */
 const MAX_CONTINUATION_ANGLE_DEG = 50;
+/** Two-way roads cannot diverge at a smaller angle than this, although a slip road can. */
+const MAX_DUPLICATE_ANGLE_DEG = 3;
 
 /** The consecutive edges between two street junctions. */
 export interface RoadSection {
@@ -40,6 +42,15 @@ export function getStreetEdges(graph: RoadGraph, node: number): number[] {
 /** Returns the edges from `node` that a driver sees as roads. */
 export function getVisibleEdges(graph: RoadGraph, node: number): number[] {
   return getArmEdges(graph, node).filter((edge) => graph.getRoadClass(edge) !== RoadClass.Driveway);
+}
+
+/** Returns true when two edges start with the same segment, which happens where a road is mapped twice. */
+export function isDuplicateEdge(graph: RoadGraph, first: number, second: number): boolean {
+  return (
+    graph.getStartNode(first) === graph.getStartNode(second) &&
+    Math.abs(getTurnAngleDeg(graph.getStartBearingDeg(first), graph.getStartBearingDeg(second))) <=
+      (graph.hasFlag(first, EdgeFlag.OneWay) || graph.hasFlag(second, EdgeFlag.OneWay) ? 0 : MAX_DUPLICATE_ANGLE_DEG)
+  );
 }
 
 function isRingNode(graph: RoadGraph, node: number): boolean {
@@ -76,6 +87,11 @@ export function getOnwardStreetEdges(graph: RoadGraph, edge: number): number[] {
   return getStreetEdges(graph, graph.getEndNode(edge)).filter((armEdge) => armEdge !== getReverseEdge(edge));
 }
 
+/** Returns the onward street edges that one-way rules allow. */
+export function getLegalOnwardEdges(graph: RoadGraph, edge: number): number[] {
+  return getOnwardStreetEdges(graph, edge).filter((toEdge) => graph.hasFlag(toEdge, EdgeFlag.LegalDirection));
+}
+
 /** Returns the direction in which the road of `edge` leaves its start node, as a driver sees it. */
 export function getArmBearingDeg(graph: RoadGraph, edge: number): number {
   const start = getNodeCoordinate(graph, graph.getStartNode(edge));
@@ -86,10 +102,10 @@ export function getArmBearingDeg(graph: RoadGraph, edge: number): number {
 export function getCoordinateAlongRoad(graph: RoadGraph, firstEdge: number, distanceM: number): Coordinate {
   let position = getNodeCoordinate(graph, graph.getStartNode(firstEdge));
   let remainingM = distanceM;
-  const visitedEdges = new Set<number>();
+  const visitedEdges: number[] = [];
   let edge: number | undefined = firstEdge;
-  while (edge !== undefined && !visitedEdges.has(edge)) {
-    visitedEdges.add(edge);
+  while (edge !== undefined && !visitedEdges.includes(edge)) {
+    visitedEdges.push(edge);
     for (const vertex of graph.getCoordinates(edge)) {
       const segmentLengthM = getDistanceM(position, vertex);
       if (segmentLengthM > remainingM) return interpolateCoordinate(position, vertex, remainingM / segmentLengthM);
@@ -101,9 +117,12 @@ export function getCoordinateAlongRoad(graph: RoadGraph, firstEdge: number, dist
   return position;
 }
 
-function findContinuationEdge(graph: RoadGraph, edge: number): number | undefined {
+/** Returns the edge along which the road of `edge` continues, if it does. */
+export function findContinuationEdge(graph: RoadGraph, edge: number): number | undefined {
   if (endsAtRoundabout(graph, edge)) return undefined;
-  const onwardEdges = getOnwardStreetEdges(graph, edge);
+  const onwardEdges = getVisibleEdges(graph, graph.getEndNode(edge)).filter(
+    (toEdge) => toEdge !== getReverseEdge(edge) && isStreet(graph, toEdge) === isStreet(graph, edge),
+  );
   if (onwardEdges.length === 1) return onwardEdges[0];
   const aheadEdges = onwardEdges.filter((toEdge) => getVertexTurnDeg(graph, edge, toEdge) < MAX_CONTINUATION_ANGLE_DEG);
   return findStraightestEdge(graph, edge, aheadEdges);
@@ -119,6 +138,6 @@ export function findStraightestEdge(
   )[0];
 }
 
-function getVertexTurnDeg(graph: RoadGraph, fromEdge: number, toEdge: number): number {
+export function getVertexTurnDeg(graph: RoadGraph, fromEdge: number, toEdge: number): number {
   return Math.abs(getTurnAngleDeg(graph.getEndBearingDeg(fromEdge), graph.getStartBearingDeg(toEdge)));
 }

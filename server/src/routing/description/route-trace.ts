@@ -8,6 +8,7 @@ import {
 } from '@third-exit/core/geo';
 import type { RoadGraph } from '../graph/road-graph';
 import type { EdgePath } from '../route-builder';
+import type { JunctionSpan } from './passage';
 
 /** An end of the route within this distance of a vertex moves onto it: a shorter segment has no usable bearing. */
 const VERTEX_SNAP_DISTANCE_M = 1;
@@ -39,6 +40,14 @@ export function createRouteTrace(graph: RoadGraph, edgePath: EdgePath): RouteTra
 
 export function getStartOffsetM(trace: RouteTrace, edgeIndex: number): number {
   return trace.endOffsetsM[edgeIndex - 1] ?? 0;
+}
+
+export function getEntryOffsetM(trace: RouteTrace, span: JunctionSpan): number {
+  return trace.endOffsetsM[span.approachIndex]!;
+}
+
+export function getApproachLimitKmh({ graph, edges }: RouteTrace, span: JunctionSpan): number {
+  return graph.getSpeedLimitKmh(edges[span.approachIndex]!);
 }
 
 function getDrivenCoordinates(graph: RoadGraph, edgePath: EdgePath, edgeIndex: number): Coordinate[] {

@@ -1,30 +1,66 @@
 import type { Landmark } from '@third-exit/core/api';
-import { getDeviationDeg, liesOnSide, MAX_BEND_ANGLE_DEG, MAX_SIDE_ANGLE_DEG, type Side } from './junction-arms';
-import { endsAtLights } from './junction-control';
+import {
+  getDeviationDeg,
+  getSide,
+  getSideArms,
+  isStreetArm,
+  liesAhead,
+  liesOnSide,
+  MAX_BEND_ANGLE_DEG,
+  MAX_SIDE_ANGLE_DEG,
+  type Arm,
+  type Side,
+} from './junction-arms';
+import { endsAtLights, MAX_STOP_LINE_DISTANCE_M } from './junction-control';
 import type { JunctionPassage } from './passage';
 import type { RouteTrace } from './route-trace';
 
 /** A driver takes a side road this near to pedestrian lights as being at the lights. */
 const MAX_LIGHTS_DISTANCE_M = 25;
+/** A one-way road that joins from further behind than this is a merging lane. */
+const MAX_NO_ENTRY_ANGLE_DEG = 120;
 
-/** Returns the elements of `junctions` that have a road on `side` which a driver could take for a turn. */
-export function filterSideRoads(junctions: readonly JunctionPassage[], side: Side): JunctionPassage[] {
-  return junctions.filter(({ exit, otherArms }) =>
-    otherArms.some((arm) => {
-      const isMergingLane = !arm.isOutbound && (arm.isLink || getDeviationDeg(arm) > MAX_SIDE_ANGLE_DEG);
-      return liesOnSide(arm, side, exit) && !isMergingLane;
-    }),
+/** Returns the roads on `side` that a driver who passes `junction` would count as turns. */
+export function getPassedArms({ exit, otherArms }: JunctionPassage, side: Side): Arm[] {
+  return otherArms.filter((arm) => liesOnSide(arm, side, exit) && looksLikeTurn(arm));
+}
+
+/** A no-entry street counts, because "next left" must never point at one. */
+function looksLikeTurn(arm: Arm): boolean {
+  if (!arm.isOneWay) return true;
+  if (arm.isOutbound) return getDeviationDeg(arm) <= MAX_SIDE_ANGLE_DEG;
+  return !arm.isLink && !liesAhead(arm) && getDeviationDeg(arm) <= MAX_NO_ENTRY_ANGLE_DEG;
+}
+
+/** Returns true when another street leaves the junction itself on the side of the exit, and is reached first. */
+export function hasNearerTurn({ graph, edges }: RouteTrace, junction: JunctionPassage): boolean {
+  const { approachIndex, exitIndex, exit, otherArms, usesSlipLane } = junction;
+  const drivenNodes = edges.slice(approachIndex, exitIndex).map((edge) => graph.getEndNode(edge));
+  return getSideArms(otherArms, getSide(exit)).some(
+    (arm) =>
+      arm.isOutbound &&
+      !arm.isLink &&
+      drivenNodes.includes(graph.getStartNode(arm.edge)) &&
+      (usesSlipLane ? !arm.isOneWay : liesOnSide(arm, getSide(exit), exit)),
   );
 }
 
-/** Returns true when a driver who is looking for `landmark` could believe that `sideRoad` has it. */
-export function resemblesLandmark(trace: RouteTrace, sideRoad: JunctionPassage, landmark: Landmark): boolean {
-  if (landmark === 'end_of_road') return getDeviationDeg(sideRoad.exit) > MAX_BEND_ANGLE_DEG;
+/** Returns true when a driver who is looking for the `landmark` of `junction` could find it at `passedJunction`. */
+export function resemblesLandmark(
+  trace: RouteTrace,
+  passedJunction: JunctionPassage,
+  junction: JunctionPassage,
+  landmark: Landmark,
+): boolean {
+  if (!getPassedArms(passedJunction, getSide(junction.exit)).some(isStreetArm)) return false;
+  if (landmark === 'end_of_road') return getDeviationDeg(passedJunction.exit) > MAX_BEND_ANGLE_DEG;
   if (landmark !== 'traffic_lights') return false;
   const { graph, edges, endOffsetsM } = trace;
-  const offsetM = endOffsetsM[sideRoad.approachIndex]!;
-  return edges.some(
-    (edge, edgeIndex) =>
-      Math.abs(endOffsetsM[edgeIndex]! - offsetM) <= MAX_LIGHTS_DISTANCE_M && endsAtLights(graph, edge),
+  const ownLightsOffsetM = endOffsetsM[junction.approachIndex]! - MAX_STOP_LINE_DISTANCE_M;
+  return endOffsetsM.some(
+    (offsetM, edgeIndex) =>
+      offsetM < ownLightsOffsetM &&
+      Math.abs(offsetM - endOffsetsM[passedJunction.approachIndex]!) <= MAX_LIGHTS_DISTANCE_M &&
+      endsAtLights(graph, edges[edgeIndex]!),
   );
 }

@@ -1,4 +1,4 @@
-import { EdgeFlag, getReverseEdge, RoadClass, type RoadGraph } from '../graph/road-graph';
+import { getReverseEdge, RoadClass, type RoadGraph } from '../graph/road-graph';
 import {
   createJunctionArms,
   getDeviationDeg,
@@ -10,9 +10,10 @@ import {
   MAX_SIDE_ANGLE_DEG,
   type Arm,
   type JunctionArms,
+  type Side,
 } from './junction-arms';
 import type { JunctionPassage } from './passage';
-import { findRoadSection, findStraightestEdge, getOnwardStreetEdges, type RoadSection } from './road-sections';
+import { findRoadSection, findStraightestEdge, getLegalOnwardEdges, type RoadSection } from './road-sections';
 import type { RouteTrace } from './route-trace';
 
 const MAX_LANE_LENGTH_M = 120;
@@ -38,9 +39,17 @@ export function extendOverSlipLane({ graph, edges }: RouteTrace, passage: Juncti
       getDeviationDeg(arm) <= MAX_BEND_ANGLE_DEG &&
       liesOnSide(lane, getSide(exit), arm),
   );
-  const merge = createJunctionArms(graph, section.edges.at(-1)!, exitEdge, []);
-  if (!leavesCarriageway || getDeviationDeg(merge.exit) > MAX_MERGE_ANGLE_DEG) return null;
+  if (!leavesCarriageway || !isPlainMerge(graph, section.edges.at(-1)!, exitEdge, getSide(exit))) return null;
   return { ...passage, exit, exitIndex, usesSlipLane: true };
+}
+
+/** Returns true when the end of a slip lane needs no point of its own. */
+function isPlainMerge(graph: RoadGraph, laneEdge: number, exitEdge: number, side: Side): boolean {
+  const otherEdges = getLegalOnwardEdges(graph, laneEdge).filter((edge) => edge !== exitEdge);
+  const { exit, otherArms } = createJunctionArms(graph, laneEdge, exitEdge, otherEdges);
+  // Any choice at the end of a lane on the right involves crossing traffic.
+  const hasChoice = otherArms.some((arm) => side === 'right' || liesOnSide(arm, 'left', exit));
+  return !hasChoice && getDeviationDeg(exit) <= MAX_MERGE_ANGLE_DEG;
 }
 
 /** Gives a turn lane that the route passes the angle of the road it leads to, so that it is not taken for a fork. */
@@ -49,10 +58,7 @@ export function resolveTurnLane(graph: RoadGraph, { approach, exit }: JunctionAr
   const section = leavesRoute && arm.roadClass !== RoadClass.Motorway ? findLaneSection(graph, arm) : null;
   if (!section) return arm;
   const lastEdge = section.edges.at(-1)!;
-  const legalEdges = getOnwardStreetEdges(graph, lastEdge).filter((edge) =>
-    graph.hasFlag(edge, EdgeFlag.LegalDirection),
-  );
-  const mergeEdge = findStraightestEdge(graph, lastEdge, legalEdges);
+  const mergeEdge = findStraightestEdge(graph, lastEdge, getLegalOnwardEdges(graph, lastEdge));
   const destination = mergeEdge === undefined ? null : findLaneDestination(graph, approach, arm, mergeEdge);
   return destination && liesOnSide(arm, getSide(destination), exit) ? { ...arm, angleDeg: destination.angleDeg } : arm;
 }

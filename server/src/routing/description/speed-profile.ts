@@ -2,9 +2,9 @@ import { convertKmhToMps, getBearingDeg, getCoordinateAt, getTurnAngleDeg } from
 import { EdgeFlag, RoadClass, type RoadGraph } from '../graph/road-graph';
 import type { RouteTrace } from './route-trace';
 
-const SAMPLE_INTERVAL_M = 10;
+const SAMPLE_INTERVAL_M = 15;
 /** Curvature is the change of bearing between two chords, each of this many samples. */
-const CHORD_SAMPLE_COUNT = 3;
+const CHORD_SAMPLE_COUNT = 2;
 const ACCELERATION_MPS2 = 1.2;
 const DECELERATION_MPS2 = 1.5;
 const LATERAL_ACCELERATION_MPS2 = 1.8;
