@@ -24,7 +24,7 @@ export async function runServerScript(sourcePath: string, environment: Environme
 /** Starts the production entry point as `npm start` does, and resolves once it listens. */
 export async function startServerProcess(environment: Environment) {
   const child = spawnScript('main.ts', environment, []);
-  const stderr = text(child.stderr);
+  child.stderr.pipe(process.stderr);
   const exit = once(child, 'exit');
   for await (const line of createInterface(child.stdout)) {
     const { port } = JSON.parse(line) as { port?: number };
@@ -41,7 +41,7 @@ export async function startServerProcess(environment: Environment) {
       },
     };
   }
-  throw new Error(`The server exited before it listened: ${await stderr}`);
+  throw new Error('The server process exited before it listened');
 }
 
 function spawnScript(sourcePath: string, environment: Environment, args: string[]) {
