@@ -76,8 +76,7 @@ export function createLoopNetwork(
   while (queue.length > 0) {
     const distanceM = queue.peekValue()!;
     const from = queue.pop()!;
-    const canGrow =
-      network.links.length < area.maxLinkCount && area.isWithinReach(from.endEastM, from.endNorthM, distanceM);
+    const canGrow = area.shouldExtend(from, distanceM, network.links.length);
     const lastEdge = from.edges[from.edges.length - 1]!;
     const node = graph.getEndNode(lastEdge);
     for (let armIndex = 0; armIndex < graph.getArmCount(node); armIndex += 1) {

@@ -16,7 +16,8 @@ const OUT_OF_TOLERANCE_SCORE = 1.6;
 const SCORE_PER_EXCESS_LENGTH_ERROR = 6;
 const ROUNDNESS_WEIGHT = 0.4;
 const DUPLICATE_SCORE = 1.5;
-const SCORE_PER_START_COST = 1 / 1000;
+/** The score of a start grows faster than its cost: moving 100 m matters little, and moving 1 km outweighs the length. */
+const START_COST_SCALE = 1000;
 
 export type LoopTotals = Pick<LinkLabel, 'lengthM' | 'penalty' | 'featureAmount' | 'sweptAreaM2'>;
 
@@ -47,7 +48,8 @@ export function getScore(search: LoopSearch, ends: LoopEnds, totals: LoopTotals)
   const featureRate = totals.featureAmount / lengthM;
   const skillReward = (weight * featureRate) / (featureRate + saturationRate);
   const roundness = (4 * Math.PI * Math.abs(totals.sweptAreaM2)) / (lengthM * lengthM);
-  const startScore = ends.start.cost * SCORE_PER_START_COST;
+  const startCost = ends.start.cost / START_COST_SCALE;
+  const startScore = startCost * (1 + startCost);
   return lengthScore + startScore + totals.penalty / search.targetLengthM - skillReward - roundness * ROUNDNESS_WEIGHT;
 }
 

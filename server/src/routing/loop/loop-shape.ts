@@ -4,8 +4,7 @@ import { getPlaneDistanceM } from './search-area';
 const SELF_CROSSING_PENALTY = 250;
 /** Exceeds what the turns of a tiny detour earn under any skill. */
 const TINY_DETOUR_PENALTY = 2000;
-/** A tiny detour, such as three sides of a small block, has this many points and gets almost nowhere. */
-const MIN_DETOUR_POINT_COUNT = 3;
+/** A tiny detour, such as three sides of a small block, joins two points that are much closer in a straight line. */
 const MAX_DETOUR_LENGTH_M = 600;
 const MAX_DETOUR_DIRECTNESS = 0.45;
 
@@ -40,9 +39,7 @@ function countTinyDetours(labels: readonly LinkLabel[]): number {
   for (const { link, parent, transition } of labels) {
     if (!parent || !transition?.isPoint) continue;
     approaches = [...approaches.filter(({ lengthM }) => parent.lengthM - lengthM <= MAX_DETOUR_LENGTH_M), parent];
-    const isDetour = approaches
-      .slice(0, 1 - MIN_DETOUR_POINT_COUNT)
-      .some((first) => getDirectness(first, parent) < MAX_DETOUR_DIRECTNESS);
+    const isDetour = approaches.slice(0, -1).some((first) => getDirectness(first, parent) < MAX_DETOUR_DIRECTNESS);
     if (isDetour) detourCount += 1;
     // Turning back is the purpose of a roundabout.
     if (isDetour || link.isRoundabout) approaches = [];

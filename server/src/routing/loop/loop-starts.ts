@@ -12,6 +12,7 @@ import {
 import { createEdgeFilter, type EdgeFilter } from '../search/road-rules';
 import type { SearchScope } from './search-scope';
 import { findClearOffset, hasRoomForFirstPrompt, NODE_CLEARANCE_M } from './start-clearance';
+import { selectStartsOnSameSide } from './start-side';
 
 const MAX_START_SPEED_LIMIT_KMH = 50;
 /** A dead end whose way out has more one-way road than a splitter island has no way back in. */
@@ -29,21 +30,27 @@ export interface LoopStart extends RoadPosition {
   cost: number;
   /** For a start in a dead end, the radius around the requested position that contains the way out; otherwise 0. */
   deadEndRadiusM: number;
+  /** The first edge on a cycle, which is `edge` itself outside a dead end. */
+  cycleEdge: number;
 }
 
 /** Returns alternative positions from which to start the loop, best first. */
 export function findLoopStarts(graph: RoadGraph, request: LoopRequest, scope: SearchScope): LoopStart[] {
   const isUsable = createEdgeFilter(graph, request.avoid);
-  const isAccepted = (edge: number) =>
+  const isStartRoad = (edge: number) =>
     isUsable(edge) &&
     !graph.hasFlag(edge, EdgeFlag.Roundabout | EdgeFlag.DualCarriageway | EdgeFlag.Link) &&
     graph.getLengthM(edge) >= 2 * NODE_CLEARANCE_M;
 
   let starts: LoopStart[] = [];
   for (const radiusM of scope.startRadiiM) {
-    const candidates = findRoadPositions(graph, request.start, radiusM, isAccepted)
-      .flatMap((position) => createStart(graph, position, request.distanceM, isUsable) ?? [])
-      .sort((first, second) => first.cost - second.cost);
+    const positions = findRoadPositions(graph, request.start, radiusM, createEdgeFilter(graph, []));
+    if (positions.length === 0) continue;
+    const startsByDistance = positions
+      .filter(({ edge }) => isStartRoad(edge))
+      .flatMap((position) => createStart(graph, position, request.distanceM, isUsable) ?? []);
+    const candidates = selectStartsOnSameSide(graph, positions[0]!.edge, startsByDistance);
+    candidates.sort((first, second) => first.cost - second.cost);
     starts = selectSeparateStarts(graph, candidates, scope);
     // A start beyond the radius costs more than the radius.
     if (starts.length > 2 && starts[0]!.cost <= radiusM) break;
@@ -67,7 +74,8 @@ function createStart(
   const oneWayEdges = deadEndEdges.filter((deadEndEdge) => graph.hasFlag(deadEndEdge, EdgeFlag.OneWay));
   if (getTotalLengthM(graph, oneWayEdges) > MAX_DEAD_END_ONE_WAY_M) return null;
   const deadEndLengthM = getTotalLengthM(graph, deadEndEdges);
-  const reachableLengthM = graph.getComponentLengthM(graph.getComponentId(cycleEntry.edge)) + 2 * deadEndLengthM;
+  const componentId = graph.getComponentId(cycleEntry.edge);
+  const reachableLengthM = graph.getComponentLengthM(componentId) + 2 * deadEndLengthM;
   if (reachableLengthM < loopLengthM / 2) return null;
 
   const { offsetM, missingClearanceM } = findClearOffset(graph, position);
@@ -77,7 +85,8 @@ function createStart(
   if (graph.getSpeedLimitKmh(edge) > MAX_START_SPEED_LIMIT_KMH) cost += FAST_ROAD_COST;
   if (graph.getRoadClass(edge) <= RoadClass.Primary) cost += MAIN_ROAD_COST;
   if (deadEndLengthM > 0) cost += DEAD_END_COST;
-  return { edge, offsetM, cost, deadEndRadiusM: deadEndLengthM > 0 ? position.distanceM + deadEndLengthM : 0 };
+  const deadEndRadiusM = deadEndLengthM > 0 ? position.distanceM + deadEndLengthM : 0;
+  return { edge, offsetM, cost, deadEndRadiusM, cycleEdge: cycleEntry.edge };
 }
 
 /**

@@ -1,16 +1,23 @@
 import { MAX_WAYPOINT_COUNT } from '@third-exit/core/api';
 import { getDistanceM, type Coordinate } from '@third-exit/core/geo';
-import { getNodeCoordinate, type RoadGraph } from '../graph/road-graph';
+import type { RoadGraph } from '../graph/road-graph';
 import type { EdgePath } from '../route-builder';
-import { getEntryCost, getRoadCost } from '../search/edge-search';
+import { getRoadCost, getTurnCost } from '../search/edge-search';
 import { getPositionCoordinate } from '../search/road-positions';
 
 /** A section that costs at most this much more than a straight line leaves the path search no other choice. */
 const MAX_EXCESS_COST = 120;
 
+interface Waypoint {
+  edgeIndex: number;
+  coordinate: Coordinate;
+  /** The path search's cost of the loop up to the waypoint. */
+  cost: number;
+}
+
 interface Section {
-  firstIndex: number;
-  lastIndex: number;
+  from: Waypoint;
+  to: Waypoint;
   excessCost: number;
 }
 
@@ -19,46 +26,57 @@ interface Section {
  * section is nearly straight or the waypoint limit is reached.
  */
 export function getLoopWaypoints(graph: RoadGraph, { edges, startOffsetM, endOffsetM }: EdgePath): Coordinate[] {
-  let totalCost = 0;
-  const endCosts = edges.map((edge, index) => {
-    const entryCost = index === 0 ? 0 : getEntryCost(graph, edges[index - 1]!, edge);
-    totalCost += entryCost + getRoadCost(graph, edge, graph.getLengthM(edge));
-    return totalCost;
-  });
+  const entryCosts = getEntryCosts(graph, edges);
 
-  /** A section runs from the end node of its first edge to the start node of its last edge. */
-  function createSection(firstIndex: number, lastIndex: number): Section {
-    const from = getNodeCoordinate(graph, graph.getEndNode(edges[firstIndex]!));
-    const to = getNodeCoordinate(graph, graph.getStartNode(edges[lastIndex]!));
-    const excessCost = endCosts[lastIndex - 1]! - endCosts[firstIndex]! - getDistanceM(from, to);
-    return { firstIndex, lastIndex, excessCost };
+  function createWaypoint(edgeIndex: number, offsetM: number): Waypoint {
+    const edge = edges[edgeIndex]!;
+    const coordinate = getPositionCoordinate(graph, { edge, offsetM });
+    return { edgeIndex, coordinate, cost: entryCosts[edgeIndex]! + getRoadCost(graph, edge, offsetM) };
   }
 
-  /** Prefers a long edge near the middle, since its midpoint snaps to no other road. */
-  function findSplitIndex({ firstIndex, lastIndex }: Section): number {
-    const middleCost = (endCosts[firstIndex]! + endCosts[lastIndex - 1]!) / 2;
-    const getSuitability = (index: number) =>
-      2 * graph.getLengthM(edges[index]!) - Math.abs((endCosts[index - 1]! + endCosts[index]!) / 2 - middleCost);
-    let splitIndex = firstIndex + 1;
-    for (let index = splitIndex + 1; index < lastIndex; index += 1) {
-      if (getSuitability(index) > getSuitability(splitIndex)) splitIndex = index;
+  /** Prefers a long edge, since its midpoint snaps to no other road. */
+  function createMiddleWaypoint({ from, to }: Section): Waypoint {
+    let best = { edgeIndex: 0, lengthM: 0, suitability: -Infinity };
+    for (let edgeIndex = from.edgeIndex + 1; edgeIndex < to.edgeIndex; edgeIndex += 1) {
+      const lengthM = graph.getLengthM(edges[edgeIndex]!);
+      const suitability = 2 * lengthM - Math.abs(entryCosts[edgeIndex]! + lengthM / 2 - (from.cost + to.cost) / 2);
+      if (suitability > best.suitability) best = { edgeIndex, lengthM, suitability };
     }
-    return splitIndex;
+    return createWaypoint(best.edgeIndex, best.lengthM / 2);
   }
 
-  const sections = [createSection(0, edges.length - 1)];
+  const start = createWaypoint(0, startOffsetM);
+  const sections = [createSection(start, createWaypoint(edges.length - 1, endOffsetM))];
   while (sections.length < MAX_WAYPOINT_COUNT - 1) {
     const section = sections.reduce((worst, other) => (other.excessCost > worst.excessCost ? other : worst));
     if (section.excessCost <= MAX_EXCESS_COST) break;
-    const splitIndex = findSplitIndex(section);
-    const halves = [createSection(section.firstIndex, splitIndex), createSection(splitIndex, section.lastIndex)];
-    sections.splice(sections.indexOf(section), 1, ...halves);
+    const middle = createMiddleWaypoint(section);
+    sections.splice(
+      sections.indexOf(section),
+      1,
+      createSection(section.from, middle),
+      createSection(middle, section.to),
+    );
   }
+  return [start.coordinate, ...sections.map(({ to }) => to.coordinate)];
+}
 
-  const viaEdges = sections.slice(1).map(({ firstIndex }) => edges[firstIndex]!);
-  return [
-    { edge: edges[0]!, offsetM: startOffsetM },
-    ...viaEdges.map((edge) => ({ edge, offsetM: graph.getLengthM(edge) / 2 })),
-    { edge: edges.at(-1)!, offsetM: endOffsetM },
-  ].map((position) => getPositionCoordinate(graph, position));
+function createSection(from: Waypoint, to: Waypoint): Section {
+  const hasInnerEdge = to.edgeIndex - from.edgeIndex > 1;
+  return {
+    from,
+    to,
+    excessCost: hasInnerEdge ? to.cost - from.cost - getDistanceM(from.coordinate, to.coordinate) : 0,
+  };
+}
+
+/** Returns the cost up to the start node of each edge. */
+function getEntryCosts(graph: RoadGraph, edges: readonly number[]): number[] {
+  const costs = [0];
+  for (const [index, edge] of edges.slice(0, -1).entries()) {
+    costs.push(
+      costs[index]! + getRoadCost(graph, edge, graph.getLengthM(edge)) + getTurnCost(graph, edge, edges[index + 1]!),
+    );
+  }
+  return costs;
 }

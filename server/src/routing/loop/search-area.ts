@@ -1,19 +1,22 @@
 import { getDistanceM, type Coordinate } from '@third-exit/core/geo';
-import { EdgeFlag, RoadClass, type RoadGraph } from '../graph/road-graph';
+import { isUntaggedEntry } from '../description/roundabout-arms';
+import { EdgeFlag, getArmEdges, RoadClass, type RoadGraph } from '../graph/road-graph';
 import type { LoopRequest } from '../route-builder';
 import { createEdgeFilter, isOnCycle, type EdgeFilter } from '../search/road-rules';
+import type { Link } from './loop-network';
 import { getSkillPreference } from './loop-preferences';
 import type { LoopStart } from './loop-starts';
 import type { SearchScope } from './search-scope';
 
 /** Covers a way into a dead end that differs from the way out, as at a splitter island. */
 const DEAD_END_MARGIN_M = 100;
+/** A smaller network offers so few loops that it is not limited to the reach of the scope. */
+const MIN_LINK_COUNT = 400;
 
 /** The roads that one loop may use, on a plane whose origin is the requested start. */
 export class SearchArea {
-  readonly maxLinkCount: number;
   private readonly origin: Coordinate;
-  private readonly maxReachM: number;
+  private readonly loopLengthM: number;
   private readonly metresPerLonDeg: number;
   private readonly metresPerLatDeg: number;
   private readonly residentialRadiusM: number;
@@ -24,11 +27,10 @@ export class SearchArea {
     private readonly graph: RoadGraph,
     { start, distanceM, skill, avoid }: LoopRequest,
     starts: readonly LoopStart[],
-    scope: SearchScope,
+    private readonly scope: SearchScope,
   ) {
     this.origin = start;
-    this.maxLinkCount = scope.maxLinkCount;
-    this.maxReachM = distanceM * scope.maxReachShare + scope.startRadiiM[0]!;
+    this.loopLengthM = distanceM;
     this.metresPerLonDeg = getDistanceM(start, { lat: start.lat, lon: start.lon + 1 });
     this.metresPerLatDeg = getDistanceM(start, { lat: start.lat + 1, lon: start.lon });
     this.deadEndRadiusM = Math.max(...starts.map(({ deadEndRadiusM }) => deadEndRadiusM)) + DEAD_END_MARGIN_M;
@@ -48,15 +50,19 @@ export class SearchArea {
   includesEdge(edge: number): boolean {
     const { graph } = this;
     if (!this.isUsable(edge)) return false;
+    if (graph.hasFlag(edge, EdgeFlag.Roundabout)) {
+      // Past an arm that may or may not be an exit, no exit number is certain.
+      return !getArmEdges(graph, graph.getEndNode(edge)).some((arm) => isUntaggedEntry(graph, arm));
+    }
     if (!isOnCycle(graph, edge)) return this.isEdgeWithin(edge, this.deadEndRadiusM);
-    const isResidential =
-      graph.getRoadClass(edge) >= RoadClass.Residential && !graph.hasFlag(edge, EdgeFlag.Roundabout);
-    return !isResidential || this.isEdgeWithin(edge, this.residentialRadiusM);
+    return graph.getRoadClass(edge) < RoadClass.Residential || this.isEdgeWithin(edge, this.residentialRadiusM);
   }
 
-  /** Returns true when a loop that has driven `drivenM` to a position could still return in time. */
-  isWithinReach(eastM: number, northM: number, drivenM: number): boolean {
-    return drivenM + getPlaneDistanceM(eastM, northM) <= this.maxReachM;
+  /** Returns true when a network of `linkCount` links should continue after `link`, which ends `drivenM` from a start. */
+  shouldExtend(link: Link, drivenM: number, linkCount: number): boolean {
+    if (linkCount < MIN_LINK_COUNT) return true;
+    const roundTripM = drivenM + getPlaneDistanceM(link.endEastM, link.endNorthM);
+    return linkCount < this.scope.maxLinkCount && roundTripM <= this.loopLengthM * this.scope.maxReachShare;
   }
 
   private isEdgeWithin(edge: number, radiusM: number): boolean {

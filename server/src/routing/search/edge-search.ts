@@ -1,6 +1,7 @@
 import { getTurnAngleDeg } from '@third-exit/core/geo';
 import FlatQueue from 'flatqueue';
-import { getArmEdges, NO_EDGE, RoadClass, type RoadGraph } from '../graph/road-graph';
+import { isUntaggedEntry } from '../description/roundabout-arms';
+import { EdgeFlag, getArmEdges, NO_EDGE, RoadClass, type RoadGraph } from '../graph/road-graph';
 import { getNoEdge, isOnCycle, type EdgeFilter } from './road-rules';
 
 /** Costs are in metres of through road. These two keep a path out of estates that save only a little distance. */
@@ -40,8 +41,9 @@ export function* searchEdges(graph: RoadGraph, search: EdgeSearch): Generator<Ed
     let isComplete = true;
     for (const edge of getArmEdges(graph, node)) {
       if (settledEdges.has(edge) || !search.isUsable(edge)) continue;
+      if (graph.hasFlag(label.edge, EdgeFlag.Roundabout) && isUntaggedEntry(graph, edge)) continue;
       if (graph.isTurnAllowed(label.edge, edge, (depth) => getAncestorEdge(label, depth))) {
-        const entryCost = label.cost + getEntryCost(graph, label.edge, edge);
+        const entryCost = label.cost + getTurnCost(graph, label.edge, edge);
         const cost = entryCost + getRoadCost(graph, edge, graph.getLengthM(edge));
         queue.push({ edge, parent: label, cost }, entryCost + remainingCost);
       } else if (graph.isTurnAllowed(label.edge, edge, getNoEdge)) {
@@ -79,7 +81,7 @@ export function getEdgeTurnAngleDeg(graph: RoadGraph, fromEdge: number, toEdge: 
   return getTurnAngleDeg(graph.getEndBearingDeg(fromEdge), graph.getStartBearingDeg(toEdge));
 }
 
-export function getEntryCost(graph: RoadGraph, fromEdge: number, toEdge: number): number {
+export function getTurnCost(graph: RoadGraph, fromEdge: number, toEdge: number): number {
   const isJunction = graph.getArmCount(graph.getEndNode(fromEdge)) > 2;
   return isJunction && Math.abs(getEdgeTurnAngleDeg(graph, fromEdge, toEdge)) >= MIN_TURN_ANGLE_DEG ? TURN_COST : 0;
 }
