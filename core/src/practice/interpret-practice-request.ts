@@ -9,11 +9,12 @@ import {
   type PracticeRequestBody,
   type Skill,
 } from '../api';
-import { createClampNotice, createPlaceNotice, createTopicNotice, CURRENT_POSITION_NOTICE } from './notices';
+import { createClampNotice, createPlaceNotice, createTopicNotice, UNNAMED_PLACE_NOTICE } from './notices';
 import { parseRequestText } from './parse-request-text';
 import type { PlaceMention, PlacePredicate } from './place-mentions';
 import type { Quantity } from './quantities';
-import type { Mention } from './stances';
+import type { Mention, Stance } from './stances';
+import type { Topic } from './vocabulary';
 
 /** Mean speeds at a learner's pace, which convert a requested duration to a distance. */
 const TOWN_SPEED_KMH = 25;
@@ -34,20 +35,20 @@ export interface InterpretedRequest {
  * options of both apply. `isKnownPlace` decides where a place name starts and ends.
  */
 export function interpretPracticeRequest(body: PracticeRequestBody, isKnownPlace: PlacePredicate): InterpretedRequest {
-  const { places, mentions, quantity, mentionsCurrentPosition } = parseRequestText(body.text ?? '', isKnownPlace);
+  const { places, mentions, quantity, hasUnnamedPlace } = parseRequestText(body.text ?? '', isKnownPlace);
   const startPlace = chooseStartPlace(places);
   const place = body.start ? null : (body.place ?? startPlace?.text ?? null);
   const skill = body.skill ?? findRequestedSkill(mentions);
   const requestedDistanceKm = body.distanceKm ?? convertToDistanceKm(quantity, skill);
   const distanceKm = Math.min(Math.max(requestedDistanceKm, MIN_DISTANCE_KM), MAX_DISTANCE_KM);
-  const excludedTopics = mentions.filter(({ stance }) => stance === 'excluded').map(({ topic }) => topic);
+  const excludedTopics = listTopics(mentions, 'excluded');
   const avoid = AVOID_OPTIONS.filter(
     (option) => option === 'motorways' || body.avoid?.includes(option) || excludedTopics.includes(option),
   );
 
   const notices = [
     distanceKm === requestedDistanceKm ? null : createClampNotice(distanceKm),
-    mentionsCurrentPosition && !body.start && place === null ? CURRENT_POSITION_NOTICE : null,
+    hasUnnamedPlace && !body.start && place === null ? UNNAMED_PLACE_NOTICE : null,
     ...mentions.map((mention) => createTopicNotice(mention, skill)),
     ...places.filter((mention) => mention !== startPlace).map(createPlaceNotice),
   ].filter((notice) => notice !== null);
@@ -60,9 +61,17 @@ function chooseStartPlace(places: readonly PlaceMention[]): PlaceMention | undef
   return places.find(({ isExcluded, evidence }) => !isExcluded && evidence !== 'possible');
 }
 
+/** A skill that the text both requests and excludes, as in "roundabouts, actually no roundabouts", is not chosen. */
 function findRequestedSkill(mentions: readonly Mention[]): Skill | null {
-  const topics = mentions.filter(({ stance }) => stance === 'requested').map(({ topic }) => topic);
+  const topics = listTopics(mentions, 'requested').filter(
+    // Both at once for dual carriageways is a conflict of options, which the caller reports.
+    (topic) => topic === 'dual_carriageways' || !listTopics(mentions, 'excluded').includes(topic),
+  );
   return topics.flatMap((topic) => SKILLS.filter((skill) => skill === topic))[0] ?? null;
+}
+
+function listTopics(mentions: readonly Mention[], stance: Stance): Topic[] {
+  return mentions.filter((mention) => mention.stance === stance).map(({ topic }) => topic);
 }
 
 function convertToDistanceKm(quantity: Quantity | null, skill: Skill | null): number {

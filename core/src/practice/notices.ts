@@ -6,7 +6,7 @@ import type { UnsupportedTopic } from './vocabulary';
 
 const TOPIC_LABELS: Record<Skill | UnsupportedTopic, string> = {
   ...SKILL_LABELS,
-  hills: 'Hill starts',
+  hills: 'Hills or hill starts',
   parking: 'Parking',
   reversing: 'Reversing',
   turnabouts: 'Turnabouts',
@@ -35,7 +35,7 @@ const ABSENT_TOPICS: readonly string[] = [
   'test_routes',
 ] satisfies UnsupportedTopic[];
 
-export const CURRENT_POSITION_NOTICE = createNotice(
+export const UNNAMED_PLACE_NOTICE = createNotice(
   'This route starts in your town. To start where you are, switch on “Start from where I’m parked”.',
 );
 

@@ -3,7 +3,7 @@ import { listPlaceMentions, type PlaceMention, type PlacePredicate } from './pla
 import type { Quantity } from './quantities';
 import { listMentions, type Mention } from './stances';
 
-/** A number after one of these is a time, an age, an ordinal or a postal district. */
+/** A number after one of these is a time, an age or an ordinal. */
 const NON_DISTANCE_PREFIXES = [
   'at',
   'by',
@@ -18,31 +18,33 @@ const NON_DISTANCE_PREFIXES = [
   'junction',
   'lesson',
   'edt',
-  'dublin',
 ];
 
 export interface ParsedText {
   places: PlaceMention[];
   mentions: Mention[];
   quantity: Quantity | null;
-  mentionsCurrentPosition: boolean;
+  hasUnnamedPlace: boolean;
 }
 
 export function parseRequestText(text: string, isKnownPlace: PlacePredicate): ParsedText {
   const phrases = splitIntoPhrases(text);
   const places = listPlaceMentions(text, phrases, isKnownPlace);
-  // A topic within a name is part of the name, except that a named roundabout also suggests the skill.
-  const namePhrases = new Set(
-    places.flatMap((place) => place.phrases.filter(({ words }) => place.isExcluded || words !== 'roundabout')),
-  );
+  // A topic within a name is part of the name, except that a named roundabout suggests the skill when no other is given.
+  const namePhrases = new Set(places.flatMap((place) => place.phrases));
+  const namesRoundabout = places.some((place) => !place.isExcluded && place.phrases.at(-1)?.words === 'roundabout');
   const topicPhrases = phrases.map((phrase): Phrase =>
     namePhrases.has(phrase) ? { ...phrase, kind: 'unknown_word' } : phrase,
   );
+  const mentions = listMentions(topicPhrases);
+  if (namesRoundabout && !mentions.some(({ topic, stance }) => topic === 'roundabouts' || stance === 'requested')) {
+    mentions.push({ topic: 'roundabouts', stance: 'requested' });
+  }
   return {
     places,
-    mentions: listMentions(topicPhrases),
+    mentions,
     quantity: findQuantity(topicPhrases),
-    mentionsCurrentPosition: phrases.some(({ kind }) => kind === 'current_position'),
+    hasUnnamedPlace: phrases.some(({ kind }) => kind === 'unnamed_place'),
   };
 }
 

@@ -67,7 +67,7 @@ const QUANTITY_RULES: QuantityRule[] = [
 ];
 
 const COMPILED_RULES = QUANTITY_RULES.map(([pattern, convert]) => ({
-  pattern: new RegExp(`^(?:${pattern})$`),
+  pattern: new RegExp(`^(?:round about )?(?:${pattern})$`),
   convert,
 }));
 

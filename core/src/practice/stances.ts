@@ -1,7 +1,7 @@
 import { AVOID_OPTIONS } from '../api';
 import { isClauseBoundary, type Phrase } from './phrases';
 import type { Topic } from './vocabulary';
-import { AUXILIARY_WORDS } from './word-lists';
+import { AUXILIARY_WORDS, CLOSING_WORDS } from './word-lists';
 
 export type Stance = 'requested' | 'excluded' | 'tolerated';
 
@@ -15,8 +15,9 @@ const STANCES_BY_MARKER: Partial<Record<Phrase['kind'], Stance>> = {
   affirmation: 'requested',
   tolerance: 'tolerated',
 };
-const CONTRAST_WORDS = ['but', 'so', 'then', 'because', 'cos'];
-const LIST_WORDS = [',', 'and', 'or', 'nor', 'the', 'any', 'all', 'also', 'a', 'big', 'large'];
+const CONTRAST_WORDS = ['but', 'so', 'then', 'because', 'cos', 'just', 'only'];
+const LIST_WORDS = [',', 'and', 'or', 'nor', 'the', 'any', 'all', 'also', 'a'];
+const TRAILING_AFFIRMATIONS = ['practise', 'only', 'instead', 'yes'];
 
 /** Returns each topic in `phrases`, in order, with whether the user requests, excludes or merely tolerates it. */
 export function listMentions(phrases: readonly Phrase[]): Mention[] {
@@ -26,6 +27,7 @@ export function listMentions(phrases: readonly Phrase[]): Mention[] {
   for (const [index, phrase] of phrases.entries()) {
     const previous = mentions.at(-1);
     if (phrase.kind === 'reaffirmation' && previous && !isNeverPractised(previous.topic)) previous.stance = 'requested';
+    if (phrase.kind === 'negation' && previous && phrases[index + 1]?.words === 'them') previous.stance = 'excluded';
     if (phrase.kind !== 'topic') continue;
 
     const gap = phrases.slice(gapStartIndex, index);
@@ -45,9 +47,7 @@ export function listMentions(phrases: readonly Phrase[]): Mention[] {
 export function findLeadingMarker(preceding: readonly Phrase[]): Phrase | undefined {
   let marker: Phrase | undefined;
   for (const phrase of preceding) {
-    const isContrast = CONTRAST_WORDS.includes(phrase.words) || ['just', 'only'].includes(phrase.words);
-    if (isClauseBoundary(phrase) || isContrast || phrase.kind === 'topic' || phrase.kind === 'quantity')
-      marker = undefined;
+    if (phrase.words === ',' || endsMarkerScope(phrase)) marker = undefined;
     const isOutranked = phrase.kind === 'affirmation' && marker?.kind === 'negation';
     if (phrase.kind in STANCES_BY_MARKER && !isOutranked) marker = phrase;
   }
@@ -57,17 +57,14 @@ export function findLeadingMarker(preceding: readonly Phrase[]): Phrase | undefi
 /** Recognises "toll free", "tolls are fine" and "roundabouts, no thanks". */
 function findTrailingMarker(following: readonly Phrase[]): { stance: Stance; phraseCount: number } | null {
   if (following[0]?.words === 'free') return { stance: 'excluded', phraseCount: 1 };
-  const markerIndex = following.findIndex(({ words }) => !AUXILIARY_WORDS.has(words));
+  const markerIndex = following.findIndex(({ words }) => words !== ',' && !AUXILIARY_WORDS.has(words));
   const marker = following[markerIndex];
   if (marker?.kind !== 'negation' && marker?.kind !== 'tolerance') return null;
-  const object = following
-    .slice(markerIndex + 1)
-    .find(({ kind, words }) => kind !== 'listed_word' || CONTRAST_WORDS.includes(words));
-  const hasObject =
-    !isClauseBoundary(object) && !CONTRAST_WORDS.includes(object!.words) && !(object!.kind in STANCES_BY_MARKER);
-  const isPredicate = marker.kind === 'tolerance' && !marker.words.includes(' ');
-  if (hasObject && !isPredicate) return null;
-  return { stance: marker.kind === 'negation' ? 'excluded' : 'tolerated', phraseCount: markerIndex + 1 };
+  const next = following.slice(markerIndex + 1).find(({ words }) => !CLOSING_WORDS.has(words));
+  const endsClause = !next || isClauseBoundary(next) || CONTRAST_WORDS.includes(next.words);
+  // "fine" describes the topic before it, and "fine with" the one after it.
+  const isPredicate = marker.kind === 'tolerance' && !marker.words.includes(' ') && following[0]?.words !== ',';
+  return endsClause || isPredicate ? { stance: STANCES_BY_MARKER[marker.kind]!, phraseCount: markerIndex + 1 } : null;
 }
 
 /**
@@ -83,8 +80,10 @@ function continuesList(
 ): boolean {
   const gapWords = gap.map(({ words }) => words);
   if (gapWords[0] === 'or' || gapWords[0] === 'nor') return true;
-  if (!gapWords.every((word) => LIST_WORDS.includes(word))) return false;
-  if (following[0]?.words === 'practise' && following[1]?.kind !== 'topic') return false;
+  // One adjective may come between: "and the port tunnel".
+  if (!gapWords.slice(0, -1).every((word) => LIST_WORDS.includes(word)) || gap.some(endsMarkerScope)) return false;
+  if (TRAILING_AFFIRMATIONS.includes(following[0]?.words ?? '') && following[1]?.kind !== 'topic') return false;
+
   if (gapWords.includes('and') || gapWords.includes('or') || isAvoidOption(topic)) return true;
 
   const conjunction = following.find(({ kind, words }) => kind !== 'topic' && words !== ',');
@@ -95,6 +94,10 @@ function continuesList(
   if (gapWords.length === 0)
     return previousTopic === 'traffic' || (marker.words !== 'no' && !isAvoidOption(previousTopic));
   return marker.words !== 'no' && (listEnd === 'and' || !isAvoidOption(previousTopic));
+}
+
+function endsMarkerScope({ kind, words }: Phrase): boolean {
+  return words === '.' || CONTRAST_WORDS.includes(words) || kind === 'topic' || kind === 'quantity';
 }
 
 function isAvoidOption(topic: Topic): boolean {

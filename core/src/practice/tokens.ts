@@ -3,10 +3,11 @@ import { SPELLING_DICTIONARY } from './vocabulary';
 import { COMMON_WORDS, COUNTY_WORDS, PLACE_ADJECTIVES, PLACE_NOUNS } from './word-lists';
 
 const TOKEN_PATTERNS = {
+  eircode: /\b[a-z]\d\d ?[a-z][a-z\d]\d[a-z\d]\b|\b[a-z]\d\d\b/,
   roadNumber: /\b[mnrld]\d+\b/,
   fraction: /[½¼¾]|\b[13]\/[24]\b/,
   number: /\d+(?:[.,]\d+)?/,
-  abbreviation: /\b(?:co|st|mt|approx|nr)\./,
+  abbreviation: /\b(?:co|st|mt|approx|excl|nr)\./,
   word: /\p{L}[\p{L}\p{M}]*(?:['‘’`´][\p{L}\p{M}]+)*/u,
   punctuation: /[,.;!?()&+]|\s[-–—]\s|(?<=\d)[-–](?=\d)/,
 };
@@ -23,6 +24,7 @@ const SYMBOL_WORDS = new Map(
     '-': 'to',
     '–': 'to',
     ',': ',',
+    ';': ',',
     '½': 'half',
     '1/2': 'half',
     '¼': 'quarter',

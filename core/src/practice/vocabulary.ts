@@ -24,7 +24,7 @@ export type UnsupportedTopic =
 
 /** A phrase that sets the meaning of the topics or the place next to it. */
 export type Marker =
-  'negation' | 'affirmation' | 'tolerance' | 'reaffirmation' | 'preposition' | 'current_position' | 'idiom';
+  'negation' | 'affirmation' | 'tolerance' | 'reaffirmation' | 'preposition' | 'unnamed_place' | 'idiom';
 
 // Each pattern is a regular expression over lower-case words, without apostrophes, separated by single spaces.
 // The longest match wins, so "not good at" is an affirmation although "not" is a negation.
@@ -94,7 +94,7 @@ export const TOPIC_PATTERNS: Record<Topic, string[]> = {
   one_way_streets: ['one ?ways?( (streets?|systems?|roads?))?'],
   bus_lanes: ['(bus|cycle|bike) lanes?', '(luas|tram) (lines?|tracks?)', 'luas'],
   tunnels: ['tunnels?'],
-  main_roads: ['(main|national|fast|big|major|n) roads', '(80|100) ?(km h|kmh|kph|km|k)? roads', 'bypass(es)?'],
+  main_roads: ['(main|national|fast|big|major|n) roads?', '(80|100) ?(km h|kmh|kph|km|k)? roads', 'bypass(es)?'],
   narrow_roads: [`narrow ${ROADS}`],
   town_centres: ['(city|town)( (centre|center))?'],
   traffic: ['traffic', 'rush hour', `busy( ${ROADS})?`],
@@ -104,10 +104,10 @@ export const TOPIC_PATTERNS: Record<Topic, string[]> = {
 export const MARKER_PATTERNS: Record<Marker, string[]> = {
   negation: [
     NOT,
-    'avoid(s|ing|ed)?|without|w o|skip(ping)?|except|exclud(e|ing)|minus|fewer|less|zero|none|nothing|neither|nope|wont|nowhere',
+    'avoid(s|ing|ed)?|without|w o|skip(ping)?|except|excl|exclud(e|ing)|minus|fewer|less|zero|none|nothing|neither|nope|wont|nowhere',
     '(stay|stays|staying|keep|keeps|keeping)( me| us| it)? (off|out of|clear of)|away from|steer(ing)? clear of|leave out',
     '(anything|anywhere|everything) (but|bar)|instead of|rather than|other than|apart from',
-    'hates?|sick of|fed up (of|with)|tired of|(had|done|did) enough( of)?|no more|no need for',
+    'hates?|cant stand|sick of|fed up (of|with)|tired of|(had|done|did) enough( of)?|no more|no need for',
     `${NOT} (want|wanna|need|like|ready|allowed)( (to|for))?( (do|try|practi[sc]e|learn|work on))?`,
     `(not|dont|do not) (do|include|give me|practi[sc]e)|${NOT} (too many|as many|a lot of|lots of)`,
   ],
@@ -116,6 +116,7 @@ export const MARKER_PATTERNS: Record<Marker, string[]> = {
     'just|only|mostly|mainly|more|lots|loads|plenty|a lot of|a few|some|includ(e|ing)|nothing (but|except|only)',
     `${NOT} ((very|too|so|that|really|feel|feeling) )?(good|great|confident|comfortable|sure|used to|the best)`,
     `(cant|cannot) (do|get|manage|handle)|${NOT} (understand|know how)|dont get`,
+    'no (idea|clue|experience|confidence)|havent a clue',
     '(never|havent|have not|not) (done|tried|driven|been on|practi[sc]ed)',
   ],
   tolerance: [
@@ -131,18 +132,19 @@ export const MARKER_PATTERNS: Record<Marker, string[]> = {
     '(start|starts|starting|begin|beginning) (at|in|from|on|near)',
     'within \\d+ \\w+ of',
   ],
-  current_position: [
+  unnamed_place: [
     '(near|around|from|close to) (me|here|home|my (house|home|location|place|gaff))',
+    '(near|a?round|from|in|close to) (work|my (work|school|college)|(my|the) (estate|block|(driving )?test cent(re|er)))',
     'where i ?a?m( parked)?',
     '(my )?current location',
   ],
   idiom: [
     `${NOT} (more|longer|further|less|shorter) than`,
     'not (too )?(long|far|short|hard|over)',
-    'nothing (too )?(long|far|hard|mad|scary)',
+    'nothing (too )?(long|far|hard|mad|scary|fancy)',
     '(less|more) than',
     'test cent(re|er)',
-    'right now|no rush',
+    'right now|no rush|(in|on|of) the road',
     '\\d+ (km h|km hr|km per hour|kmh|kmph|kph|mph)',
     '\\d+ (km |k )?(zones?|limits?|speed)',
   ],

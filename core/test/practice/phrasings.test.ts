@@ -97,7 +97,7 @@ it.each([
   ['near narnia 5km', { place: 'narnia', km: 5 }],
   ['roundabouts, Narnia', { place: 'Narnia', skill: 'roundabouts' }],
   ['narnia roundabouts', { skill: 'roundabouts', noticeCount: 1 }],
-  ['near the Dublin Road', { place: 'the Dublin Road' }],
+  ['near the Dublin Road', { place: 'Dublin Road' }],
   ['near Cork airport', { place: 'Cork airport' }],
   ['in Douglas, Co. Kerry', { place: 'Douglas, Co. Kerry' }],
   ['near the hospital', { place: 'the hospital' }],
