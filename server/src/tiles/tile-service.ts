@@ -27,7 +27,7 @@ export interface TileService {
 
 export async function createTileService(
   { version, bounds, importDirectory }: Pick<MapData, 'version' | 'bounds' | 'importDirectory'>,
-  logger?: Pick<Logger, 'warn' | 'error'>,
+  logger: Pick<Logger, 'warn' | 'error'>,
 ): Promise<TileService> {
   const detailLevels = await readDetailLevels(importDirectory).catch((cause: unknown) => {
     throw new OperatorError(
@@ -40,11 +40,11 @@ export async function createTileService(
     sharedData: detailLevels,
     threadCount: Math.min(MAX_THREAD_COUNT, Math.ceil(availableParallelism() / 2)),
   });
-  pool.on('error', (error) => logger?.error({ error }, 'Tile worker failed'));
+  pool.on('error', (error) => logger.error({ error }, 'Tile worker failed'));
   const cache = createTileCache({
     directory: path.join(importDirectory, 'tile-cache'),
     maxSizeBytes: MAX_CACHE_SIZE_BYTES,
-    onError: (error) => logger?.warn({ error }, 'Tile cache update failed'),
+    onError: (error) => logger.warn({ error }, 'Tile cache update failed'),
   });
 
   async function renderTile(request: TileRequest): Promise<Uint8Array> {
@@ -61,7 +61,7 @@ export async function createTileService(
     router: createTileRouter({
       metadata: { version, bounds },
       getTile,
-      onError: (error) => logger?.error({ error }, 'Tile rendering failed'),
+      onError: (error) => logger.error({ error }, 'Tile rendering failed'),
     }),
     async close() {
       await pool.destroy();

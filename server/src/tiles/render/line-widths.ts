@@ -15,14 +15,14 @@ const WIDTH_STOPS_PX: Record<LineKind | RoadKind, number[]> = {
   driveway: [1, 1, 1, 1, 1.5, 4, 13, 44],
   pedestrian: [1, 1, 1, 1, 3, 9, 26, 80],
   service: [1, 1, 1, 1, 2, 6, 20, 66],
-  street: [1, 1, 1, 1.5, 5, 15, 40, 130],
-  local: [1, 1, 1, 2.2, 6, 16, 42, 136],
-  tertiary: [1, 1, 1.3, 3.4, 8, 19, 48, 150],
-  main_link: [1, 1, 1, 2, 5.5, 14, 36, 116],
-  motorway_link: [1, 1, 1, 2, 5.5, 14, 36, 116],
-  regional: [1, 1, 2.6, 5, 10, 21, 52, 160],
-  national: [1, 2.2, 4, 6.5, 11.5, 22, 54, 166],
-  motorway: [1.8, 3, 4.6, 7, 12, 22, 56, 172],
+  street: [1, 1, 1, 1.5, 5, 13.5, 36, 116],
+  local: [1, 1, 1, 2.2, 6, 14, 37, 120],
+  tertiary: [1, 1, 1.3, 3.4, 7.5, 15.5, 40, 130],
+  main_link: [1, 1, 1, 2, 5.5, 12, 31, 100],
+  motorway_link: [1, 1, 1, 2, 5.5, 12, 31, 100],
+  regional: [1, 1, 2.6, 5, 9, 17, 42, 136],
+  national: [1, 2.2, 4, 6.5, 10, 17.5, 43, 140],
+  motorway: [1.8, 3, 4.6, 7, 10.5, 18, 44, 144],
 };
 
 /** Interpolates geometrically between the stops, as the scale of the map does. */
