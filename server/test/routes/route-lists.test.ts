@@ -1,6 +1,6 @@
 import { routeSummarySchema, savedRouteSchema } from '@third-exit/core/api';
 import { decodePolyline, offsetCoordinate } from '@third-exit/core/geo';
-import { beforeEach, describe, expect, it } from 'vitest';
+import { beforeEach, describe, expect, it, onTestFinished } from 'vitest';
 import { getOutcome, listIds } from '../support/api-client';
 import { CORK, DOUGLAS } from '../support/fake-geocoder';
 import {
@@ -9,7 +9,7 @@ import {
   createPublishedRoute,
   createReadyRequest,
 } from '../support/route-fixtures';
-import { setUpTestApp } from '../support/test-app';
+import { setUpTestApp, startTestApp } from '../support/test-app';
 import { createCompanion, createUser } from '../support/user-fixtures';
 
 const app = await setUpTestApp();
@@ -47,6 +47,26 @@ describe('GET /routes', () => {
     const routeId = await publishRouteAt({ bearingDeg: 270, distanceM: 15_000 });
 
     expect(await listIds(learner, '/routes?townId=cork')).toEqual([routeId]);
+  });
+
+  it('includes a route that another server published after the list was cached', async () => {
+    const replica = await startTestApp(app.databaseUrl);
+    onTestFinished(replica.close);
+    await learner.get('/routes?townId=cork').expect(200);
+
+    const { id } = await createPublishedRoute(replica);
+
+    expect(await listIds(learner, '/routes?townId=cork')).toEqual([id]);
+  });
+
+  it('omits an owner who was deleted after the list was cached', async () => {
+    const owner = await createUser(app, 'reviewer');
+    await createPublishedRoute(app, { owner });
+    await learner.get('/routes?townId=cork').expect(200);
+
+    await owner.post('/deletion-requests').expect(200);
+
+    expect((await learner.get('/routes?townId=cork')).body).toMatchObject([{ ownerId: null }]);
   });
 
   it("omits the caller's private routes", async () => {

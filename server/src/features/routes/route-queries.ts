@@ -1,7 +1,7 @@
 import type { Route, RouteSummary, Town } from '@third-exit/core/api';
 import { offsetCoordinate, projectToWorld } from '@third-exit/core/geo';
 import type { PoolClient } from 'pg';
-import { queryOptionalRow, queryRows, type Queryable } from '../../database/query';
+import { queryOptionalRow, queryRow, queryRows, type Queryable } from '../../database/query';
 import { formatTimestampSql } from '../../database/timestamps';
 import { ApiError } from '../../http/api-error';
 import { ACCESSIBLE_USER_IDS } from '../companion-links/companion-link-queries';
@@ -95,6 +95,11 @@ export function listTownRoutes(database: Queryable, town: Town): Promise<RouteSu
      ORDER BY start_point <-> point($2, $3), distance_m, id LIMIT ${MAX_TOWN_ROUTE_COUNT}`,
     [town.id, centre.x, centre.y, radius],
   );
+}
+
+export async function getPublishedRoutesVersion(database: Queryable): Promise<number> {
+  const { version } = await queryRow<{ version: number }>(database, 'SELECT version FROM published_routes_version');
+  return version;
 }
 
 function createRouteNotFoundError(routeId: string): ApiError {

@@ -5,16 +5,18 @@ import type { AppDependencies } from '../../dependencies';
 import { parseIdParameter } from '../../http/path-parameters';
 import { getCaller } from '../auth/authentication';
 import { requireTown } from '../towns/require-town';
-import { getVisibleRoute, listTownRoutes } from './route-queries';
+import { getVisibleRoute } from './route-queries';
+import { createTownRouteCache } from './town-route-cache';
 
 const townRoutesQuerySchema = z.object({ townId: townIdSchema });
 
 export function createRouteRouter({ pool, geocoder }: AppDependencies): Router {
+  const townRouteCache = createTownRouteCache(pool);
   const router = Router();
 
   router.get('/routes', async (request, response) => {
     const { townId } = townRoutesQuerySchema.parse(request.query);
-    response.json(await listTownRoutes(pool, requireTown(geocoder, townId)));
+    response.type('json').send(await townRouteCache.getRoutesJson(requireTown(geocoder, townId)));
   });
 
   router.get('/routes/:id', async (request, response) => {
