@@ -1,5 +1,6 @@
-import { type FormikErrors, type FormikValues, useFormik } from 'formik';
+import { type FormikErrors, type FormikHelpers, type FormikValues, useFormik } from 'formik';
 import { useState } from 'react';
+import { Keyboard } from 'react-native';
 import type { z } from 'zod';
 import { useAdapters } from '../platform/adapters';
 import { ApiError, type ApiErrorCode } from '../services/api/apiError';
@@ -11,7 +12,7 @@ interface SchemaFormOptions<Values, Output> {
   schema: z.ZodType<Output>;
   initialValues: Values;
   /** Receives the schema's output. A rejection becomes `submitError`, and the values are kept. */
-  onSubmit: (output: Output, values: Values) => Promise<unknown>;
+  onSubmit: (output: Output, form: FormikHelpers<Values> & { values: Values }) => Promise<unknown>;
   /** Server errors that belong beside a field instead. */
   errorFields?: Partial<Record<ApiErrorCode, keyof NoInfer<Values> & string>>;
 }
@@ -26,14 +27,19 @@ export function useSchemaForm<Values extends FormikValues, Output>(options: Sche
 
   const formik = useFormik<Values>({
     initialValues,
-    validate: (values) => getFieldErrors(schema, values),
-    async onSubmit(values, { setFieldError }) {
+    // Validation runs on each edit and each submit, and either outdates the last failure.
+    validate(values) {
+      setSubmitError(null);
+      return getFieldErrors(schema, values);
+    },
+    async onSubmit(values, helpers) {
+      Keyboard.dismiss();
       try {
-        await onSubmit(schema.parse(values), values);
+        await onSubmit(schema.parse(values), { ...helpers, values });
       } catch (error) {
         reportUnexpectedError(crashReporter, error);
         const fieldName = error instanceof ApiError ? errorFields?.[error.code] : undefined;
-        if (fieldName) setFieldError(fieldName, getErrorMessage(error));
+        if (fieldName) helpers.setFieldError(fieldName, getErrorMessage(error));
         else setSubmitError(error);
       }
     },
@@ -42,7 +48,6 @@ export function useSchemaForm<Values extends FormikValues, Output>(options: Sche
   function submitForm(): void {
     // The keyboard's return key stays enabled during a request.
     if (formik.isSubmitting) return;
-    setSubmitError(null);
     void formik.submitForm();
   }
 

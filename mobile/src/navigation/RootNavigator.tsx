@@ -1,21 +1,18 @@
 import { LaunchScreen } from '../components/brand/LaunchScreen';
 import { useAuthState } from '../context/AuthContext';
 import { QueryProvider } from '../context/QueryProvider';
-import { useStoredState } from '../hooks/useStoredState';
+import { useDisclaimer } from '../hooks/useDisclaimer';
 import { WelcomeScreen } from '../screens/onboarding/WelcomeScreen';
-import { DISCLAIMER_VERSION, storedDisclaimerVersion } from '../services/auth/disclaimer';
 import { SignedInNavigator } from './SignedInNavigator';
 import { SignedInProviders } from './SignedInProviders';
 import { SignedOutNavigator } from './SignedOutNavigator';
 
 export function RootNavigator() {
   const authState = useAuthState();
-  const [acceptedVersion, storeAcceptedVersion] = useStoredState(storedDisclaimerVersion, 0);
+  const disclaimer = useDisclaimer(authState.status === 'signedIn' ? authState.user : null);
 
-  if (authState.status === 'loading' || acceptedVersion === undefined) return <LaunchScreen />;
-  if (acceptedVersion !== DISCLAIMER_VERSION) {
-    return <WelcomeScreen onAccept={() => storeAcceptedVersion(DISCLAIMER_VERSION)} />;
-  }
+  if (authState.status === 'loading' || disclaimer.isLoading) return <LaunchScreen />;
+  if (!disclaimer.isAccepted) return <WelcomeScreen onAccept={disclaimer.acceptDisclaimer} />;
   if (authState.status === 'signedOut') {
     return (
       <QueryProvider>

@@ -1,8 +1,18 @@
 import { screen, waitFor } from '@testing-library/react-native';
-import { DISCLAIMER_VERSION, storedDisclaimerVersion } from '../../src/services/auth/disclaimer';
+import { DISCLAIMER_VERSION, storedAcceptance } from '../../src/services/auth/disclaimer';
 import { createFakeAdapters } from '../support/fakeAdapters';
 import { createUser } from '../support/fixtures';
-import { createSignedInPhone, pressButton, pressControl, renderApp, restartApp } from '../support/renderApp';
+import {
+  createSignedInPhone,
+  ISSUED_TOKEN,
+  pressButton,
+  pressControl,
+  renderApp,
+  restartApp,
+} from '../support/renderApp';
+import { submitSignIn } from './signInSteps';
+
+jest.useFakeTimers();
 
 it('acceptance check 1: shows the disclaimer on a fresh install, with Next disabled until the box is ticked', async () => {
   await renderApp(createFakeAdapters());
@@ -28,7 +38,7 @@ it('opens on Sign in after a restart once the disclaimer is accepted', async () 
 
 it('shows the disclaimer to a signed-in user when its version changes', async () => {
   const phone = await createSignedInPhone();
-  await storedDisclaimerVersion.write(DISCLAIMER_VERSION - 1);
+  await storedAcceptance.write({ disclaimerVersion: DISCLAIMER_VERSION - 1, isRecorded: true });
 
   await renderApp(phone);
 
@@ -43,4 +53,17 @@ it('records the accepted version on the user', async () => {
   await waitFor(() =>
     expect(phone.api.getRequests('PATCH /me')).toMatchObject([{ body: { disclaimerVersion: DISCLAIMER_VERSION } }]),
   );
+});
+
+it("does not count one user's acceptance for the next user of the phone", async () => {
+  const phone = await createSignedInPhone();
+  await renderApp(phone);
+  await pressButton('Settings');
+  await pressButton('Sign out');
+  await pressButton('Yes, sign out');
+  phone.api.setReply('POST /auth/login', { token: ISSUED_TOKEN, user: createUser({ disclaimerVersion: 0 }) });
+
+  await submitSignIn();
+
+  expect(await screen.findByRole('button', { name: 'Next' })).toBeDisabled();
 });

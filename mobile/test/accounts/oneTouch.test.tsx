@@ -5,10 +5,12 @@ import {
   ISSUED_TOKEN,
   pressButton,
   renderApp,
-  setControlValue,
+  pressControl,
   STORED_TOKEN,
 } from '../support/renderApp';
 import { submitSignIn } from './signInSteps';
+
+jest.useFakeTimers();
 
 async function launchWithFailedBiometrics() {
   const phone = await createSignedInPhone({ isOneTouchEnabled: true });
@@ -75,17 +77,17 @@ describe('at launch', () => {
 });
 
 describe('in Settings', () => {
-  async function setOneTouch(isEnabled: boolean) {
+  async function toggleOneTouch() {
     await pressButton('Settings');
     await screen.findByText('Open the app with Face ID.');
-    await setControlValue('One-touch sign-in', isEnabled);
+    await pressControl('switch', 'One-touch sign-in');
   }
 
   it('moves the token behind biometrics when switched on', async () => {
     const phone = await createSignedInPhone();
     await renderApp(phone);
 
-    await setOneTouch(true);
+    await toggleOneTouch();
 
     expect(phone.credentials).toMatchObject({ promptCount: 1, plainToken: null, protectedToken: STORED_TOKEN });
   });
@@ -95,7 +97,7 @@ describe('in Settings', () => {
     phone.credentials.isUserRecognised = false;
     await renderApp(phone);
 
-    await setOneTouch(true);
+    await toggleOneTouch();
 
     expect(await screen.findByText(/one-touch sign-in is still off/)).toBeVisible();
     expect(screen.getByLabelText('One-touch sign-in')).not.toBeChecked();
@@ -105,7 +107,7 @@ describe('in Settings', () => {
     const phone = await createSignedInPhone({ isOneTouchEnabled: true });
     await renderApp(phone);
 
-    await setOneTouch(false);
+    await toggleOneTouch();
 
     expect(phone.credentials).toMatchObject({ plainToken: STORED_TOKEN, protectedToken: null });
   });

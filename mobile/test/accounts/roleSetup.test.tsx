@@ -4,6 +4,8 @@ import { CORK, createCompanionLink, createUser } from '../support/fixtures';
 import { createSignedInPhone, fillField, pressButton, pressControl, renderApp } from '../support/renderApp';
 import { createErrorReply } from '../support/stubApi';
 
+jest.useFakeTimers();
+
 async function chooseRole(roleName: RegExp) {
   const phone = await createSignedInPhone({ user: createUser({ role: null, townId: null, town: null }) });
   phone.api.setReply('GET /towns', [CORK]);
@@ -39,7 +41,7 @@ it('links a companion with a code in any case and spacing', async () => {
 
   await fillField("Learner's link code", ' k7m 4px');
   await pressButton('Link');
-  await screen.findByText('Where do you practise?');
+  await screen.findByText('Choose your town');
 
   expect(phone.api.getRequests('POST /companion-links')).toMatchObject([{ body: { linkCode: 'K7M4PX' } }]);
 });
@@ -59,5 +61,5 @@ it('lets a companion link later', async () => {
 
   await pressButton("I'll do this later");
 
-  expect(await screen.findByText('Where do you practise?')).toBeVisible();
+  expect(await screen.findByText('Choose your town')).toBeVisible();
 });

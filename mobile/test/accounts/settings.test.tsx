@@ -6,8 +6,11 @@ import {
   pressButton,
   renderApp,
   restartApp,
-  setControlValue,
+  pressControl,
+  setSliderValue,
 } from '../support/renderApp';
+
+jest.useFakeTimers();
 
 const learner = createUser();
 const companion = createUser({ role: 'companion', displayName: 'Test Companion' });
@@ -24,7 +27,7 @@ async function openSettings({ user = learner, links = [link] } = {}) {
 it('plays the sample at the chosen voice speed', async () => {
   const phone = await openSettings();
 
-  await setControlValue('Voice speed', 85);
+  await setSliderValue('Voice speed', 85);
   await pressButton('Play a sample');
 
   await waitFor(() => expect(phone.speech.utterances).toMatchObject([{ rate: 0.85 }]));
@@ -32,8 +35,8 @@ it('plays the sample at the chosen voice speed', async () => {
 
 it('keeps the settings after a restart', async () => {
   const phone = await openSettings();
-  await setControlValue('Voice speed', 110);
-  await setControlValue('Basics reminder', false);
+  await setSliderValue('Voice speed', 110);
+  await pressControl('switch', 'Basics reminder');
 
   await restartApp(phone);
   await pressButton('Settings');
@@ -65,6 +68,12 @@ it('lists a learner after the companion enters their code', async () => {
   await pressButton('Link');
 
   expect(await screen.findByText('Test Learner')).toBeVisible();
+});
+
+it('lets a learner who became a reviewer remove an earlier link', async () => {
+  await openSettings({ user: { ...learner, role: 'reviewer' } });
+
+  expect(await screen.findByRole('button', { name: 'Remove Test Companion' })).toBeEnabled();
 });
 
 it.each([

@@ -4,6 +4,8 @@ import { createSignedOutPhone, ISSUED_TOKEN, renderApp, restartApp } from '../su
 import { createErrorReply } from '../support/stubApi';
 import { submitSignIn, TEST_PASSWORD } from './signInSteps';
 
+jest.useFakeTimers();
+
 it.each(['087 123 4567', '+353 (0)87 123 4567', '00353871234567'])('sends %s in E.164', async (phoneNumber) => {
   const phone = await createSignedOutPhone();
   await renderApp(phone);

@@ -7,11 +7,13 @@ import {
   ISSUED_TOKEN,
   pressButton,
   renderApp,
-  setControlValue,
+  pressControl,
   STORED_TOKEN,
 } from '../support/renderApp';
 import { createErrorReply, PENDING_REPLY } from '../support/stubApi';
 import { submitSignIn } from './signInSteps';
+
+jest.useFakeTimers();
 
 /** Opens Settings on a phone that has stored a route list, a tile and a setting. */
 async function openSettingsWithStoredData() {
@@ -20,7 +22,7 @@ async function openSettingsWithStoredData() {
   await screen.findByText('City loop');
   await phone.tileStore.writeTile('pack', 'tile', new Uint8Array(1));
   await pressButton('Settings');
-  await setControlValue('Basics reminder', false);
+  await pressControl('switch', 'Basics reminder');
   return phone;
 }
 

@@ -4,6 +4,8 @@ import { createSignedOutPhone, fillField, ISSUED_TOKEN, pressButton, renderApp }
 import { createErrorReply } from '../support/stubApi';
 import { TEST_PASSWORD } from './signInSteps';
 
+jest.useFakeTimers();
+
 async function requestCode(entryButtonName: string) {
   const phone = await createSignedOutPhone();
   phone.api.setReply('POST /auth/sms-code');

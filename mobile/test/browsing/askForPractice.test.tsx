@@ -6,9 +6,11 @@ import {
   pressButton,
   pressControl,
   renderApp,
-  setControlValue,
+  setSliderValue,
 } from '../support/renderApp';
-import { createErrorReply } from '../support/stubApi';
+import { createErrorReply, PENDING_REPLY } from '../support/stubApi';
+
+jest.useFakeTimers();
 
 const TEXT_LABEL = 'What do you want to practise?';
 const REQUEST_TEXT = 'junctions, about 10 km, avoid motorways';
@@ -52,7 +54,7 @@ it('sends the chosen options without the hidden text', async () => {
   await pressControl('radio', 'Pick options');
   await fillField('Place', ' Douglas ');
   await pressControl('radio', 'Roundabouts');
-  await setControlValue('Distance', 8);
+  await setSliderValue('Distance', 8);
   await pressControl('checkbox', /Toll/);
   await buildRoute();
 
@@ -72,7 +74,7 @@ it('shows motorways as always avoided, with the reason', async () => {
 it("sends the phone's position as the start when asked to", async () => {
   const phone = await openForm();
 
-  await setControlValue("Start from where I'm parked", true);
+  await pressControl('switch', "Start from where I'm parked");
   act(() => phone.location.emitFix({ lat: 51.8772, lon: -8.4361 }));
   await buildRoute();
 
@@ -83,7 +85,7 @@ it('keeps the start switch off and says why when location is refused', async () 
   const phone = await openForm();
   phone.location.requestResult = 'denied';
 
-  await setControlValue("Start from where I'm parked", true);
+  await pressControl('switch', "Start from where I'm parked");
 
   expect(await screen.findByText(/Allow precise location/)).toBeVisible();
   expect(screen.getByLabelText("Start from where I'm parked")).not.toBeChecked();
@@ -114,6 +116,17 @@ it.each([
 
   expect(await screen.findByText(expectedMessage)).toBeVisible();
   expect(screen.getByLabelText(TEXT_LABEL)).toHaveDisplayValue(REQUEST_TEXT);
+});
+
+it('shows progress, then the failure message when the request times out', async () => {
+  const phone = await openForm();
+  phone.api.setReply('POST /practice-requests', PENDING_REPLY);
+
+  await pressButton('Build my route');
+  expect(screen.getByRole('button', { name: 'Build my route' })).toBeBusy();
+  await act(() => jest.advanceTimersByTimeAsync(15_000));
+
+  expect(await screen.findByText(FAILURE_MESSAGE)).toBeVisible();
 });
 
 it('leaves with typed text only after confirmation', async () => {

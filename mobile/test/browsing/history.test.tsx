@@ -5,6 +5,8 @@ import { createCompanionLink, createRoute, createSession, createUser } from '../
 import { createSignedInPhone, fillField, pressButton, renderApp } from '../support/renderApp';
 import { createErrorReply } from '../support/stubApi';
 
+jest.useFakeTimers();
+
 const learner = createUser();
 
 async function openHistory(historyReply: object) {
@@ -38,8 +40,8 @@ it("acceptance check 11: lists the learner's sessions for a companion who linked
 });
 
 it.each([
-  ['drive', /Today.*Real drive.*75%/],
-  ['simulation', /Today.*Simulated.*75%/],
+  ['drive', /75%.*Real drive · Today/],
+  ['simulation', /75%.*Simulated · Today/],
 ] as const)('shows the date, kind and completion of a %s', async (mode, expectedText) => {
   await openHistory([
     createSession(learner, { mode, startedAt: new Date().toISOString(), pointsPassed: 3, pointsTotal: 4 }),
@@ -55,7 +57,7 @@ it('lists a session once, with its latest progress, while its upload is pending'
   await openHistory([{ ...session, pointsPassed: 1 }, createSession(learner, { routeTitle: 'Harbour loop' })]);
   await screen.findByText('Harbour loop');
 
-  expect(screen.getByRole('button', { name: /City loop/ })).toHaveTextContent(/Not uploaded yet.*100%/);
+  expect(screen.getByRole('button', { name: /City loop/ })).toHaveTextContent(/100%.*Not uploaded yet/);
 });
 
 it('lists a session whose route was removed, with nothing to open', async () => {

@@ -3,6 +3,8 @@ import { CORK, createRoute, createUser } from '../support/fixtures';
 import { createSignedInPhone, pressButton, renderApp, restartApp } from '../support/renderApp';
 import { createErrorReply } from '../support/stubApi';
 
+jest.useFakeTimers();
+
 it('acceptance check 2: shows the empty message and Ask for a practice in a town with no routes', async () => {
   await renderApp(await createSignedInPhone());
 

@@ -4,6 +4,8 @@ import { createRoute, createUser } from '../support/fixtures';
 import { createSignedInPhone, pressButton, renderApp } from '../support/renderApp';
 import { createErrorReply } from '../support/stubApi';
 
+jest.useFakeTimers();
+
 const learner = createUser();
 
 async function openSavedRoutes(route: Route, user = learner) {

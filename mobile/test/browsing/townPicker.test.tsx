@@ -4,6 +4,8 @@ import { CORK } from '../support/fixtures';
 import { createSignedInPhone, fillField, pressButton, renderApp } from '../support/renderApp';
 import { createErrorReply } from '../support/stubApi';
 
+jest.useFakeTimers();
+
 const TRALEE = { id: 'tralee', name: 'Tralee', county: 'Kerry', lat: 52.27, lon: -9.7, hasMapData: false };
 
 async function openTownPicker(access: LocationAccess = 'undetermined') {

@@ -2,6 +2,8 @@ import { screen } from '@testing-library/react-native';
 import { createRoute } from '../support/fixtures';
 import { createSignedInPhone, pressButton, renderApp } from '../support/renderApp';
 
+jest.useFakeTimers();
+
 const renderError = new Error('MapView failed to render');
 
 function FailingMapView(): never {

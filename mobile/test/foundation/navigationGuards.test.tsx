@@ -3,9 +3,7 @@ import { CORK, createRoute } from '../support/fixtures';
 import { createSignedInPhone, flushPromises, pressButton, renderApp } from '../support/renderApp';
 import { createErrorReply } from '../support/stubApi';
 
-// The fake clock lets the car count as parked without a real wait.
-beforeEach(() => jest.useFakeTimers());
-afterEach(() => jest.useRealTimers());
+jest.useFakeTimers();
 
 async function launchParked() {
   const phone = await createSignedInPhone({ routes: [createRoute()] });

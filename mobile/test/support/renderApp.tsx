@@ -2,7 +2,7 @@ import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import type { Route } from '@third-exit/core/api';
 import { App } from '../../src/App';
 import { storedAccount } from '../../src/services/auth/accountStorage';
-import { DISCLAIMER_VERSION, storedDisclaimerVersion } from '../../src/services/auth/disclaimer';
+import { DISCLAIMER_VERSION, storedAcceptance } from '../../src/services/auth/disclaimer';
 import { createFakeAdapters, type FakeAdapters } from './fakeAdapters';
 import { createUser } from './fixtures';
 
@@ -27,7 +27,7 @@ export async function createSignedOutPhone({ user = createUser(), routes = [] as
   for (const path of ['saved-routes', 'history', 'companion-links', 'towns', 'drafts', 'review-queue']) {
     api.setReply(`GET /${path}`, []);
   }
-  await storedDisclaimerVersion.write(DISCLAIMER_VERSION);
+  await storedAcceptance.write({ disclaimerVersion: DISCLAIMER_VERSION, isRecorded: false });
   return { ...phone, user };
 }
 
@@ -58,7 +58,7 @@ export async function flushPromises() {
 }
 
 /** Waits for the control, then presses it. */
-export async function pressControl(role: 'button' | 'checkbox' | 'radio', name: string | RegExp) {
+export async function pressControl(role: 'button' | 'checkbox' | 'radio' | 'switch', name: string | RegExp) {
   fireEvent.press(await screen.findByRole(role, { name }));
   await flushPromises();
 }
@@ -72,8 +72,7 @@ export async function fillField(label: string, text: string) {
   await flushPromises();
 }
 
-/** Sets a switch or a slider. */
-export async function setControlValue(label: string, value: boolean | number) {
+export async function setSliderValue(label: string, value: number) {
   fireEvent(await screen.findByLabelText(label), 'valueChange', value);
   await flushPromises();
 }

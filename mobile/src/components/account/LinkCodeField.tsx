@@ -9,7 +9,11 @@ export function useLinkCodeForm(onLinked: () => void) {
     schema: companionLinkBodySchema,
     initialValues: { linkCode: '' },
     errorFields: { invalid_link_code: 'linkCode' },
-    onSubmit: (body) => createLink.mutateAsync(body).then(onLinked),
+    async onSubmit(body, { resetForm }) {
+      await createLink.mutateAsync(body);
+      resetForm();
+      onLinked();
+    },
   });
 }
 

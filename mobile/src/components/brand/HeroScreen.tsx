@@ -51,7 +51,7 @@ export function HeroScreen({ footer, children }: PropsWithChildren<{ footer?: Re
 
 const useStyles = createStyles(({ colors }) => ({
   content: { flexGrow: 1 },
-  aboveFooter: { paddingBottom: SPACING.small },
+  aboveFooter: { paddingBottom: SPACING.inset },
   lockup: { flexDirection: 'row', alignItems: 'center', gap: SPACING.small, paddingBottom: SPACING.inset },
   spare: { flexGrow: 1, maxHeight: 420 },
   frame: {

@@ -20,11 +20,11 @@ export function EmptyState({ icon, title, message, action }: EmptyStateProps) {
         <View style={styles.diamond} />
         <Icon name={icon} size={30} />
       </View>
-      <AppText variant="section" role="heading" isCentered style={styles.text}>
+      <AppText variant="section" role="heading" isCentered style={styles.title}>
         {title}
       </AppText>
       {message !== undefined && (
-        <AppText color="secondaryText" isCentered style={styles.text}>
+        <AppText color="secondaryText" isCentered style={styles.message}>
           {message}
         </AppText>
       )}
@@ -44,6 +44,7 @@ const useStyles = createStyles(({ colors }) => ({
     backgroundColor: colors.fill,
     transform: [{ rotate: '45deg' }],
   },
-  text: { maxWidth: 280 },
+  title: { maxWidth: 236 },
+  message: { maxWidth: 280 },
   action: { marginTop: SPACING.gap },
 }));

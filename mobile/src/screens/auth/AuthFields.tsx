@@ -5,15 +5,7 @@ import { IconButton, TextField, type TextFieldProps } from '../../components/ui'
 type FieldProps = Partial<TextFieldProps>;
 
 export function PhoneField(fieldProps: FieldProps) {
-  return (
-    <TextField
-      label="Mobile number"
-      placeholder="087 123 4567"
-      keyboardType="phone-pad"
-      autoComplete="tel"
-      {...fieldProps}
-    />
-  );
+  return <TextField label="Mobile number" keyboardType="phone-pad" autoComplete="tel" {...fieldProps} />;
 }
 
 export function PasswordField(fieldProps: FieldProps) {

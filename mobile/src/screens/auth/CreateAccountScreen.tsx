@@ -25,7 +25,7 @@ export function CreateAccountScreen({ navigation, route }: SignedOutScreenProps<
   return (
     <ScrollScreen
       title="Check your texts"
-      subtitle={`Enter the code we sent to ${formatPhoneNumber(phone)}.`}
+      subtitle={`We sent a code to ${formatPhoneNumber(phone)}.`}
       onBack={navigation.goBack}
       footer={
         <>

@@ -30,7 +30,7 @@ export function ResetPasswordScreen({ navigation, route }: SignedOutScreenProps<
   return (
     <ScrollScreen
       title="Check your texts"
-      subtitle={`Enter the code we sent to ${formatPhoneNumber(phone)}.`}
+      subtitle={`We sent a code to ${formatPhoneNumber(phone)}.`}
       onBack={navigation.goBack}
       footer={
         <>

@@ -36,7 +36,7 @@ export function SignInScreen({ navigation }: SignedOutScreenProps<'SignIn'>) {
 
   return (
     <HeroScreen>
-      <PageTitle title="Ready to practise?" subtitle="Local routes, with every turn spoken aloud." />
+      <PageTitle title="Ready to practise?" subtitle="Local routes, with spoken prompts." />
       {signedOutState?.reason && <Banner message={SIGNED_OUT_MESSAGES[signedOutState.reason]} />}
       <OfflineBanner consequence="Connect to sign in." />
       <PhoneField

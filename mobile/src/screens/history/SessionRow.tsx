@@ -1,7 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
-import { StyleSheet } from 'react-native';
-import { AppText, IconTile, ListRow } from '../../components/ui';
+import { StyleSheet, View } from 'react-native';
+import { AppText, IconTile, PressableScale } from '../../components/ui';
 import { useCurrentUser } from '../../context/AuthContext';
+import { SPACING } from '../../theme';
 import { formatDateTime } from '../../utils/format';
 import type { HistoryEntry } from './mergeSessions';
 
@@ -12,26 +13,44 @@ export function SessionRow({ entry }: { entry: HistoryEntry }) {
   const isDrive = entry.mode === 'drive';
   // Rounded down, so that 100% means every point.
   const completionPercent = Math.floor((100 * entry.pointsPassed) / entry.pointsTotal);
-  const details = [
-    isDrive ? 'Real drive' : 'Simulated',
+  const summary = `${isDrive ? 'Real drive' : 'Simulated'} · ${formatDateTime(entry.startedAt)}`;
+  const notes = [
     user.role === 'companion' && (entry.userId === user.id ? 'You' : entry.userName),
     entry.isPending && 'Not uploaded yet',
     routeId === null && 'Route removed',
   ].filter(Boolean);
 
-  return (
-    <ListRow
-      title={entry.routeTitle}
-      subtitle={`${formatDateTime(entry.startedAt)}\n${details.join(' · ')}`}
-      leading={<IconTile icon={isDrive ? 'car-outline' : 'play-outline'} />}
-      trailing={
-        <AppText variant="bodyStrong" aria-label={`${completionPercent}% complete`} style={styles.percent}>
-          {completionPercent}%
+  const content = (
+    <View style={styles.row}>
+      <IconTile icon={isDrive ? 'car-outline' : 'play-outline'} />
+      <View style={styles.text}>
+        <View style={styles.titleRow}>
+          <AppText variant="bodyStrong" style={styles.title}>
+            {entry.routeTitle}
+          </AppText>
+          <AppText variant="bodyStrong" aria-label={`${completionPercent}% complete`} style={styles.percent}>
+            {completionPercent}%
+          </AppText>
+        </View>
+        <AppText variant="caption" color="secondaryText">
+          {summary}
         </AppText>
-      }
-      onPress={routeId === null ? undefined : () => navigation.navigate('Preview', { routeId })}
-    />
+        {notes.length > 0 && (
+          <AppText variant="caption" color="secondaryText">
+            {notes.join(' · ')}
+          </AppText>
+        )}
+      </View>
+    </View>
   );
+  if (routeId === null) return <View accessible>{content}</View>;
+  return <PressableScale onPress={() => navigation.navigate('Preview', { routeId })}>{content}</PressableScale>;
 }
 
-const styles = StyleSheet.create({ percent: { fontVariant: ['tabular-nums'] } });
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', gap: SPACING.inset, paddingVertical: SPACING.gap },
+  text: { flex: 1, justifyContent: 'center', gap: 2 },
+  titleRow: { flexDirection: 'row', gap: SPACING.small },
+  title: { flex: 1 },
+  percent: { fontVariant: ['tabular-nums'] },
+});

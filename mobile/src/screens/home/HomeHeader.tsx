@@ -21,7 +21,7 @@ export function HomeHeader({ town, routeCount }: { town: Town; routeCount: numbe
   const { role } = useCurrentUser();
 
   return (
-    <Column style={styles.header}>
+    <Column>
       <View style={styles.titleRow}>
         <AppText variant="pageTitle" role="heading" style={styles.title}>
           {town.name}
@@ -34,10 +34,10 @@ export function HomeHeader({ town, routeCount }: { town: Town; routeCount: numbe
       <OfflineBanner consequence="Routes you've opened before still work." />
       {!town.hasMapData && <Banner message={`We don't have a map of ${town.name} yet. Try a town nearby.`} />}
       <ActionCard
-        icon="git-branch-outline"
+        icon="trail-sign-outline"
         isAccented
         title="Ask for a practice"
-        detail="Any place, skill or distance"
+        detail="A route built just for you"
         onPress={() => navigation.navigate('AskForPractice')}
       />
       {role === 'reviewer' && (
@@ -86,7 +86,6 @@ function ActionCard({ icon, isAccented, title, detail, onPress }: ActionCardProp
 }
 
 const styles = StyleSheet.create({
-  header: { paddingBottom: SPACING.inset },
   titleRow: {
     flexDirection: 'row',
     flexWrap: 'wrap',

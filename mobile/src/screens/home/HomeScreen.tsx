@@ -25,7 +25,7 @@ function TownRouteList({ town }: { town: Town }) {
     <QueryList
       query={routes}
       items={routes.data}
-      itemGap={SPACING.gap}
+      itemGap={SPACING.inset}
       keyExtractor={(route) => route.id}
       renderItem={({ item }) => (
         <RouteCard route={item} onPress={() => navigation.navigate('Preview', { routeId: item.id })} />

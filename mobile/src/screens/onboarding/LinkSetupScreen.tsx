@@ -19,7 +19,7 @@ function LearnerStep({ onBack, onContinue }: StepProps) {
   const { linkCode } = useCurrentUser();
   return (
     <ScrollScreen
-      title="Bring your companion"
+      title="Share your code"
       subtitle="Give this code to the driver who sits beside you. They'll see your saved routes and history."
       onBack={onBack}
       footer={<Button label="Continue" onPress={onContinue} />}
@@ -36,7 +36,7 @@ function CompanionStep({ onBack, onContinue }: StepProps) {
   const form = useLinkCodeForm(onContinue);
   return (
     <ScrollScreen
-      title="Link with your learner"
+      title="Link your learner"
       subtitle="Enter their 6-character code to see their saved routes and history."
       onBack={onBack}
       footer={<Button label="Link" isLoading={form.isSubmitting} onPress={form.submitForm} />}

@@ -35,7 +35,7 @@ export function RoleSetupScreen({ navigation }: ScreenProps<'RoleSetup'>) {
 
   return (
     <ScrollScreen
-      title="Which seat are you in?"
+      title="Choose your role"
       subtitle="Learners and their companions each have their own account."
       headerActions={<SignOutButton />}
       footer={

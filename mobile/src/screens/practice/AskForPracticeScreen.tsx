@@ -22,7 +22,7 @@ export function AskForPracticeScreen({ navigation }: ScreenProps<'AskForPractice
   const form = useSchemaForm({
     schema: practiceFormSchema,
     initialValues: INITIAL_PRACTICE_VALUES,
-    async onSubmit(body, values) {
+    async onSubmit(body, { values, resetForm }) {
       const start = values.isStartingHere ? await locatePhone() : undefined;
       setIsPositionMissing(start === null);
       if (start === null) return;
@@ -32,7 +32,7 @@ export function AskForPracticeScreen({ navigation }: ScreenProps<'AskForPractice
         start: start && { lat: start.lat, lon: start.lon },
       });
       // The values stay for another request, but no longer count as unsaved.
-      form.resetForm({ values });
+      resetForm({ values });
       if (navigation.isFocused())
         navigation.navigate('Preview', { routeId: practiceRequest.route.id, practiceRequest });
     },
@@ -43,7 +43,7 @@ export function AskForPracticeScreen({ navigation }: ScreenProps<'AskForPractice
   return (
     <ScrollScreen
       title="Ask for a practice"
-      subtitle="We'll build you a loop that ends where it starts."
+      subtitle="We'll build a loop to match."
       onBack={navigation.goBack}
       footer={
         <>

@@ -59,7 +59,7 @@ export function SavedRoutesScreen({ navigation }: ScreenProps<'SavedRoutes'>) {
       <QueryList
         query={savedRoutes}
         items={savedRoutes.data}
-        itemGap={SPACING.gap}
+        itemGap={SPACING.inset}
         keyExtractor={(route) => `${route.savedById}/${route.id}`}
         renderItem={({ item }) => renderRoute(item)}
         header={

@@ -24,6 +24,13 @@ export function LinksSection() {
   // A companion who removes a link changes the learner's code, so the stored user can be out of date.
   useUserSync();
 
+  if (role === 'reviewer') {
+    return (
+      <Section title="Linked people">
+        <LinkList />
+      </Section>
+    );
+  }
   return role === 'companion' ? (
     <Section title="Linked learners">
       <LinkList emptyMessage="Link with a learner to see their saved routes and history." />
@@ -37,7 +44,7 @@ export function LinksSection() {
   );
 }
 
-function LinkList({ emptyMessage }: { emptyMessage: string }) {
+function LinkList({ emptyMessage }: { emptyMessage?: string }) {
   const { data: links, error, refetch } = useCompanionLinks();
   if (links?.length === 0)
     return (
@@ -96,10 +103,7 @@ function LinkRow({ link }: { link: CompanionLink }) {
 
 function AddLearnerButton() {
   const [isOpen, setIsOpen] = useState(false);
-  const form = useLinkCodeForm(() => {
-    setIsOpen(false);
-    form.resetForm();
-  });
+  const form = useLinkCodeForm(() => setIsOpen(false));
 
   return (
     <>

@@ -1,5 +1,6 @@
 import { Divider, ScrollScreen } from '../../components/ui';
 import { useCurrentUser } from '../../context/AuthContext';
+import { useCompanionLinks } from '../../hooks/queries/useCompanionLinks';
 import type { ScreenProps } from '../../navigation/types';
 import { AboutSection } from './AboutSection';
 import { AccountSection } from './AccountSection';
@@ -8,11 +9,14 @@ import { VoiceSection } from './VoiceSection';
 
 export function SettingsScreen({ navigation }: ScreenProps<'Settings'>) {
   const { role } = useCurrentUser();
+  const { data: links = [] } = useCompanionLinks();
+  // A reviewer cannot add a link, but keeps those of their earlier role.
+  const hasLinksSection = role !== 'reviewer' || links.length > 0;
   return (
     <ScrollScreen title="Settings" onBack={navigation.goBack}>
       <VoiceSection />
       <Divider />
-      {role !== 'reviewer' && (
+      {hasLinksSection && (
         <>
           <LinksSection />
           <Divider />

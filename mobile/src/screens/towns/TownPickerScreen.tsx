@@ -22,7 +22,7 @@ export function TownPickerScreen({ navigation, route }: ScreenProps<'TownPicker'
 
   return (
     <ScrollScreen
-      title={isSetup ? 'Where do you practise?' : 'Change town'}
+      title={isSetup ? 'Choose your town' : 'Change town'}
       onBack={canGoBack ? navigation.goBack : undefined}
       headerActions={!canGoBack && <SignOutButton />}
       footer={updateUser.error && <ErrorBanner error={updateUser.error} />}

@@ -1,9 +1,19 @@
 import type { Town } from '@third-exit/core/api';
 import type { Coordinate } from '@third-exit/core/geo';
-import { View } from 'react-native';
-import { AppText, EmptyState, ErrorState, Icon, IconTile, ListRow, ListSkeleton, Spinner } from '../../components/ui';
+import {
+  AppText,
+  Column,
+  EmptyState,
+  ErrorState,
+  Icon,
+  IconTile,
+  ListRow,
+  ListSkeleton,
+  Spinner,
+} from '../../components/ui';
 import { useCurrentUser } from '../../context/AuthContext';
 import { useTownSearch } from '../../hooks/queries/useTownSearch';
+import { SPACING } from '../../theme';
 
 interface TownResultsProps {
   criterion: string | Coordinate;
@@ -31,7 +41,7 @@ export function TownResults({ criterion, savingTownId, onSelect }: TownResultsPr
   }
 
   return (
-    <View>
+    <Column gap={SPACING.tiny}>
       {criterion === '' && <AppText variant="captionStrong">Suggested towns</AppText>}
       {typeof criterion !== 'string' && <AppText variant="captionStrong">Near you</AppText>}
       {towns.map((town) => (
@@ -45,6 +55,6 @@ export function TownResults({ criterion, savingTownId, onSelect }: TownResultsPr
           onPress={() => onSelect(town)}
         />
       ))}
-    </View>
+    </Column>
   );
 }
