@@ -88,5 +88,9 @@ export const draftBodySchema = routePreviewBodySchema.extend({
 });
 export type DraftBody = z.infer<typeof draftBodySchema>;
 
+/** `geometry` is the path that the reviewer saw. The approval is refused when the route has since been edited. */
+export const approveBodySchema = z.object({ geometry: z.string().optional() }).default({});
+export type ApproveBody = z.infer<typeof approveBodySchema>;
+
 export const rejectBodySchema = z.object({ reason: createTextSchema(500, 'Tell the author what to change.') });
 export type RejectBody = z.infer<typeof rejectBodySchema>;

@@ -1,10 +1,13 @@
-import type { RouteSummary } from '@third-exit/core/api';
+import type { ApproveBody, RejectBody, RouteSummary } from '@third-exit/core/api';
+import type { ReviewDecision } from '@third-exit/core/reviews';
 import { executeStatement, queryRows, type Queryable } from '../../database/query';
 import { ROUTE_SUMMARY_COLUMNS } from '../routes/route-queries';
 
 const MAX_QUEUE_LENGTH = 200;
 
-export type Review = { decision: 'approve'; reason?: undefined } | { decision: 'reject'; reason: string };
+export interface Review extends ApproveBody, Partial<RejectBody> {
+  decision: ReviewDecision;
+}
 
 /** Returns the reviewer's public routes in every status, most recently changed first. */
 export function listDrafts(database: Queryable, reviewerId: string): Promise<RouteSummary[]> {

@@ -1,4 +1,4 @@
-import { draftBodySchema, rejectBodySchema, routePreviewBodySchema } from '@third-exit/core/api';
+import { approveBodySchema, draftBodySchema, rejectBodySchema, routePreviewBodySchema } from '@third-exit/core/api';
 import { Router } from 'express';
 import type { AppDependencies } from '../../dependencies';
 import { parseIdParameter } from '../../http/path-parameters';
@@ -46,7 +46,8 @@ export function createReviewRouter(dependencies: AppDependencies): Router {
 
   router.post('/routes/:id/approve', async (request, response) => {
     const reviewer = requireReviewer(request);
-    response.json(await reviewRoute(pool, reviewer.id, parseIdParameter(request), { decision: 'approve' }));
+    const { geometry } = approveBodySchema.parse(request.body);
+    response.json(await reviewRoute(pool, reviewer.id, parseIdParameter(request), { decision: 'approve', geometry }));
   });
 
   router.post('/routes/:id/reject', async (request, response) => {

@@ -31,7 +31,11 @@ export function reviewRoute(pool: Pool, callerId: string, routeId: string, revie
   return runTransaction(pool, async (transaction) => {
     await transitionRoute(transaction, callerId, routeId, (state) => applyReview(state, callerId, review.decision));
     await insertReview(transaction, callerId, routeId, review);
-    return getVisibleRoute(transaction, callerId, routeId);
+    const route = await getVisibleRoute(transaction, callerId, routeId);
+    if (review.geometry !== undefined && review.geometry !== route.geometry) {
+      throw new ApiError('invalid_route_status', 'geometry differs, because the route was edited and submitted again');
+    }
+    return route;
   });
 }
 
