@@ -59,7 +59,7 @@ describe('drive:replay', () => {
         type: 'first_prompt',
         seq: 1,
         chainedSeqs: [2],
-        text: 'At the end of the road, turn left, then turn right.',
+        text: 'In 150 metres, at the end of the road, turn left, then turn right.',
       },
       { timeS: expect.any(Number), type: 'reminder', seq: 1, text: 'Mirrors, signal, position.' },
       { timeS: 34, type: 'repeat_prompt', seq: 1, chainedSeqs: [2], text: 'Turn left, then turn right.' },

@@ -1,5 +1,5 @@
 import type { Manoeuvre } from '../api';
-import { getHeadingErrorDeg, type Track } from './track';
+import { getHeadingErrorDeg, getLateralMarginM, isNearRoute, type Track } from './track';
 
 /** Below this speed, a change of offset may be the drift of a car that is waiting at the line. */
 export const MIN_DRIVING_SPEED_MPS = 4;
@@ -9,8 +9,6 @@ const MAX_EXIT_HEADING_ERROR_DEG = 45;
 /** The share of the road to the next point that may be spent on confirming an exit, up to MAX_MARGIN_FACTOR errors. */
 const MAX_MARGIN_GAP_FRACTION = 0.3;
 const MAX_MARGIN_FACTOR = 1.75;
-/** A car that missed the exit moves away from it sideways, so the margin grows with the lateral distance. */
-const LATERAL_MARGIN_FACTOR = 1.5;
 
 /** Returns whether a car that stood at `startOffsetM` is now driving in the direction of the route. */
 export function hasMovedOff(track: Track, startOffsetM: number): boolean {
@@ -20,7 +18,8 @@ export function hasMovedOff(track: Track, startOffsetM: number): boolean {
 
 /** Returns whether the car has left the junction at `point` by the route's exit. */
 export function hasClearedExit(track: Track, point: Manoeuvre, followingPoint: Manoeuvre): boolean {
-  if ((getHeadingErrorDeg(track.fix, track.projection) ?? 0) > MAX_EXIT_HEADING_ERROR_DEG) return false;
+  const headingErrorDeg = getHeadingErrorDeg(track.fix, track.projection) ?? 0;
+  if (headingErrorDeg > MAX_EXIT_HEADING_ERROR_DEG || !isNearRoute(track)) return false;
   const availableM = (followingPoint.offsetM - point.exitOffsetM) * MAX_MARGIN_GAP_FRACTION;
   const marginM = Math.max(track.errorM, Math.min(availableM, track.errorM * MAX_MARGIN_FACTOR));
   return isBeyondOffset(track, point.exitOffsetM, marginM);
@@ -29,5 +28,5 @@ export function hasClearedExit(track: Track, point: Manoeuvre, followingPoint: M
 function isBeyondOffset(track: Track, offsetM: number, drivingMarginM: number): boolean {
   const marginM = drivingMarginM + (track.speedMps >= MIN_DRIVING_SPEED_MPS ? 0 : track.errorM);
   const excessM = Math.min(track.offsetM, track.projection.offsetM) - offsetM;
-  return excessM >= Math.max(marginM, track.projection.distanceM * LATERAL_MARGIN_FACTOR);
+  return excessM >= Math.max(marginM, getLateralMarginM(track));
 }

@@ -16,6 +16,7 @@ import {
 } from './prompt-timing';
 import type { Approach } from './prompt-wording';
 import { estimateSpeechDurationS, estimateUtteranceDurationS } from './speech-duration';
+import { isNearRoute } from './track';
 
 export interface ScheduledPrompt {
   utterances: Utterance[];
@@ -33,7 +34,8 @@ export function schedulePrompt(state: GuidanceState, car: CarEstimate, nowMs: nu
   const index = findPointIndex(route, progress.nextPointIndex, ({ exitOffsetM }) => exitOffsetM >= car.offsetM);
   const approach = createApproach(state, car, index);
   const { point, chainedPoint, unclearedPoint, isAnnounced } = approach;
-  if (point.offsetM < car.offsetM) return null;
+  const hasMissedExit = unclearedPoint !== null && !isNearRoute(car.track);
+  if (point.offsetM < car.offsetM || hasMissedExit) return null;
 
   const unannouncedChainedPoint = index === prompts.lastAnnouncedIndex ? chainedPoint : null;
   if (progress.status === 'starting' || unclearedPoint) {
@@ -80,9 +82,9 @@ function createApproach(state: GuidanceState, car: CarEstimate, index: number): 
 }
 
 /** Returns the car's distance beyond the exit that precedes the point at `index`, in units of position error. */
-function getExitClearance({ route, progress }: GuidanceState, car: CarEstimate, index: number): number {
+function getExitClearance({ route }: GuidanceState, car: CarEstimate, index: number): number {
   const exitOffsetM = route.points[index - 1]?.exitOffsetM ?? -Infinity;
-  return (car.offsetM - exitOffsetM) / (progress.track ?? car).errorM;
+  return (car.offsetM - exitOffsetM) / car.track.errorM;
 }
 
 function scheduleFirstPrompt(

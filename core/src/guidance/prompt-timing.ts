@@ -1,5 +1,5 @@
 import type { Manoeuvre } from '../api';
-import { predictMaxTravelM } from './car-estimate';
+import { isCruising, predictMaxTravelM } from './car-estimate';
 import { MIN_PROMPT_TIME_S } from './close-points';
 import { MESSAGES } from './messages';
 import {
@@ -10,6 +10,7 @@ import {
   type Approach,
 } from './prompt-wording';
 import { estimateSpeechDurationS, estimateUtteranceDurationS } from './speech-duration';
+import { getLateralMarginM } from './track';
 
 export const REPEAT_DISTANCE_M = 60;
 export const MIN_PAUSE_BEFORE_REPEAT_S = 1;
@@ -18,6 +19,8 @@ const URBAN_SPEED_LIMIT_KMH = 50;
 const URBAN_PROMPT_DISTANCE_M = 150;
 const DEFAULT_PROMPT_DISTANCE_M = 300;
 const FIX_INTERVAL_S = 1;
+const MIN_REPEAT_LEAD_S = 1;
+const SPEED_ERROR_FRACTION = 0.05;
 /** A nearer junction is in sight, and the distance would be out of date before it had been spoken. */
 const MIN_SPOKEN_DISTANCE_M = 90;
 const MAX_SPOKEN_DISTANCE_ERROR_M = 25;
@@ -75,7 +78,9 @@ export function chooseFirstPrompt(approach: Approach, isReminderEnabled: boolean
 export function chooseRepeat(approach: Approach): string | null {
   const { car, point } = approach;
   const text = listRepeatPrompts(approach).pop();
-  const isInTime = point.offsetM - car.offsetM >= car.errorM + car.speedMps * FIX_INTERVAL_S;
+  const marginM = Math.max(car.errorM, getLateralMarginM(car.track));
+  const travelM = Math.max(car.speedMps, MIN_PLANNING_SPEED_MPS) * MIN_REPEAT_LEAD_S;
+  const isInTime = point.offsetM - car.offsetM >= marginM + travelM;
   return text !== undefined && isInTime ? text : null;
 }
 
@@ -105,11 +110,14 @@ function getTimeForFirstPromptS(approach: Approach): number {
   if (point.kind === 'finish' || point.offsetM - car.offsetM < MIN_REPEAT_PRECEDENCE_DISTANCE_M) {
     return getTimeToMarkS(approach, car.errorM);
   }
-  return Math.ceil(getTimeToMarkS(approach, REPEAT_DISTANCE_M) / FIX_INTERVAL_S) * FIX_INTERVAL_S;
+  const earliestArrivalS = getTimeToMarkS(approach, REPEAT_DISTANCE_M) * (1 - SPEED_ERROR_FRACTION);
+  return Math.ceil(earliestArrivalS / FIX_INTERVAL_S) * FIX_INTERVAL_S;
 }
 
 /** Returns the time until the car is `distanceM` before the point, at its mean speed over the next prompt. */
 function getTimeToMarkS({ car, point }: Approach, distanceM: number): number {
-  const speedMps = predictMaxTravelM(car, point.approachSpeedLimitKmh, PLANNING_HORIZON_S) / PLANNING_HORIZON_S;
+  const speedMps = isCruising(car)
+    ? car.speedMps
+    : predictMaxTravelM(car, point.approachSpeedLimitKmh, PLANNING_HORIZON_S) / PLANNING_HORIZON_S;
   return (point.offsetM - distanceM - car.offsetM) / Math.max(MIN_PLANNING_SPEED_MPS, speedMps);
 }

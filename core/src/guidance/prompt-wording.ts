@@ -45,7 +45,10 @@ export function listFirstPrompts(approach: Approach): { fullTexts: string[]; sho
   const { point } = approach;
   return {
     fullTexts: listTrueTexts(approach, isIdentifiedByOrdinal(point), (count) => formatFullClause(point, count)),
-    shortTexts: listTrueTexts(approach, isTurn(point), (count) => formatShortClause(point, count)),
+    shortTexts: [
+      ...listTrueTexts(approach, isTurn(point), (count) => formatShortClause(point, count)),
+      ...(point.kind === 'roundabout' ? listRepeatPrompts(approach) : []),
+    ],
   };
 }
 
@@ -59,22 +62,27 @@ export function listDistancePrompts(approach: Approach): string[] {
   );
 }
 
-/** Returns a prompt that identifies the point by distance alone, for a car that is level with a side road. */
+/** Returns a prompt that needs no count from the car's position, for a car that is level with a side road. */
 export function formatUncountedPrompt(approach: Approach): string {
-  const { point } = approach;
+  const { point, unclearedPoint } = approach;
   const junctionRoadCount = point.sideRoadOffsetsM.filter((offsetM) => offsetM >= point.offsetM).length;
-  const clause = `${formatDistancePhrase(approach)}, ${formatShortClause(point, junctionRoadCount)}`;
+  const clause = unclearedPoint
+    ? formatShortClause(point, point.sideRoadOffsetsM.length)
+    : `${formatDistancePhrase(approach)}, ${formatShortClause(point, junctionRoadCount)}`;
   return listSentences(approach, clause).pop()!;
 }
 
 /** Returns the repeats that would be true if spoken now, longest first. */
 export function listRepeatPrompts(approach: Approach): string[] {
   const { point } = approach;
-  if (!isTurn(point) || point.sideRoadOffsetsM.length === 0) return listSentences(approach, formatRepeatClause(point));
-  if (isIdentifiedByOrdinal(point))
+  if (!isTurn(point) || point.sideRoadOffsetsM.length === 0) {
+    return listTrueTexts(approach, false, () => formatRepeatClause(point));
+  }
+  if (isIdentifiedByOrdinal(point)) {
     return listTrueTexts(approach, true, (count) => formatOrdinalTurn(point.direction, count));
+  }
   const plainTexts = listTrueTexts(approach, true, (count) => (count === 0 ? formatRepeatClause(point) : null));
-  return plainTexts.length > 0 ? plainTexts : listSentences(approach, formatLandmarkRepeatClause(point));
+  return plainTexts.length > 0 ? plainTexts : listTrueTexts(approach, false, () => formatLandmarkRepeatClause(point));
 }
 
 /** An ordinal changes the duration of speech, which decides the ordinal, so each count is tried against its own text. */

@@ -4,7 +4,7 @@ import type { FixHistory } from './fix-history';
 import { findPointIndex, type GuidanceRoute } from './guidance-route';
 import { hasClearedExit, hasMovedOff, MIN_DRIVING_SPEED_MPS } from './junction-exit';
 import { findFollowedStretches, getLastLegOffsetM, matchStart, type FollowedStretch } from './route-joining';
-import { advanceTrack, getHeadingErrorDeg, type Track } from './track';
+import { advanceTrack, getHeadingErrorDeg, isNearRoute, type Track } from './track';
 
 export const POINT_PASSED_DISTANCE_M = 25;
 export const OFF_ROUTE_DURATION_MS = 15_000;
@@ -33,7 +33,6 @@ const MAX_BACKTRACK_M = 150;
 /** A backward movement that position error can explain. */
 const BACKTRACK_TOLERANCE_M = 25;
 const MAX_FOLLOWING_HEADING_ERROR_DEG = 60;
-const MAX_FOLLOWING_DISTANCE_M = 30;
 /** Up to this many unmatched fixes are position errors; more are a detour, whose skipped points earn nothing. */
 const MAX_OUTLIER_FIX_COUNT = 3;
 const EXIT_SEARCH_LENGTH_M = 120;
@@ -85,7 +84,7 @@ export function isFollowingRoute(progress: RouteProgress, track: Track): boolean
   return (
     track.offsetM >= progress.furthestOffsetM - BACKTRACK_TOLERANCE_M &&
     (getHeadingErrorDeg(track.fix, track.projection) ?? 0) <= MAX_FOLLOWING_HEADING_ERROR_DEG &&
-    (track.projection.distanceM <= MAX_FOLLOWING_DISTANCE_M || track.speedMps >= MIN_DRIVING_SPEED_MPS)
+    (isNearRoute(track) || track.speedMps >= MIN_DRIVING_SPEED_MPS)
   );
 }
 

@@ -17,7 +17,9 @@ const SPEECH_RATE_EXPONENT = 1.1;
 
 /** Returns an estimate that errs on the long side. */
 export function estimateSpeechDurationS(text: string, speechRate: number): number {
-  const characterCount = text.replace(/\d+/g, (digits) => getLongestSpelling(Number(digits))).length;
+  const characterCount = text
+    .replace('GPS', 'gee, pee, ess')
+    .replace(/\d+/g, (digits) => getLongestSpelling(Number(digits))).length;
   const pauseCount = text.match(/[,;.] /g)?.length ?? 0;
   const durationS = BASE_DURATION_S + characterCount * CHARACTER_DURATION_S + pauseCount * PAUSE_DURATION_S;
   return durationS / speechRate ** SPEECH_RATE_EXPONENT;

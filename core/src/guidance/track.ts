@@ -11,6 +11,8 @@ export interface Track {
   offsetM: number;
   /** Negative against the direction of the route. */
   speedMps: number;
+  /** `speedMps` averaged over about CRUISE_SMOOTHING_S. */
+  recentSpeedMps: number;
   /** About two standard deviations of `offsetM`. */
   errorM: number;
 }
@@ -18,6 +20,9 @@ export interface Track {
 const MAX_ERROR_M = 25;
 /** A reported accuracy is a 68% radius, which is 1.5 standard deviations on each axis. */
 const ERROR_PER_ACCURACY = 2 / 1.5;
+
+const MAX_NEAR_DISTANCE_M = 30;
+const LATERAL_MARGIN_FACTOR = 1.5;
 
 const SEARCH_MARGIN_M = 40;
 /** The ratio of distance along the road to displacement that the search allows. */
@@ -34,10 +39,11 @@ const HEADING_DEVIATION_DEG = 35;
 // Time constants of the filter. A reported speed predicts well, so the positions can be smoothed for longer.
 const REPORTED_SPEED_SMOOTHING_S = 3;
 const DERIVED_SPEED_SMOOTHING_S = 1.25;
+const CRUISE_SMOOTHING_S = 6;
 
 export function createTrack(fix: LocationFix, projection: PathProjection, derivedSpeedMps: number): Track {
   const speedMps = getReportedSpeedAlongRouteMps(fix, projection) ?? derivedSpeedMps;
-  return { fix, projection, offsetM: projection.offsetM, speedMps, errorM: getErrorM(fix) };
+  return { fix, projection, offsetM: projection.offsetM, speedMps, recentSpeedMps: 0, errorM: getErrorM(fix) };
 }
 
 /**
@@ -63,7 +69,18 @@ export function advanceTrack(
   const errorM = getErrorM(fix);
   const lagM = Math.max(-errorM, Math.min(errorM, (1 - alpha) * residualM));
   const speedMps = reportedSpeedMps ?? track.speedMps + (beta * residualM) / intervalS;
-  return { fix, projection, offsetM: projection.offsetM - lagM, speedMps, errorM };
+  const recentSpeedMps = speedMps + (track.recentSpeedMps - speedMps) * Math.exp(-intervalS / CRUISE_SMOOTHING_S);
+  return { fix, projection, offsetM: projection.offsetM - lagM, speedMps, recentSpeedMps, errorM };
+}
+
+/** Returns false when the car, though not off the route, is far enough from it to be on a parallel street. */
+export function isNearRoute({ projection }: Track): boolean {
+  return projection.distanceM <= MAX_NEAR_DISTANCE_M;
+}
+
+/** Returns a margin on the offset for a car that is beside the route because it may have turned at a junction. */
+export function getLateralMarginM({ projection }: Track): number {
+  return projection.distanceM * LATERAL_MARGIN_FACTOR;
 }
 
 /** Returns the angle in [0, 180] between the reported heading and the route, or null without a heading. */

@@ -95,6 +95,32 @@ describe('chains', () => {
     expect(transcript.slice(1)).toEqual(['Turn left.', 'After this turn, turn right.']);
   });
 
+  it('shortens the longest chain to stay under 8 s at the slowest voice speed', () => {
+    const roundabout = {
+      ...THIRD_EXIT,
+      direction: 'straight',
+      turnAngleDeg: 0,
+      exitNumber: 7,
+      ringRadiusM: 10,
+    } as const;
+    const route = createTestRoute([
+      { lengthM: 300, ...roundabout },
+      { lengthM: 70, ...roundabout },
+      { lengthM: 30, ...roundabout },
+      { lengthM: 400 },
+    ]);
+
+    const { transcript } = runDrive(route, [
+      ...driveAlong(route, 0, 320),
+      ...loseSignal(8),
+      ...driveAlong(route, 410, 410),
+    ]);
+
+    expect(transcript[2]).toBe(
+      'After this roundabout, straight, seventh exit, then straight ahead at the roundabout, seventh exit.',
+    );
+  });
+
   it('finishes only after a turn that lies just before the finish', () => {
     const route = createTestRoute([{ lengthM: 300, ...LEFT }, { lengthM: 10 }]);
 

@@ -65,6 +65,17 @@ describe('missing a junction', () => {
     expect(runFixes(roundaboutRoute, fixes).transcript.slice(2)).toEqual([MESSAGES.off_route]);
   });
 
+  it('gives no prompts on a street that runs 40 m beside the route after a missed turn', () => {
+    const staggeredRoute = createTestRoute([
+      { lengthM: 300, ...LEFT },
+      { lengthM: 40, ...RIGHT },
+      { lengthM: 250, ...LEFT },
+      { lengthM: 400 },
+    ]);
+
+    expect(runFixes(staggeredRoute, fixes).listSeqs('first_prompt')).toEqual([1]);
+  });
+
   it('does not speak the repeat after the car has turned one road early', () => {
     const { transcript } = runDrive(route, driveThrough([0, 0], [0, 225], [-400, 225]));
 

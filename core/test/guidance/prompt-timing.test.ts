@@ -8,7 +8,7 @@ const ONE_ROUNDABOUT = createTestRoute([{ lengthM: 500, ...THIRD_EXIT }, { lengt
 
 describe('a whole drive', () => {
   it('speaks an opening, each prompt once, and a finish', () => {
-    const { utterances } = runDrive(ONE_TURN, driveAlong(ONE_TURN, 0, 900, 7), { isReminderEnabled: true });
+    const { utterances } = runDrive(ONE_TURN, driveAlong(ONE_TURN), { isReminderEnabled: true });
 
     expect(utterances.map(({ text }) => text)).toEqual([
       "Ready. Move off when it's safe.",
@@ -90,8 +90,8 @@ describe('when time is short', () => {
   });
 
   it('allows for a slower voice', () => {
-    expect(listApproachTexts(8)[0]).toMatch(/^In 150 metres/);
-    expect(listApproachTexts(8, MIN_SPEECH_RATE)[0]).toMatch(/^At the roundabout/);
+    expect(listApproachTexts(11)[0]).toMatch(/^In 150 metres/);
+    expect(listApproachTexts(11, MIN_SPEECH_RATE)[0]).toMatch(/^At the roundabout/);
   });
 });
 
