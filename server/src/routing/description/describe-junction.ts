@@ -27,7 +27,10 @@ export function describeJunction(trace: RouteTrace, leg: Leg, junction: Junction
   return {
     ...movement,
     kind: `turn_${direction}`,
-    landmark: isSecondTurn ? 'side_road' : findUniqueLandmark(trace, leg, junction, landmarks),
+    landmark:
+      isSecondTurn && landmarks.includes('side_road')
+        ? 'side_road'
+        : findUniqueLandmark(trace, leg, junction, landmarks),
     sideRoadOffsetsM: sideRoads.map((sideRoad) => getEntryOffsetM(trace, sideRoad)),
   };
 }

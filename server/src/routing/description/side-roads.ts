@@ -1,12 +1,17 @@
 import type { Landmark } from '@third-exit/core/api';
+import { getTurnAngleDeg } from '@third-exit/core/geo';
 import {
   getDeviationDeg,
+  getSeparationDeg,
   getSide,
   getSideArms,
+  isSquareCorner,
   isStreetArm,
   liesAhead,
   liesOnSide,
+  MAX_AHEAD_ANGLE_DEG,
   MAX_BEND_ANGLE_DEG,
+  MAX_IN_LINE_ANGLE_DEG,
   MAX_SIDE_ANGLE_DEG,
   type Arm,
   type Side,
@@ -35,14 +40,25 @@ function looksLikeTurn(arm: Arm): boolean {
 /** Returns true when another street leaves the junction itself on the side of the exit, and is reached first. */
 export function hasNearerTurn({ graph, edges }: RouteTrace, junction: JunctionPassage): boolean {
   const { approachIndex, exitIndex, exit, otherArms, usesSlipLane } = junction;
-  const drivenNodes = edges.slice(approachIndex, exitIndex).map((edge) => graph.getEndNode(edge));
+  const approachBearingDeg = graph.getEndBearingDeg(edges[approachIndex]!);
+  const nodesBeforeTurn = edges
+    .slice(approachIndex, exitIndex)
+    .filter(
+      (edge) => Math.abs(getTurnAngleDeg(approachBearingDeg, graph.getEndBearingDeg(edge))) <= MAX_AHEAD_ANGLE_DEG,
+    )
+    .map((edge) => graph.getEndNode(edge));
   return getSideArms(otherArms, getSide(exit)).some(
     (arm) =>
       arm.isOutbound &&
       !arm.isLink &&
-      drivenNodes.includes(graph.getStartNode(arm.edge)) &&
-      (usesSlipLane ? !arm.isOneWay : liesOnSide(arm, getSide(exit), exit)),
+      nodesBeforeTurn.includes(graph.getStartNode(arm.edge)) &&
+      (usesSlipLane ? !arm.isOneWay && isSquareCorner(arm) : isSharperTurn(arm, exit)),
   );
+}
+
+/** Arms that are nearly parallel are the carriageways of one road, or a fork beyond the junction. */
+function isSharperTurn(arm: Arm, exit: Arm): boolean {
+  return liesOnSide(arm, getSide(exit), exit) && getSeparationDeg(arm, exit) > MAX_IN_LINE_ANGLE_DEG;
 }
 
 /** Returns true when a driver who is looking for the `landmark` of `junction` could find it at `passedJunction`. */

@@ -112,6 +112,18 @@ describe('side roads before a turn', () => {
     ]);
   });
 
+  it('does not count a street that branches off just after the turn', async () => {
+    const branchDiagram = `
+        L  N
+           |
+           |
+           y
+      W----x-----E`;
+    const map = { diagram: branchDiagram, gridSizeM: 10, ways: { WxE: PRIMARY, xyN: {}, yL: {} } };
+
+    expect(await getPrompts(map, 'WN')).toEqual(['Take the next road on the left.']);
+  });
+
   it('does not say "end of the road" when an earlier corner looks like one', async () => {
     const cornerDiagram = `
       N
