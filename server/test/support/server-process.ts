@@ -33,6 +33,7 @@ export async function startServerProcess(environment: Environment) {
     setImmediate(() => child.stdout.resume());
     return {
       url: `http://127.0.0.1:${port}`,
+      pid: child.pid!,
       /** Sends the signal, and resolves with the exit code. */
       async stop(signal: NodeJS.Signals): Promise<number | null> {
         child.kill(signal);
