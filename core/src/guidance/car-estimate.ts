@@ -17,7 +17,7 @@ const DECELERATION_MPS2 = 1.5;
 /** The change of speed that the position error allows for while there are no fixes. */
 const UNOBSERVED_ACCELERATION_MPS2 = 1;
 const MIN_CRUISE_SPEED_MPS = 6;
-const MAX_CRUISE_SPEED_CHANGE_MPS = 1;
+const MAX_CRUISE_SPEED_CHANGE_MPS = 2.5;
 
 export function estimateCar(track: Track, fixAgeS: number): CarEstimate {
   const speedMps = Math.max(0, track.speedMps);
@@ -44,5 +44,5 @@ export function predictMinTravelM({ speedMps }: CarEstimate, durationS: number):
 
 /** Returns whether the car has held a steady speed, which a learner often does well below the limit. */
 export function isCruising({ speedMps, track }: CarEstimate): boolean {
-  return speedMps >= MIN_CRUISE_SPEED_MPS && Math.abs(speedMps - track.recentSpeedMps) <= MAX_CRUISE_SPEED_CHANGE_MPS;
+  return speedMps >= MIN_CRUISE_SPEED_MPS && track.speedVariationMps <= MAX_CRUISE_SPEED_CHANGE_MPS;
 }

@@ -3,6 +3,8 @@ import { getHeadingErrorDeg, getLateralMarginM, isNearRoute, type Track } from '
 
 /** Below this speed, a change of offset may be the drift of a car that is waiting at the line. */
 export const MIN_DRIVING_SPEED_MPS = 4;
+/** Above this speed it cannot be. */
+const MAX_DRIFT_SPEED_MPS = 9;
 
 const MAX_START_HEADING_ERROR_DEG = 25;
 const MAX_EXIT_HEADING_ERROR_DEG = 45;
@@ -26,7 +28,8 @@ export function hasClearedExit(track: Track, point: Manoeuvre, followingPoint: M
 }
 
 function isBeyondOffset(track: Track, offsetM: number, drivingMarginM: number): boolean {
-  const marginM = drivingMarginM + (track.speedMps >= MIN_DRIVING_SPEED_MPS ? 0 : track.errorM);
+  const driftLikelihood = (MAX_DRIFT_SPEED_MPS - track.speedMps) / (MAX_DRIFT_SPEED_MPS - MIN_DRIVING_SPEED_MPS);
+  const marginM = drivingMarginM + track.errorM * Math.max(0, Math.min(1, driftLikelihood));
   const excessM = Math.min(track.offsetM, track.projection.offsetM) - offsetM;
   return excessM >= Math.max(marginM, getLateralMarginM(track));
 }

@@ -64,12 +64,11 @@ export function listDistancePrompts(approach: Approach): string[] {
 
 /** Returns a prompt that needs no count from the car's position, for a car that is level with a side road. */
 export function formatUncountedPrompt(approach: Approach): string {
-  const { point, unclearedPoint } = approach;
+  const { point } = approach;
+  // The distance already rules out the previous junction, so the prompt needs no lead-in.
   const junctionRoadCount = point.sideRoadOffsetsM.filter((offsetM) => offsetM >= point.offsetM).length;
-  const clause = unclearedPoint
-    ? formatShortClause(point, point.sideRoadOffsetsM.length)
-    : `${formatDistancePhrase(approach)}, ${formatShortClause(point, junctionRoadCount)}`;
-  return listSentences(approach, clause).pop()!;
+  const clause = `${formatDistancePhrase(approach)}, ${formatShortClause(point, junctionRoadCount)}`;
+  return listSentences({ ...approach, unclearedPoint: null }, clause).pop()!;
 }
 
 /** Returns the repeats that would be true if spoken now, longest first. */

@@ -11,8 +11,8 @@ export interface Track {
   offsetM: number;
   /** Negative against the direction of the route. */
   speedMps: number;
-  /** `speedMps` averaged over about CRUISE_SMOOTHING_S. */
-  recentSpeedMps: number;
+  /** The total change of speed, up or down, over about the last SPEED_VARIATION_WINDOW_S. */
+  speedVariationMps: number;
   /** About two standard deviations of `offsetM`. */
   errorM: number;
 }
@@ -39,11 +39,18 @@ const HEADING_DEVIATION_DEG = 35;
 // Time constants of the filter. A reported speed predicts well, so the positions can be smoothed for longer.
 const REPORTED_SPEED_SMOOTHING_S = 3;
 const DERIVED_SPEED_SMOOTHING_S = 1.25;
-const CRUISE_SMOOTHING_S = 6;
+const SPEED_VARIATION_WINDOW_S = 6;
 
 export function createTrack(fix: LocationFix, projection: PathProjection, derivedSpeedMps: number): Track {
   const speedMps = getReportedSpeedAlongRouteMps(fix, projection) ?? derivedSpeedMps;
-  return { fix, projection, offsetM: projection.offsetM, speedMps, recentSpeedMps: 0, errorM: getErrorM(fix) };
+  return {
+    fix,
+    projection,
+    offsetM: projection.offsetM,
+    speedMps,
+    speedVariationMps: Math.abs(speedMps),
+    errorM: getErrorM(fix),
+  };
 }
 
 /**
@@ -69,8 +76,9 @@ export function advanceTrack(
   const errorM = getErrorM(fix);
   const lagM = Math.max(-errorM, Math.min(errorM, (1 - alpha) * residualM));
   const speedMps = reportedSpeedMps ?? track.speedMps + (beta * residualM) / intervalS;
-  const recentSpeedMps = speedMps + (track.recentSpeedMps - speedMps) * Math.exp(-intervalS / CRUISE_SMOOTHING_S);
-  return { fix, projection, offsetM: projection.offsetM - lagM, speedMps, recentSpeedMps, errorM };
+  const decay = Math.exp(-intervalS / SPEED_VARIATION_WINDOW_S);
+  const speedVariationMps = track.speedVariationMps * decay + Math.abs(speedMps - track.speedMps);
+  return { fix, projection, offsetM: projection.offsetM - lagM, speedMps, speedVariationMps, errorM };
 }
 
 /** Returns false when the car, though not off the route, is far enough from it to be on a parallel street. */
