@@ -3,6 +3,7 @@ import { createPortal } from 'react-dom';
 import { devSettings } from '../devSettings';
 import { useObservableValue } from '../observableValue';
 import { transcript } from '../standIns/browserSpeech';
+import { displayedOffsetM } from '../standIns/ObservedMapView';
 import { ConditionControls } from './ConditionControls';
 import { TestLogins } from './TestLogins';
 
@@ -11,11 +12,17 @@ export function DevPanel() {
   const [isOpen, setIsOpen] = useState(false);
   const { speedKmh, isOffline } = useObservableValue(devSettings);
   const spokenTexts = useObservableValue(transcript);
+  const offsetM = useObservableValue(displayedOffsetM);
 
   return createPortal(
     <aside className="dev-panel">
       <button className="dev-strip" aria-label="Dev panel" aria-expanded={isOpen} onClick={() => setIsOpen(!isOpen)}>
         <b>Dev panel {isOpen ? '▴' : '▾'}</b>
+        {offsetM !== null && (
+          <span>
+            <output aria-label="Route offset">{Math.round(offsetM)}</output> m
+          </span>
+        )}
         <span>
           {isOffline && 'no network · '}
           {speedKmh} km/h
