@@ -151,6 +151,15 @@ describeOnPlatform('ios', () => {
 });
 
 describeOnPlatform('android', () => {
+  it('sets the audio mode only once', async () => {
+    const { enqueuePrompt } = await startPrompt();
+    await finishPrompt();
+
+    await enqueuePrompt('Turn right.');
+
+    expect(setAudioModeAsync).toHaveBeenCalledTimes(1);
+  });
+
   it('rewinds the silent clip for each prompt', async () => {
     const { audio, enqueuePrompt } = await startPrompt();
     await finishPrompt();

@@ -1,5 +1,6 @@
 import * as Location from 'expo-location';
 import * as TaskManager from 'expo-task-manager';
+import { AppState } from 'react-native';
 import { createNativeLocation } from '../../src/platform/native/nativeLocation';
 import { createLocationObject } from './expoLocationMock';
 import { describeOnPlatform } from './platformTests';
@@ -25,7 +26,9 @@ beforeEach(() => {
 async function startTracking() {
   const onFixes = jest.fn();
   const onError = jest.fn();
-  const stopTracking = createNativeLocation().trackPosition(onFixes, onError);
+  const location = createNativeLocation();
+  await jest.runAllTimersAsync();
+  const stopTracking = location.trackPosition(onFixes, onError);
   await jest.runAllTimersAsync();
   return { onFixes, onError, stopTracking };
 }
@@ -81,6 +84,17 @@ it('reports a failure to start', async () => {
   const { onError } = await startTracking();
 
   expect(onError).toHaveBeenCalledWith(error);
+});
+
+it('retries a failed start when the app returns to the foreground', async () => {
+  jest.mocked(Location.startLocationUpdatesAsync).mockRejectedValueOnce(new Error('Foreground service cannot start'));
+  await startTracking();
+  const [, changeAppState] = jest.mocked(AppState.addEventListener).mock.lastCall!;
+
+  changeAppState('active');
+  await jest.runAllTimersAsync();
+
+  expect(isTaskRegistered).toBe(true);
 });
 
 it('unregisters the task when tracking stops', async () => {

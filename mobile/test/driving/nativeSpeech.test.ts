@@ -2,6 +2,7 @@ import * as Speech from 'expo-speech';
 import { Platform } from 'react-native';
 import { createNativeSpeech } from '../../src/platform/native/nativeSpeech';
 
+jest.useFakeTimers();
 jest.mock('expo-audio', () => ({}));
 jest.mock('expo-speech', () => ({
   VoiceQuality: { Default: 'Default', Enhanced: 'Enhanced' },
@@ -55,6 +56,15 @@ it('reports no voice when the engine cannot list its voices', async () => {
   jest.mocked(Speech.getAvailableVoicesAsync).mockRejectedValue(new Error('Unable to get voices'));
 
   expect(await createNativeSpeech().prepareVoice()).toBe(false);
+});
+
+it('reports no voice when the engine never starts', async () => {
+  jest.mocked(Speech.getAvailableVoicesAsync).mockReturnValue(new Promise(() => {}));
+
+  const result = createNativeSpeech().prepareVoice();
+  await jest.runAllTimersAsync();
+
+  expect(await result).toBe(false);
 });
 
 it.each(['onDone', 'onStopped'] as const)('resolves on %s', async (callbackName) => {

@@ -1,4 +1,4 @@
-import { createAudioPlayer, setAudioModeAsync, setIsAudioActiveAsync, type AudioPlayer } from 'expo-audio';
+import { type AudioPlayer, createAudioPlayer, setAudioModeAsync, setIsAudioActiveAsync } from 'expo-audio';
 import { Platform } from 'react-native';
 import silenceAsset from '../../../assets/silence.wav';
 import type { SpeechAdapter } from '../speech';
@@ -11,65 +11,85 @@ const FOCUS_RELEASE_INTERVAL_MS = 3000;
 const MAX_FOCUS_RELEASE_COUNT = 600;
 
 /** `setAudioModeAsync` resets every field that it is not given. */
-const AUDIO_MODE = { playsInSilentMode: true, shouldPlayInBackground: true };
+const DUCKING_MODE = { playsInSilentMode: true, shouldPlayInBackground: true, interruptionMode: 'duckOthers' } as const;
 
-export function createNativeAudioDucking(): Pick<SpeechAdapter, 'duckOtherAudio' | 'restoreOtherAudio'> {
+type AudioDucking = Pick<SpeechAdapter, 'duckOtherAudio' | 'restoreOtherAudio'>;
+
+export function createNativeAudioDucking(): AudioDucking {
+  const ducking = Platform.OS === 'android' ? createAndroidDucking() : createIosDucking();
+  let isOutputActive = false;
+
+  return {
+    async duckOtherAudio() {
+      const needsWarmUp = !isOutputActive;
+      isOutputActive = true;
+      await ducking.duckOtherAudio();
+      if (needsWarmUp) await new Promise((resolve) => setTimeout(resolve, OUTPUT_WARM_UP_MS));
+    },
+    restoreOtherAudio() {
+      isOutputActive = false;
+      return ducking.restoreOtherAudio();
+    },
+  };
+}
+
+/** Android ducks other audio for the holder of the audio focus. Speech requests none, so a silent clip does. */
+function createAndroidDucking(): AudioDucking {
   let silencePlayer: AudioPlayer | undefined;
-  let deactivationTimer: ReturnType<typeof setTimeout> | undefined;
-  let isDucking = false;
-
-  /**
-   * On Android only a playing player requests audio focus, and speech does not. The clip outlasts an utterance.
-   * It must not loop: expo-audio resumes it after a phone call, and a loop would then keep the focus.
-   */
-  async function requestAndroidAudioFocus(): Promise<void> {
-    silencePlayer ??= createAudioPlayer(silenceAsset);
-    await silencePlayer.seekTo(0);
-    silencePlayer.play();
-  }
+  let releaseTimer: ReturnType<typeof setTimeout> | undefined;
 
   /** Focus that is requested during a phone call is granted when the call ends, so the release is repeated. */
-  async function releaseAndroidAudioFocus(remainingCount: number): Promise<void> {
-    if (remainingCount > 1) {
-      deactivationTimer = setTimeout(
-        () => void releaseAndroidAudioFocus(remainingCount - 1),
-        FOCUS_RELEASE_INTERVAL_MS,
-      );
-    }
+  async function releaseFocus(remainingCount: number): Promise<void> {
+    if (remainingCount > 1)
+      releaseTimer = setTimeout(() => void releaseFocus(remainingCount - 1), FOCUS_RELEASE_INTERVAL_MS);
     await setIsAudioActiveAsync(false);
   }
 
-  /** iOS rejects the deactivation while the synthesizer is still draining its output. */
-  async function deactivateIosAudioSession(remainingAttemptCount: number): Promise<void> {
+  return {
+    async duckOtherAudio() {
+      clearTimeout(releaseTimer);
+      if (!silencePlayer) {
+        // Set only once, because it also switches the speakerphone on, which could reroute a call.
+        await setAudioModeAsync(DUCKING_MODE);
+        // The clip outlasts an utterance. It must not loop, since expo-audio resumes it after a call.
+        silencePlayer = createAudioPlayer(silenceAsset);
+      }
+      await setIsAudioActiveAsync(true);
+      await silencePlayer.seekTo(0);
+      silencePlayer.play();
+    },
+    restoreOtherAudio() {
+      clearTimeout(releaseTimer);
+      return releaseFocus(MAX_FOCUS_RELEASE_COUNT);
+    },
+  };
+}
+
+/** iOS ducks other audio for as long as the app's audio session is active. */
+function createIosDucking(): AudioDucking {
+  let isDucking = false;
+
+  /** Deactivation is rejected while the synthesizer is still draining its output. */
+  async function deactivateSession(remainingAttemptCount: number): Promise<void> {
+    if (isDucking || remainingAttemptCount === 0) return;
     try {
       await setIsAudioActiveAsync(false);
     } catch {
-      if (isDucking || remainingAttemptCount === 1) return;
-      deactivationTimer = setTimeout(
-        () => void deactivateIosAudioSession(remainingAttemptCount - 1),
-        DEACTIVATION_RETRY_DELAY_MS,
-      );
+      setTimeout(() => void deactivateSession(remainingAttemptCount - 1), DEACTIVATION_RETRY_DELAY_MS);
     }
   }
 
   return {
     async duckOtherAudio() {
-      const isOutputActive = isDucking;
       isDucking = true;
-      clearTimeout(deactivationTimer);
-      await setAudioModeAsync({ ...AUDIO_MODE, interruptionMode: 'duckOthers' });
+      await setAudioModeAsync(DUCKING_MODE);
       await setIsAudioActiveAsync(true);
-      if (Platform.OS === 'android') await requestAndroidAudioFocus();
-      if (!isOutputActive) await new Promise((resolve) => setTimeout(resolve, OUTPUT_WARM_UP_MS));
     },
-
     async restoreOtherAudio() {
       isDucking = false;
-      clearTimeout(deactivationTimer);
-      if (Platform.OS === 'android') await releaseAndroidAudioFocus(MAX_FOCUS_RELEASE_COUNT);
-      else await deactivateIosAudioSession(MAX_DEACTIVATION_ATTEMPT_COUNT);
-      // expo-audio activates the iOS session when a phone call ends. In this mode that lowers nothing.
-      await setAudioModeAsync({ ...AUDIO_MODE, interruptionMode: 'mixWithOthers' });
+      await deactivateSession(MAX_DEACTIVATION_ATTEMPT_COUNT);
+      // expo-audio activates the session when a phone call ends. In this mode that lowers nothing.
+      if (!isDucking) await setAudioModeAsync({ ...DUCKING_MODE, interruptionMode: 'mixWithOthers' });
     },
   };
 }

@@ -1,7 +1,7 @@
 import type { LocationFix } from '@third-exit/core/motion';
 import * as Location from 'expo-location';
 import * as TaskManager from 'expo-task-manager';
-import { Platform } from 'react-native';
+import { AppState, type NativeEventSubscription, Platform } from 'react-native';
 import type { LocationAdapter } from '../location';
 import { convertToFix, LOCATION_OPTIONS } from './nativeLocationWatch';
 
@@ -69,9 +69,24 @@ export function defineLocationTask(): LocationAdapter['trackPosition'] {
   void updateRegistration();
 
   return (onFixes, onError) => {
+    let appStateSubscription: NativeEventSubscription | undefined;
+
+    /** Android refuses to start the service unless the app is in the foreground, so each return tries again. */
+    function startTask(): void {
+      appStateSubscription?.remove();
+      updateRegistration().catch((error) => {
+        onError(error);
+        if (!listeners.has(onFixes)) return;
+        appStateSubscription = AppState.addEventListener('change', (appState) => {
+          if (appState === 'active') startTask();
+        });
+      });
+    }
+
     listeners.add(onFixes);
-    updateRegistration().catch(onError);
+    startTask();
     return () => {
+      appStateSubscription?.remove();
       listeners.delete(onFixes);
       finishPendingExecution();
       void updateRegistration();

@@ -3,6 +3,7 @@ import { Platform } from 'react-native';
 import type { SpeechAdapter } from '../speech';
 import { createNativeAudioDucking } from './nativeAudioDucking';
 
+const ENGINE_START_TIMEOUT_MS = 10_000;
 const PREFERRED_LANGUAGES = ['en-IE', 'en-GB'];
 
 /** Android's network voices fail without a signal, and Apple's Eloquence voices are hard to understand in a car. */
@@ -23,7 +24,7 @@ export function createNativeSpeech(): SpeechAdapter {
 
     // The result is not cached: voices can be removed, and Android shuts the engine down with the activity.
     async prepareVoice() {
-      const voices = await Speech.getAvailableVoicesAsync().catch(() => []);
+      const voices = await listVoices();
       voiceId = selectVoice(voices)?.identifier;
       return voices.some((voice) => voice.language.split('-')[0] === LANGUAGE);
     },
@@ -45,6 +46,16 @@ export function createNativeSpeech(): SpeechAdapter {
       await Speech.stop();
     },
   };
+}
+
+/** Resolves to an empty list when the engine fails or does not start. */
+function listVoices(): Promise<Speech.Voice[]> {
+  return new Promise((resolve) => {
+    const timer = setTimeout(() => resolve([]), ENGINE_START_TIMEOUT_MS);
+    Speech.getAvailableVoicesAsync()
+      .then(resolve, () => resolve([]))
+      .finally(() => clearTimeout(timer));
+  });
 }
 
 function selectVoice(voices: Speech.Voice[]): Speech.Voice | undefined {
