@@ -10,16 +10,15 @@ const MAX_NOTICE_FONT_SCALE = 1.4;
 const NOTICES = {
   denied: {
     icon: 'location-outline',
-    message: 'A drive needs your location to time the prompts. You can still simulate this route.',
+    message: 'A drive needs your location to time the prompts.',
   },
   approximate: {
     icon: 'location-outline',
-    message: 'A drive needs your precise location to time the prompts. You can still simulate this route.',
+    message: 'A drive needs precise location to time the prompts.',
   },
   disabled: {
     icon: 'location-outline',
-    message:
-      'Location is off on this phone, and a drive needs it to time the prompts. You can still simulate this route.',
+    message: 'Location is off. A drive needs it to time the prompts.',
   },
   notParked: { icon: 'car-outline', message: 'A drive can start once the car has been still for 10 seconds.' },
   noVoice: { icon: 'volume-mute-outline', message: NO_VOICE_MESSAGE },

@@ -5,11 +5,12 @@ import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { GuidanceMap } from '../../components/guidance/GuidanceMap';
 import { RouteLoader } from '../../components/guidance/RouteLoader';
+import { MapCredit } from '../../components/map/MapCredit';
 import { IconButton } from '../../components/ui';
 import { useMotionStatus } from '../../context/MotionContext';
 import type { ScreenProps } from '../../navigation/types';
 import { useAdapters } from '../../platform/adapters';
-import { RADIUS, SPACING } from '../../theme';
+import { DARK_COLORS, RADIUS, SPACING } from '../../theme';
 import { SimulationPanel } from './SimulationPanel';
 import { useSimulationPlayer } from './useSimulationPlayer';
 
@@ -36,9 +37,12 @@ function ActiveSimulation({ route, onBack }: { route: Route; onBack: () => void 
   useEffect(() => (snapshot.isPlaying ? keepAwake.keepScreenAwake() : undefined), [keepAwake, snapshot.isPlaying]);
 
   return (
-    <View style={styles.screen}>
+    <View style={styles.fill}>
       {!isLocked && <StatusBar style="light" />}
-      <GuidanceMap route={route} view={snapshot.view} intervalMs={snapshot.stepDelayMs} bottomPadding={RADIUS.card} />
+      <View style={styles.fill}>
+        <GuidanceMap route={route} view={snapshot.view} intervalMs={snapshot.stepDelayMs} bottomPadding={RADIUS.card} />
+        <MapCredit style={styles.credit} />
+      </View>
       <IconButton
         icon="arrow-back"
         label="Back"
@@ -52,6 +56,7 @@ function ActiveSimulation({ route, onBack }: { route: Route; onBack: () => void 
 }
 
 const styles = StyleSheet.create({
-  screen: { flex: 1 },
-  backButton: { position: 'absolute', left: SPACING.gutter },
+  fill: { flex: 1 },
+  credit: { position: 'absolute', right: SPACING.gap, bottom: RADIUS.card + SPACING.small },
+  backButton: { position: 'absolute', left: SPACING.gutter, borderWidth: 1, borderColor: DARK_COLORS.outline },
 });
