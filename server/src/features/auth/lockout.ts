@@ -1,9 +1,9 @@
 import { executeStatement, queryOptionalRow, type Queryable } from '../../database/query';
 import { ApiError } from '../../http/api-error';
 
-const MAX_FAILURE_COUNT = 5;
+export const MAX_FAILURE_COUNT = 5;
 /** Also the time after the latest failure at which the count returns to zero. */
-const LOCKOUT_DURATION_S = 15 * 60;
+export const LOCKOUT_DURATION_S = 15 * 60;
 
 /** Throws `login_locked` before the cost of a password hash is paid. */
 export async function assertNotLocked(database: Queryable, phoneHash: string): Promise<void> {
@@ -38,6 +38,6 @@ export async function clearLockout(database: Queryable, phoneHash: string): Prom
   await executeStatement(database, 'DELETE FROM login_attempts WHERE phone_hash = $1', [phoneHash]);
 }
 
-function createLockedError(retryAfterS: number): ApiError {
+export function createLockedError(retryAfterS: number): ApiError {
   return new ApiError('login_locked', `Login is locked after ${MAX_FAILURE_COUNT} failed attempts`, { retryAfterS });
 }

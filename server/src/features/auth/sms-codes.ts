@@ -8,7 +8,7 @@ import { consumeQuotas, type Quota } from '../quotas/quotas';
 import { findPasswordHash } from '../users/user-queries';
 import { computeHmac } from './hashing';
 
-const CODE_LIFETIME_MINUTES = 10;
+export const CODE_LIFETIME_MINUTES = 10;
 const MAX_ATTEMPT_COUNT = 5;
 const SEND_QUOTAS: Quota[] = [
   { name: 'sms_codes_per_hour', limit: 5, window: '1 hour' },
@@ -25,7 +25,7 @@ export async function sendSmsCode(
 ): Promise<void> {
   const phoneHash = computeHmac(authSecret, phone);
   await consumeQuotas(pool, phoneHash, SEND_QUOTAS);
-  const code = String(randomInt(1_000_000)).padStart(6, '0');
+  const code = generateSmsCode();
   const hasAccount = (await findPasswordHash(pool, phone)) !== null;
   try {
     await smsSender.sendMessage({ to: phone, text: formatMessage(purpose, hasAccount, code) });
@@ -72,11 +72,15 @@ export async function redeemSmsCode<Result>(
   });
 }
 
+export function generateSmsCode(): string {
+  return String(randomInt(1_000_000)).padStart(6, '0');
+}
+
 export function createInvalidCodeError(): ApiError {
   return new ApiError('invalid_sms_code', 'code is incorrect, expired or already used');
 }
 
-function formatMessage(purpose: SmsCodeBody['purpose'], hasAccount: boolean, code: string): string {
+export function formatMessage(purpose: SmsCodeBody['purpose'], hasAccount: boolean, code: string): string {
   if (purpose === 'register' && hasAccount) {
     return "This number already has a Third Exit account. Sign in, or tap Forgot password. If this wasn't you, ignore this text.";
   }

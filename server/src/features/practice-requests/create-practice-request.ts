@@ -11,6 +11,7 @@ import type { Pool } from 'pg';
 import { runTransaction } from '../../database/query';
 import type { AppDependencies } from '../../dependencies';
 import { ApiError } from '../../http/api-error';
+import type { Geocoder } from '../../places/geocoder';
 import type { BuiltRoute } from '../../routing/route-builder';
 import { getVisibleRoute } from '../routes/route-queries';
 import { writeRoute } from '../routes/route-writes';
@@ -33,14 +34,7 @@ export async function createPracticeRequest(
   body: PracticeRequestBody,
 ): Promise<PracticeRequest> {
   const { pool, geocoder } = dependencies;
-  const isKnownPlace = (text: string) => geocoder.findPlace(text, user.town) !== null;
-  const { place, skill, distanceKm, avoid, notices } = interpretPracticeRequest(body, isKnownPlace);
-  if (skill === 'dual_carriageways' && avoid.includes('dual_carriageways')) {
-    throw new ApiError('conflicting_options', 'skill and avoid cannot both be dual_carriageways');
-  }
-  const start = resolveStart(geocoder, { position: body.start, place, userTown: user.town });
-  const parsed = { place: start.place, skill, distanceKm, avoid };
-
+  const { parsed, start, notices } = planPracticeRequest(geocoder, user, body);
   const request = await reserveRequest(pool, { userId: user.id, text: body.text ?? '', parsed });
   try {
     const route = await buildLoop(dependencies, request, start, body.seed ?? randomInt(2 ** 31));
@@ -50,6 +44,21 @@ export async function createPracticeRequest(
     await deletePendingRequest(pool, request.id);
     throw error;
   }
+}
+
+/** Interprets the body and resolves the start. It throws for a request that is invalid. */
+export function planPracticeRequest(
+  geocoder: Geocoder,
+  user: Pick<User, 'town'>,
+  body: PracticeRequestBody,
+): Pick<PracticeRequest, 'parsed' | 'notices'> & { start: LoopStart } {
+  const isKnownPlace = (text: string) => geocoder.findPlace(text, user.town) !== null;
+  const { place, skill, distanceKm, avoid, notices } = interpretPracticeRequest(body, isKnownPlace);
+  if (skill === 'dual_carriageways' && avoid.includes('dual_carriageways')) {
+    throw new ApiError('conflicting_options', 'skill and avoid cannot both be dual_carriageways');
+  }
+  const start = resolveStart(geocoder, { position: body.start, place, userTown: user.town });
+  return { parsed: { place: start.place, skill, distanceKm, avoid }, start, notices };
 }
 
 /** Inserts the request before the search runs, so that concurrent requests cannot exceed the daily limit. */

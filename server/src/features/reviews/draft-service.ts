@@ -54,7 +54,10 @@ export function deleteDraft(pool: Pool, callerId: string, routeId: string): Prom
   });
 }
 
-async function buildRoute(routeBuilder: RouteBuilder, { waypoints, avoid }: RoutePreviewBody): Promise<BuiltRoute> {
+export async function buildRoute(
+  routeBuilder: RouteBuilder,
+  { waypoints, avoid }: RoutePreviewBody,
+): Promise<BuiltRoute> {
   const result = await routeBuilder.buildPath({ waypoints, avoid });
   switch (result.status) {
     case 'built':

@@ -6,7 +6,7 @@ import { formatTimestampSql } from '../../database/timestamps';
 import { ApiError } from '../../http/api-error';
 import { ACCESSIBLE_USER_IDS } from '../companion-links/companion-link-queries';
 
-const TOWN_RADIUS_M = 10_000;
+export const TOWN_RADIUS_M = 10_000;
 const MAX_TOWN_ROUTE_COUNT = 200;
 
 /** The one definition of who can see a route. `$1` is the caller's id. */
@@ -102,6 +102,6 @@ export async function getPublishedRoutesVersion(database: Queryable): Promise<nu
   return version;
 }
 
-function createRouteNotFoundError(routeId: string): ApiError {
+export function createRouteNotFoundError(routeId: string): ApiError {
   return new ApiError('not_found', `No route with id ${routeId} is visible to the caller`);
 }

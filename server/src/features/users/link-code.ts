@@ -5,12 +5,13 @@ import { queryOptionalRow, type Queryable } from '../../database/query';
 /** Omits the look-alike groups 0 and O; 1, I and L; and 5 and S. Of 2 and Z, and 8 and B, it keeps only the digit. */
 const LINK_CODE_ALPHABET = 'ACDEFGHJKMNPQRTUVWXY2346789';
 
+export function generateLinkCode(): string {
+  const pickCharacter = () => LINK_CODE_ALPHABET[randomInt(LINK_CODE_ALPHABET.length)];
+  return Array.from({ length: LINK_CODE_LENGTH }, pickCharacter).join('');
+}
+
 export async function generateUnusedLinkCode(database: Queryable): Promise<string> {
-  const characters = Array.from(
-    { length: LINK_CODE_LENGTH },
-    () => LINK_CODE_ALPHABET[randomInt(LINK_CODE_ALPHABET.length)],
-  );
-  const linkCode = characters.join('');
+  const linkCode = generateLinkCode();
   const existingUser = await queryOptionalRow(database, 'SELECT id FROM users WHERE link_code = $1', [linkCode]);
   return existingUser ? generateUnusedLinkCode(database) : linkCode;
 }
