@@ -3,6 +3,9 @@ import type { Phrase } from './phrases';
 import { findLeadingMarker } from './stances';
 import { COUNTY_WORDS, OBJECT_WORDS, PERSONAL_WORDS, WEAK_PREPOSITIONS } from './word-lists';
 
+/** Bounds the time that a long list of unknown words takes. Later names count as unknown. */
+const MAX_LOOKUP_COUNT = 80;
+
 export type PlacePredicate = (text: string) => boolean;
 
 export interface PlaceMention {
@@ -32,6 +35,14 @@ export function listPlaceMentions(
     );
   }
 
+  const lookupResults = new Map<string, boolean>();
+  function isKnownName(span: Span): boolean {
+    if (!canBePlace(phrases, span)) return false;
+    const name = getSpanText(span);
+    if (!lookupResults.has(name) && lookupResults.size < MAX_LOOKUP_COUNT) lookupResults.set(name, isKnownPlace(name));
+    return lookupResults.get(name) ?? false;
+  }
+
   const mentions: PlaceMention[] = [];
   let previousEndIndex = 0;
   for (let index = 0; index < phrases.length; index = Math.max(index + 1, previousEndIndex)) {
@@ -39,7 +50,7 @@ export function listPlaceMentions(
     if (nameWords.endIndex === index) continue;
     const extensions = listNameExtensions(phrases, nameWords, previousEndIndex);
     const knownName = [...extensions.filter((span) => followsPreposition(phrases, span)), ...extensions].find(
-      (span) => canBePlace(phrases, span) && isKnownPlace(getSpanText(span)),
+      isKnownName,
     );
     const span = knownName ?? nameWords;
     const evidence = knownName ? 'known' : assessUnknownName(phrases, span);

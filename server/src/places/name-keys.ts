@@ -1,6 +1,7 @@
 import { listTranspositions, splitIntoWords } from '@third-exit/core/text';
 
 const MIN_MISSPELLED_KEY_LENGTH = 6;
+const MAX_MISSPELLED_KEY_LENGTH = 24;
 const MIN_KEY_LENGTH_FOR_ANY_EDIT = 10;
 const VOWELS = 'aeiouy';
 const LETTERS = 'abcdefghijklmnopqrstuvwxyz';
@@ -58,7 +59,7 @@ export function isQualifierPrefix(word: string): boolean {
  * in one consonant (Mallow and Tallow, Ballymore and Ballymote), so only a long key has a consonant replaced.
  */
 export function listCorrectedKeys(key: string): string[] {
-  if (key.length < MIN_MISSPELLED_KEY_LENGTH) return [];
+  if (key.length < MIN_MISSPELLED_KEY_LENGTH || key.length > MAX_MISSPELLED_KEY_LENGTH) return [];
   const replaceableLetters = key.length >= MIN_KEY_LENGTH_FOR_ANY_EDIT ? LETTERS : VOWELS;
   const keys = listTranspositions(key).slice(1);
   for (let index = 1; index <= key.length; index += 1) {

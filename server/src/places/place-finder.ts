@@ -1,5 +1,6 @@
-import { getDistanceM, type Coordinate } from '@third-exit/core/geo';
+import { getDistanceM, projectToWorld, type Coordinate } from '@third-exit/core/geo';
 import { splitIntoWords } from '@third-exit/core/text';
+import Flatbush from 'flatbush';
 import type { MapPlace } from '../map-data/map-data';
 import type { TownRecord } from './bundled-towns';
 import { createNameIndex } from './name-index';
@@ -33,6 +34,9 @@ export function createPlaceFinder(
   const townPlaces = towns.map((town): Place => ({ ...town, kind: 'town' }));
   const listNamesakes = createNameIndex(townPlaces.concat(mapPlaces));
   const countiesByKey = new Map(towns.map(({ county }) => [getNameKey(splitIntoWords(county)), county]));
+  const townIndex = new Flatbush(towns.length);
+  for (const { x, y } of towns.map(projectToWorld)) townIndex.add(x, y);
+  townIndex.finish();
 
   /** The article is optional, except that "the hospital" is not the village of Hospital. */
   function matchExactName(words: string[]): Place[] {
@@ -55,15 +59,8 @@ export function createPlaceFinder(
 
   function isInCounty(place: Place, county: string): boolean {
     if (place.kind === 'town') return place.county === county;
-    const countyDistanceM = Math.min(
-      ...towns.filter((town) => town.county === county).map((town) => getDistanceM(place, town)),
-    );
-    let nearerTownCount = 0;
-    for (const town of towns) {
-      if (getDistanceM(place, town) < countyDistanceM) nearerTownCount += 1;
-      if (nearerTownCount === COUNTY_NEIGHBOUR_COUNT) return false;
-    }
-    return true;
+    const { x, y } = projectToWorld(place);
+    return townIndex.neighbors(x, y, COUNTY_NEIGHBOUR_COUNT).some((index) => towns[index]!.county === county);
   }
 
   /** Chooses the candidate that lies in the county, or beside the place, that `qualifierWords` name. */
