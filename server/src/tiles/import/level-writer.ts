@@ -1,8 +1,7 @@
-import { clipPolygon } from 'lineclip';
 import simplify from 'simplify-js';
 import { LEVEL_MAX_ZOOMS, writeDetailLevel } from '../features/detail-levels';
 import { FeatureWriter } from '../features/feature-store';
-import { getBox, getLineLength, getRingArea, padBox, type Box, type Point } from '../features/geometry';
+import { getRingArea, type Point } from '../features/geometry';
 import {
   getUnitsPerPixel,
   type AreaKind,
@@ -12,11 +11,10 @@ import {
   type ShapeKind,
   type TileFeature,
 } from '../features/tile-feature';
+import { divideArea, divideLine } from './divide-geometry';
 
 const SIMPLIFICATION_TOLERANCE_PX = 0.4;
 const MIN_RING_AREA_PX = 4;
-/** A larger area is divided, so that a tile on the coast does not read the whole coastline. */
-const MAX_AREA_VERTEX_COUNT = 4000;
 /** The pieces of a divided area overlap, because antialiasing would show a seam between edges that only touch. */
 const PIECE_OVERLAP_PX = 2;
 /** A longer labelled line is divided, so that a tile does not lay out the labels of a whole national road. */
@@ -70,30 +68,4 @@ export class LevelWriter {
 
 function simplifyParts(parts: Point[][], unitsPerPixel: number): Point[][] {
   return parts.map((points) => simplify(points, SIMPLIFICATION_TOLERANCE_PX * unitsPerPixel, true));
-}
-
-function divideLine(line: Point[], maxLength: number): Point[][] {
-  if (line.length <= 2 || getLineLength(line) <= maxLength) return [line];
-  const middleIndex = Math.floor(line.length / 2);
-  return [line.slice(0, middleIndex + 1), line.slice(middleIndex)].flatMap((half) => divideLine(half, maxLength));
-}
-
-/** Halves an area across its longer side until each piece is small. */
-function divideArea(rings: Point[][], overlap: number): Point[][][] {
-  if (rings.length === 0) return [];
-  if (rings.reduce((count, ring) => count + ring.length, 0) <= MAX_AREA_VERTEX_COUNT) return [rings];
-  const [minX, minY, maxX, maxY] = getBox(rings);
-  const [width, height] = [maxX - minX, maxY - minY];
-  if (Math.max(width, height) < 8 * overlap) return [rings];
-  const [middleX, middleY] = [minX + width / 2, minY + height / 2];
-  const firstHalf: Box = width > height ? [minX, minY, middleX, maxY] : [minX, minY, maxX, middleY];
-  const secondHalf: Box = width > height ? [middleX, minY, maxX, maxY] : [minX, middleY, maxX, maxY];
-  return [firstHalf, secondHalf].flatMap((half) => divideArea(clipRings(rings, padBox(half, overlap)), overlap));
-}
-
-function clipRings(rings: Point[][], box: Box): Point[][] {
-  return rings
-    .map((ring) => ring.map(({ x, y }): [number, number] => [x, y]))
-    .map((positions) => clipPolygon(positions, box).map(([x, y]) => ({ x, y })))
-    .filter((ring) => getRingArea(ring) > 0);
 }

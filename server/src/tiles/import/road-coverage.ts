@@ -3,7 +3,7 @@ import { getBox, getDistance, padBox, type Box, type Point } from '../features/g
 /** About 370 m in Ireland. */
 const CELL_SIZE_UNITS = 2 ** 14;
 const CELLS_PER_ROW = 2 ** 16;
-const MAX_SAMPLE_COUNT = 500;
+const MAX_SAMPLE_COUNT = 300;
 
 /** Records where the extract has roads. Other features, such as rivers, can run far beyond the extract's edge. */
 export class RoadCoverage {

@@ -11,7 +11,7 @@ const REPEAT_DISTANCES_PX = { point: 300, line: 400, shield: 700, arrow: 130 };
 const LABEL_REACHES_PX = { point: 220, line: 40, shield: 100, arrow: 40 };
 
 /** Neighbouring tiles share most of their labels, so recent layouts and decisions are kept. */
-const MAX_CACHED_SOURCE_COUNT = 1500;
+const MAX_CACHED_SOURCE_COUNT = 800;
 
 export type LabelPlacer = (boxPx: Box) => LabelCandidate[];
 

@@ -12,15 +12,17 @@ export function createPngEncoder(palette: Rgb[]): (pixels: Uint8Array) => Uint8A
   /** Holds the palette index plus 1 of each colour seen so far, and 0 for the others. */
   const lookupTable = new Uint8Array(RGB_COLOUR_COUNT);
 
+  function addToLookupTable(rgb: number): number {
+    lookupTable[rgb] = findNearestColourIndex(palette, [rgb >> 16, (rgb >> 8) & 0xff, rgb & 0xff]) + 1;
+    return lookupTable[rgb];
+  }
+
   return (pixels) => {
     const data = new Uint8Array(TILE_SIZE_PX * TILE_SIZE_PX);
+    const view = new DataView(pixels.buffer, pixels.byteOffset);
     for (let pixelIndex = 0; pixelIndex < data.length; pixelIndex += 1) {
-      const red = pixels[pixelIndex * RGBA_CHANNEL_COUNT]!;
-      const green = pixels[pixelIndex * RGBA_CHANNEL_COUNT + 1]!;
-      const blue = pixels[pixelIndex * RGBA_CHANNEL_COUNT + 2]!;
-      const key = (red << 16) | (green << 8) | blue;
-      lookupTable[key] ||= findNearestColourIndex(palette, [red, green, blue]) + 1;
-      data[pixelIndex] = lookupTable[key] - 1;
+      const rgb = view.getUint32(pixelIndex * RGBA_CHANNEL_COUNT) >>> 8;
+      data[pixelIndex] = (lookupTable[rgb] || addToLookupTable(rgb)) - 1;
     }
     return encode(
       { width: TILE_SIZE_PX, height: TILE_SIZE_PX, channels: 1, data, palette },
