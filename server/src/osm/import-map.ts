@@ -35,9 +35,10 @@ export async function importMap({ source, mapDataDirectory, onProgress }: Import
 async function buildLayers(source: OsmSource, outputDirectory: string, onProgress?: ProgressListener): Promise<void> {
   const reader = new ElementReader(source, onProgress);
   const builders = {
+    // Written first, because that frees its buffers before the graph is built.
+    'tile features': createTileFeatureBuilder(reader),
     'road graph': new RoadGraphBuilder(reader),
     'place index': createPlaceBuilder(reader),
-    'tile features': createTileFeatureBuilder(reader),
   };
   await reader.readElements(Object.values(builders));
   for (const [layerName, builder] of Object.entries(builders)) {

@@ -1,3 +1,4 @@
+import type { ResourceLimits } from 'node:worker_threads';
 import { Piscina } from 'piscina';
 
 interface WorkerPoolOptions {
@@ -5,17 +6,20 @@ interface WorkerPoolOptions {
   moduleUrl: URL;
   sharedData: unknown;
   threadCount: number;
+  resourceLimits?: ResourceLimits;
 }
 
 export function createWorkerPool<Task, Result>({
   moduleUrl,
   sharedData,
   threadCount,
+  resourceLimits,
 }: WorkerPoolOptions): Piscina<Task, Result> {
   return new Piscina<Task, Result>({
     filename: new URL('./worker-entry.mjs', import.meta.url).href,
     workerData: { moduleUrl: moduleUrl.href, sharedData },
     minThreads: threadCount,
     maxThreads: threadCount,
+    resourceLimits,
   });
 }
