@@ -1,13 +1,5 @@
 import type { Arrow } from './arrows';
-import {
-  expandRect,
-  getBoundingRect,
-  intersectRects,
-  listGridCells,
-  rotatePoint,
-  type Point,
-  type Rect,
-} from './plane';
+import { clipRect, expandRect, getBoundingRect, listGridCells, rotatePoint, type Point, type Rect } from './plane';
 
 export const CELL_SIZE_PT = 256;
 /** Exceeds half of the widest stroke, so a cell includes each segment whose stroke reaches it. */
@@ -45,6 +37,7 @@ export function splitIntoCells<LayerName extends string>(
   rect: Rect,
 ): Cell<LayerName>[] {
   const cells = new Map<string, Cell<LayerName>>();
+  const strokeRect = expandRect(rect, STROKE_MARGIN_PT);
 
   function getCell({ x, y }: Point): Cell<LayerName> {
     const key = `${x}/${y}`;
@@ -57,8 +50,8 @@ export function splitIntoCells<LayerName extends string>(
     for (let index = 1; index < polyline.length; index += 1) {
       const from = polyline[index - 1]!;
       const to = polyline[index]!;
-      const segmentRect = intersectRects(expandRect(getBoundingRect([from, to]), STROKE_MARGIN_PT), rect);
-      if (!segmentRect) continue;
+      if (isSegmentOutside(from, to, strokeRect)) continue;
+      const segmentRect = clipRect(expandRect(getBoundingRect([from, to]), STROKE_MARGIN_PT), rect);
       for (const cell of listGridCells(segmentRect, CELL_SIZE_PT).map(getCell)) {
         const moveCommand = lastIndexByCell.get(cell) === index - 1 ? '' : `M${formatPosition(from, cell)}`;
         cell.pathData[layerName] = `${cell.pathData[layerName] ?? ''}${moveCommand}L${formatPosition(to, cell)}`;
@@ -71,6 +64,15 @@ export function splitIntoCells<LayerName extends string>(
     for (const polyline of layers[layerName]) addPolyline(layerName, polyline);
   }
   return [...cells.values()];
+}
+
+function isSegmentOutside(from: Point, to: Point, { left, top, right, bottom }: Rect): boolean {
+  return (
+    (from.x < left && to.x < left) ||
+    (from.x > right && to.x > right) ||
+    (from.y < top && to.y < top) ||
+    (from.y > bottom && to.y > bottom)
+  );
 }
 
 /** Returns the SVG path data of `polyline` relative to `origin`. */

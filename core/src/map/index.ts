@@ -8,4 +8,5 @@ export * from './offline-tiles';
 export * from './plane';
 export * from './route-markers';
 export * from './scene';
+export * from './strokes';
 export * from './tiles';

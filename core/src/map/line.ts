@@ -3,7 +3,9 @@ import { createPath, decodePolyline, projectToWorld } from '../geo';
 import { interpolatePoint } from './camera';
 import { clampValue, getPlaneSizePt, getPointDistance, type Point } from './plane';
 
-const SIMPLIFY_TOLERANCE_PT = 0.4;
+const SIMPLIFY_TOLERANCE_PT = 0.6;
+/** Above this zoom, most vertices are visible, so simplifying costs more than it saves. */
+const MAX_SIMPLIFY_ZOOM = 16;
 /** Limits the displacement of a sharp corner, which grows without bound as the corner approaches 180 degrees. */
 const MIN_MITER_DIVISOR = 0.8;
 
@@ -32,7 +34,10 @@ export function createWorldLine(geometry: string): Line {
 export function projectLine(worldLine: Line, zoom: number): Line {
   const planeSizePt = getPlaneSizePt(zoom);
   // simplify returns a subset of the input objects, so each keeps its offsetM.
-  const vertices = simplify(worldLine as LineVertex[], SIMPLIFY_TOLERANCE_PT / planeSizePt) as LineVertex[];
+  const vertices =
+    zoom > MAX_SIMPLIFY_ZOOM
+      ? worldLine
+      : (simplify(worldLine as LineVertex[], SIMPLIFY_TOLERANCE_PT / planeSizePt) as LineVertex[]);
   return vertices.map(({ x, y, offsetM }) => ({ x: x * planeSizePt, y: y * planeSizePt, offsetM }));
 }
 

@@ -6,7 +6,7 @@ export const MARKER_SIZE_PT = 32;
 const TOUCH_RADIUS_PT = 22;
 /** Below this zoom, markers leave enough of the line uncovered to show its shape and direction. */
 const STREET_ZOOM = 16;
-const OVERVIEW_SPACING_PT = 52;
+const OVERVIEW_SPACING_PT = 46;
 
 export interface MapMarker {
   id: string;

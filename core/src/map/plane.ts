@@ -71,12 +71,13 @@ export function expandRect({ left, top, right, bottom }: Rect, margin: number): 
   return { left: left - margin, top: top - margin, right: right + margin, bottom: bottom + margin };
 }
 
-export function intersectRects(first: Rect, second: Rect): Rect | null {
-  const left = Math.max(first.left, second.left);
-  const top = Math.max(first.top, second.top);
-  const right = Math.min(first.right, second.right);
-  const bottom = Math.min(first.bottom, second.bottom);
-  return left <= right && top <= bottom ? { left, top, right, bottom } : null;
+export function clipRect(rect: Rect, limit: Rect): Rect {
+  return {
+    left: Math.max(rect.left, limit.left),
+    top: Math.max(rect.top, limit.top),
+    right: Math.min(rect.right, limit.right),
+    bottom: Math.min(rect.bottom, limit.bottom),
+  };
 }
 
 export function isPointInRect({ x, y }: Point, rect: Rect): boolean {

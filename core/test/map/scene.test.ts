@@ -4,11 +4,11 @@ import {
   createRouteMarkers,
   createWorldLine,
   fitCamera,
+  getLineMetrics,
   getPointDistance,
   getVertexAt,
   layOutLine,
   layOutScene,
-  LINE_METRICS,
   MARKER_SIZE_PT,
   splitIntoCells,
   splitSceneIntoCells,
@@ -25,9 +25,9 @@ describe('a road that is driven north and then south', () => {
   const scene = createScene(createGeometry([0, 1000], [330, 200], [90, 200], [210, 200], [180, 1000]));
 
   it('is drawn as two separate lines, each on its left side', () => {
-    const northbound = getVertexAt(scene.remainingLine, 500);
-    const southbound = getVertexAt(scene.remainingLine, 2100);
-    expect(southbound.x - northbound.x).toBeGreaterThan(LINE_METRICS.preview.widthPt);
+    const northbound = getVertexAt(scene.mainLine, 500);
+    const southbound = getVertexAt(scene.mainLine, 2100);
+    expect(southbound.x - northbound.x).toBeGreaterThan(getLineMetrics('preview', scene.zoom).widthPt);
   });
 
   it('has arrows in both directions', () => {
@@ -45,21 +45,21 @@ describe('layOutScene', () => {
     );
   });
 
-  it('splits the line at the driven offset', () => {
-    const { drivenLine, remainingLine } = createScene(SQUARE_GEOMETRY, { drivenOffsetM: 1500 });
-    expect([drivenLine.at(-1).offsetM, remainingLine[0].offsetM]).toEqual([1500, 1500]);
+  it('splits the line into the driven, next and later parts', () => {
+    const { drivenLine, mainLine, laterLine } = createScene(SQUARE_GEOMETRY, { drivenOffsetM: 1500 });
+    expect([drivenLine, mainLine, laterLine].map(([first]) => first.offsetM)).toEqual([0, 1500, 2100]);
   });
 
   it('draws arrows only just ahead of the car during a drive', () => {
     const offsetsM = createScene(SQUARE_GEOMETRY, { drivenOffsetM: 1500 }).arrows.map(({ offsetM }) => offsetM);
     expect(offsetsM.at(0)).toBeGreaterThan(1500);
-    expect(offsetsM.at(-1)).toBeLessThan(1900);
+    expect(offsetsM.at(-1)).toBeLessThan(2100);
   });
 
   it('draws nothing for a draft that has no line yet', () => {
     const camera = fitCamera(createWorldLine(SQUARE_GEOMETRY), VIEW_SIZE);
     const scene = layOutScene({ line: layOutLine([], camera.zoom, 'preview') }, camera, VIEW_SIZE);
-    expect(splitSceneIntoCells(scene, 'preview')).toEqual([]);
+    expect(splitSceneIntoCells(scene)).toEqual([]);
   });
 
   it('produces valid path data for any route and offsets', () => {
@@ -70,7 +70,7 @@ describe('layOutScene', () => {
           drivenOffsetM: offsetM,
           highlight: { startOffsetM: offsetM, endOffsetM: offsetM },
         });
-        const pathData = splitSceneIntoCells(scene, 'preview').flatMap((cell) => Object.values(cell.pathData));
+        const pathData = splitSceneIntoCells(scene).flatMap((cell) => Object.values(cell.pathData));
         expect(pathData.join('')).toMatch(/^([ML]-?[\d.]+ -?[\d.]+)+$/);
       }),
       PROPERTY_OPTIONS,

@@ -4,6 +4,7 @@ import { useOfflineServices } from '../context/OfflineContext';
 import { useAdapters } from '../platform/adapters';
 import { hasCompletePack } from '../services/offline/tilePacks';
 import { useMapVersion } from './queries/useMapVersion';
+import { useSavedRoutes } from './queries/useSavedRoutes';
 
 export type OfflineStatus =
   | { state: 'downloading'; fraction: number }
@@ -15,6 +16,8 @@ export function useOfflineRoute(route: Route): { status: OfflineStatus; retryDow
   const { tileStore } = useAdapters();
   const { routeCache, tileDownloader } = useOfflineServices();
   const mapVersion = useMapVersion();
+  // Eviction reads the stored list of saved routes, which this query keeps current.
+  useSavedRoutes();
   const [attemptCount, setAttemptCount] = useState(0);
   const [hasWriteFailed, setHasWriteFailed] = useState(false);
   const download = useSyncExternalStore(tileDownloader.subscribe, () => tileDownloader.getStatus(route.id));

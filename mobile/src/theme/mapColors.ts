@@ -3,13 +3,21 @@ import { LIGHT_COLORS } from './colors';
 
 /** Maps keep their colours in both appearances. Each `land` equals the background of that style's tiles. */
 export const MAP_COLORS = {
-  preview: { land: '#F6F1E7', line: LIGHT_COLORS.text, drivenLine: '#9A9A9A', casing: '#FFFFFF', arrow: '#FFFFFF' },
+  preview: {
+    land: '#F7F2E8',
+    line: LIGHT_COLORS.text,
+    drivenLine: '#9A9A9A',
+    casing: '#FFFFFF',
+    arrow: '#FFFFFF',
+    arrowOutline: LIGHT_COLORS.text,
+  },
   drive: {
     land: '#1E2023',
     line: LIGHT_COLORS.accent,
     drivenLine: '#75683A',
     casing: '#141517',
     arrow: LIGHT_COLORS.onAccent,
+    arrowOutline: LIGHT_COLORS.onAccent,
   },
   marker: LIGHT_COLORS.text,
   markerContrast: '#FFFFFF',

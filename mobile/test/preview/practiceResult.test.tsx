@@ -36,7 +36,7 @@ beforeEach(() => jest.useFakeTimers());
 
 it('shows what was understood', async () => {
   await requestPractice();
-  expect(screen.getByText('Roundabouts · Douglas · about 40 km · no motorways · no tolls')).toBeOnTheScreen();
+  expect(screen.getByText('Roundabouts, Douglas, about 40 km, no motorways, no tolls')).toBeOnTheScreen();
 });
 
 it('shows the notices', async () => {

@@ -27,7 +27,7 @@ describe('the overview', () => {
     },
   );
 
-  it.each(['Checked by 2 reviewers', 'Roundabouts · Right turns', /Not an official test route/, '© OpenStreetMap'])(
+  it.each(['Checked by 2 reviewers', 'Roundabouts, right turns', /Not an official test route/, '© OpenStreetMap'])(
     'shows %s',
     async (text) => {
       await renderPreview();

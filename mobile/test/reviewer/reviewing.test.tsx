@@ -72,6 +72,12 @@ describe('another reviewer', () => {
     expect(screen.queryByRole('button', { name: 'Approve' })).toBeNull();
   });
 
+  it('approves the geometry that they saw', async () => {
+    const { api } = await openFromConsole(route);
+    await approveRoute();
+    expect(api.getRequests('POST /routes/*/approve')[0].body).toEqual({ geometry: route.geometry });
+  });
+
   it('finds the route on Home after the second approval', async () => {
     const { api } = await openFromConsole({ ...route, approvalCount: 1 });
     const publishedRoute = { ...route, status: 'published', approvalCount: 2 };

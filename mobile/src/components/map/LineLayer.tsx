@@ -1,10 +1,10 @@
 import type { TileStyle } from '@third-exit/core/api';
 import type { WorldPoint } from '@third-exit/core/geo';
 import {
+  ARROW_OUTLINE_WIDTH_PT,
   CELL_SIZE_PT,
-  CHEVRON_WIDTH_PT,
+  getLineMetrics,
   HIGHLIGHT_METRICS,
-  LINE_METRICS,
   splitSceneIntoCells,
   type Point,
   type Scene,
@@ -19,6 +19,8 @@ import { getSquareStyle } from './layerTransform';
 /** Adjacent cells overlap, because antialiasing would show a gap in the line between them. */
 const DRAWN_SIZE_PT = CELL_SIZE_PT + 2;
 
+const LATER_LINE_WIDTH_PT = 3;
+
 interface CommonProps {
   tileStyle: TileStyle;
   zoom: number;
@@ -31,23 +33,25 @@ interface CommonProps {
  * 3x, and only the cells near the car change.
  */
 export function LineLayer({ scene, ...commonProps }: CommonProps & { scene: Scene }) {
-  const { tileStyle } = commonProps;
-  const cells = useMemo(() => splitSceneIntoCells(scene, tileStyle), [scene, tileStyle]);
+  const cells = useMemo(() => splitSceneIntoCells(scene), [scene]);
   return cells.map(({ key, x, y, pathData }) => <LineCell key={key} x={x} y={y} {...pathData} {...commonProps} />);
 }
 
 const LineCell = memo(function LineCell(props: CommonProps & Point & SceneCell['pathData']) {
-  const { tileStyle, zoom, origin, x, y, driven, remaining, arrows, highlight } = props;
+  const { tileStyle, zoom, origin, x, y, driven, later, main, arrows, highlight } = props;
   const colors = MAP_COLORS[tileStyle];
-  const { widthPt, casingWidthPt, arrowScale } = LINE_METRICS[tileStyle];
+  const { widthPt, casingWidthPt } = getLineMetrics(tileStyle, zoom);
   return (
     <View style={getSquareStyle({ x, y }, DRAWN_SIZE_PT, zoom, origin)}>
       <Svg testID="map-line-cell" width={DRAWN_SIZE_PT} height={DRAWN_SIZE_PT}>
         <G fill="none" strokeLinecap="round" strokeLinejoin="round">
           {driven && <Path testID="map-driven-line" d={driven} stroke={colors.drivenLine} strokeWidth={widthPt} />}
-          {remaining && <Path d={remaining} stroke={colors.casing} strokeWidth={casingWidthPt} />}
-          {remaining && <Path testID="map-line" d={remaining} stroke={colors.line} strokeWidth={widthPt} />}
-          {arrows && <Path d={arrows} stroke={colors.arrow} strokeWidth={CHEVRON_WIDTH_PT * arrowScale} />}
+          {later && <Path d={later} stroke={colors.line} strokeWidth={LATER_LINE_WIDTH_PT} />}
+          {main && <Path d={main} stroke={colors.casing} strokeWidth={casingWidthPt} />}
+          {main && <Path testID="map-line" d={main} stroke={colors.line} strokeWidth={widthPt} />}
+          {arrows && (
+            <Path d={arrows} fill={colors.arrow} stroke={colors.arrowOutline} strokeWidth={ARROW_OUTLINE_WIDTH_PT} />
+          )}
           {highlight && <Path d={highlight} stroke={MAP_COLORS.marker} strokeWidth={HIGHLIGHT_METRICS.casingWidthPt} />}
           {highlight && <Path d={highlight} stroke={MAP_COLORS.accent} strokeWidth={HIGHLIGHT_METRICS.widthPt} />}
         </G>

@@ -24,7 +24,7 @@ export function MarkerSymbol({ kind, label, isSelected }: Pick<MapMarker, 'kind'
           </Text>
         ) : (
           <Svg width={16} height={16}>
-            <Path d={kind === 'start' ? FLAG_FILLS.plain : FLAG_FILLS.chequered} fill={MAP_COLORS.marker} />
+            <Path d={kind === 'finish' ? FLAG_FILLS.chequered : FLAG_FILLS.plain} fill={MAP_COLORS.marker} />
             <Path
               d={FLAG_OUTLINE}
               fill="none"

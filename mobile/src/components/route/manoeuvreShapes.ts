@@ -2,8 +2,8 @@ import type { Manoeuvre } from '@third-exit/core/api';
 import { clampValue, formatPathData, rotatePoint, transformShape, type Point } from '@third-exit/core/map';
 
 export const ICON_VIEW_BOX = '-24 -24 48 48';
-const RING_RADIUS = 8.5;
-const ARROWHEAD_BASE_RADIUS = 15;
+const RING_RADIUS = 9.5;
+const ARROWHEAD_BASE_RADIUS = 15.5;
 /** An exit closer to the entry than this would be drawn over it. */
 const MAX_EXIT_ANGLE_DEG = 140;
 const ARROWHEAD = [

@@ -11,8 +11,11 @@ export const ROAD_TYPE_LABELS: Record<RoadType, string> = {
   dual_carriageway: 'Dual carriageway',
 };
 
+/** Returns "Roundabouts, right turns". */
 export function formatSkills(skills: readonly Skill[]): string {
-  return skills.map((skill) => SKILL_LABELS[skill]).join(' · ');
+  return skills
+    .map((skill, index) => (index === 0 ? SKILL_LABELS[skill] : SKILL_LABELS[skill].toLowerCase()))
+    .join(', ');
 }
 
 /** Returns the review status in the words of the user whose id is `userId`. */

@@ -32,9 +32,10 @@ export function useSubmitRoute(routeId: string) {
   return useRouteMutation(() => api.submitRoute(routeId));
 }
 
-export function useApproveRoute(routeId: string) {
+/** Sends the geometry that the reviewer saw, so the server can refuse an approval of an outdated version. */
+export function useApproveRoute({ id, geometry }: Route) {
   const api = useApi();
-  return useRouteMutation(() => api.approveRoute(routeId));
+  return useRouteMutation(() => api.approveRoute(id, { geometry }));
 }
 
 export function useRejectRoute(routeId: string) {

@@ -13,6 +13,8 @@ export function useRouteDetail(routeId: string, initialData?: Route) {
   return useQuery({
     queryKey: queryKeys.route(routeId),
     initialData,
+    // Other reviewers change the status of a route in review at any time.
+    refetchOnMount: ({ state }) => (state.data?.status === 'in_review' ? 'always' : true),
     queryFn: async (context) => {
       showStoredData(context, await routeCache.readRoute(routeId));
       try {

@@ -87,7 +87,7 @@ function TiledMap({ size, mapVersion, ...props }: MapViewProps & { size: Size; m
         maximumNativeZ={MAX_TILE_ZOOM}
         shouldReplaceMapContent
       />
-      <NativeMapOverlays scene={scene} zoom={camera.zoom} onTap={handleTap} />
+      <NativeMapOverlays scene={scene} onTap={handleTap} />
     </MapView>
   );
 }

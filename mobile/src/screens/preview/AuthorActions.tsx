@@ -2,9 +2,10 @@ import { useNavigation } from '@react-navigation/native';
 import type { Route } from '@third-exit/core/api';
 import { isEditableStatus } from '@third-exit/core/reviews';
 import { ButtonRow } from '../../components/route/ButtonRow';
-import { Banner, Button, ErrorBanner } from '../../components/ui';
+import { Button, ErrorBanner } from '../../components/ui';
 import { useSubmitRoute } from '../../hooks/mutations/useRouteMutations';
 import { ERROR_MESSAGES } from '../../utils/errorMessages';
+import { FactRow } from './FactRow';
 import { SimulateButton } from './SimulateButton';
 
 /** The actions of a reviewer on their own route before it is published. */
@@ -15,7 +16,7 @@ export function AuthorActions({ route }: { route: Route }) {
   return (
     <>
       <ErrorBanner error={submission.error} />
-      {route.status === 'in_review' && <Banner message={ERROR_MESSAGES.self_review} />}
+      {route.status === 'in_review' && <FactRow icon="people-outline" text={ERROR_MESSAGES.self_review} />}
       <ButtonRow>
         <SimulateButton routeId={route.id} />
         {isEditableStatus(route.status) && (

@@ -61,12 +61,7 @@ export function PreviewMap({
           {...mapProps}
         />
         <MapHeader onBack={onBack}>
-          <IconButton
-            icon="scan-outline"
-            label="Show whole route"
-            variant="floating"
-            onPress={() => selectStep(null)}
-          />
+          <IconButton icon="map-outline" label="Show whole route" variant="floating" onPress={() => selectStep(null)} />
           <IconButton
             icon={isExpanded ? 'contract-outline' : 'expand-outline'}
             label={isExpanded ? 'Leave full screen' : 'Full screen map'}

@@ -2,17 +2,18 @@ import { useNavigation } from '@react-navigation/native';
 import { rejectBodySchema, type Route } from '@third-exit/core/api';
 import { useState } from 'react';
 import { ButtonRow } from '../../components/route/ButtonRow';
-import { Banner, Button, ConfirmSheet, ErrorBanner, Sheet, TextField } from '../../components/ui';
+import { Button, ConfirmSheet, ErrorBanner, Sheet, TextField } from '../../components/ui';
 import { useApproveRoute, useRejectRoute } from '../../hooks/mutations/useRouteMutations';
 import { useReviewQueue } from '../../hooks/queries/useReviewerRoutes';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
+import { FactRow } from './FactRow';
 import { SimulateButton } from './SimulateButton';
 
 /** The actions of a reviewer on another reviewer's route. */
 export function ReviewActions({ route }: { route: Route }) {
   const navigation = useNavigation();
   const { data: reviewQueue } = useReviewQueue();
-  const approval = useApproveRoute(route.id);
+  const approval = useApproveRoute(route);
   const rejection = useRejectRoute(route.id);
   const [openSheet, setOpenSheet] = useState<'approve' | 'reject' | null>(null);
   const closeSheet = () => setOpenSheet(null);
@@ -34,7 +35,7 @@ export function ReviewActions({ route }: { route: Route }) {
 
   return (
     <>
-      {!canDecide && <Banner icon="checkmark-circle-outline" message={closedMessage} />}
+      {!canDecide && <FactRow icon="checkmark-circle-outline" text={closedMessage} />}
       <ButtonRow>
         <SimulateButton routeId={route.id} />
         {canDecide && <Button label="Reject" variant="secondary" onPress={() => setOpenSheet('reject')} />}

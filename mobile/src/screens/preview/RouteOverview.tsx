@@ -9,7 +9,7 @@ import { formatKilometres, formatMinutes } from '../../utils/format';
 import { FactRow } from './FactRow';
 import { createCountFigure, FigureRow } from './FigureRow';
 import { OfflineStatusRow } from './OfflineStatusRow';
-import { RequestSummary } from './RequestSummary';
+import { RequestNotices, RequestSummary } from './RequestSummary';
 import { RoadTypeBar } from './RoadTypeBar';
 import { StartDistanceRow } from './StartDistanceRow';
 
@@ -42,6 +42,7 @@ export const RouteOverview = memo(function RouteOverview({ route, practiceReques
             text={formatReviewStatus(route, user.id)}
           />
         </Column>
+        {practiceRequest && <RequestNotices request={practiceRequest} />}
         <FigureRow
           figures={[
             { value: formatKilometres(route.distanceM), label: 'km' },
@@ -49,7 +50,7 @@ export const RouteOverview = memo(function RouteOverview({ route, practiceReques
             createCountFigure(route.points.length, 'point'),
           ]}
         />
-        {practiceRequest && <RequestSummary request={practiceRequest} />}
+        {practiceRequest?.state === 'ready' && <RequestSummary request={practiceRequest} />}
         <Column>
           {route.skills.length > 0 && <FactRow icon="school-outline" text={formatSkills(route.skills)} />}
           <StartDistanceRow route={route} />

@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { Button, IconButton } from '../../components/ui';
 import { useSpeakText } from '../../hooks/useSpeakText';
-import { MIN_TOUCH_SIZE, RADIUS, SHADOWS, SPACING } from '../../theme';
+import { MIN_TOUCH_SIZE, RADIUS, SHADOWS, SPACING, useTheme } from '../../theme';
 import type { Step } from './useStepSelection';
 
 interface StepControlsProps {
@@ -13,8 +13,12 @@ interface StepControlsProps {
 /** Moves to the previous or next step, and speaks the selected one. */
 export function StepControls({ step: { seq, point }, isFloating, onSelect }: StepControlsProps) {
   const speakText = useSpeakText();
+  const { isDark } = useTheme();
   const variant = isFloating ? 'floating' : 'filled';
-  const buttonStyle = isFloating ? styles.floatingButton : styles.wideButton;
+  // The map is light in both appearances, so a button over it is always dark.
+  const buttonProps = isFloating
+    ? ({ variant: isDark ? 'secondary' : 'primary', style: styles.floatingButton } as const)
+    : { style: styles.wideButton };
   return (
     <View style={styles.controls}>
       <IconButton
@@ -25,14 +29,9 @@ export function StepControls({ step: { seq, point }, isFloating, onSelect }: Ste
         onPress={() => onSelect(seq - 1)}
       />
       {point ? (
-        <Button
-          label="Hear prompt"
-          icon="volume-high"
-          onPress={() => speakText(point.promptText)}
-          style={buttonStyle}
-        />
+        <Button label="Hear prompt" icon="volume-high" onPress={() => speakText(point.promptText)} {...buttonProps} />
       ) : (
-        <Button label="Go to first point" onPress={() => onSelect(seq + 1)} style={buttonStyle} />
+        <Button label="Go to first point" onPress={() => onSelect(seq + 1)} {...buttonProps} />
       )}
       <IconButton
         icon="chevron-forward"

@@ -32,7 +32,7 @@ export function StepSummary({ step, isSelected }: { step: Step; isSelected: bool
           {detail}
         </AppText>
       </View>
-      {step.point && step.point.kind !== 'finish' && <ManoeuvreIcon point={step.point} size={36} color={colors.text} />}
+      {step.point && step.point.kind !== 'finish' && <ManoeuvreIcon point={step.point} size={40} color={colors.text} />}
     </View>
   );
 }

@@ -84,7 +84,7 @@ export function EditorMap({ state, dispatch, geometry, townCentre, error, header
           onPress={() => dispatch({ type: 'undo' })}
         />
         <IconButton
-          icon="scan-outline"
+          icon="map-outline"
           label="Show whole route"
           variant="floating"
           onPress={() => setFocus(createFocus())}
