@@ -13,6 +13,8 @@ import { createTileRouter } from './tile-router';
 
 const MAX_CACHE_SIZE_BYTES = 512 * 1024 * 1024;
 const MAX_THREAD_COUNT = 2;
+/** Under V8's default limits, garbage doubles the memory of a worker before it is collected. */
+const WORKER_HEAP_LIMITS = { maxYoungGenerationSizeMb: 12, maxOldGenerationSizeMb: 256 };
 /** A tile further back in the queue would arrive after the phone's timeout. */
 const MAX_QUEUED_TILE_COUNT = 1000;
 /** Coverage extends this far beyond the routable roads, to take in the coast, islands and labels at the edge. */
@@ -38,6 +40,7 @@ export async function createTileService(
   const pool = createWorkerPool<TileRequest, Uint8Array>({
     moduleUrl: new URL('./tile-worker.ts', import.meta.url),
     sharedData: detailLevels,
+    resourceLimits: WORKER_HEAP_LIMITS,
     threadCount: Math.min(MAX_THREAD_COUNT, Math.ceil(availableParallelism() / 2)),
   });
   pool.on('error', (error) => logger.error({ error }, 'Tile worker failed'));

@@ -80,7 +80,6 @@ export const MAP_STYLES: Record<TileStyle, MapStyle> = {
       wood: '#1F2A24',
       water: DRIVE_WATER,
       pier: DRIVE_LAND,
-      building: '#26282C',
     },
     lines: { stream: DRIVE_WATER, river: DRIVE_WATER, runway: '#31343A', railway: '#31343A' },
     roads: {
