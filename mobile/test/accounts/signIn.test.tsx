@@ -68,7 +68,7 @@ it('says that sign-in needs a network', async () => {
 
   await renderApp(phone);
 
-  expect(await screen.findByText("You're offline. Connect to sign in.")).toBeVisible();
+  expect(await screen.findByText("You're offline. Connect to use your password.")).toBeVisible();
 });
 
 it('clears a keychain token that survived a reinstall', async () => {

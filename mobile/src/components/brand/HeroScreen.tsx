@@ -6,6 +6,8 @@ import { BrandMark } from './BrandMark';
 import { RoundaboutIllustration } from './RoundaboutIllustration';
 
 const MIN_ILLUSTRATION_HEIGHT = 104;
+/** Below this height the illustration shrinks, so that the car stays in view. */
+const FULL_SCALE_HEIGHT = 172;
 const MIN_HEIGHT_WITH_PROMPT = 200;
 
 /** A screen under the app's name and illustration. The illustration takes only the height that the children leave. */
@@ -15,6 +17,7 @@ export function HeroScreen({ footer, children }: PropsWithChildren<{ footer?: Re
   const [spareHeight, setSpareHeight] = useState(0);
   const illustrationHeight = spareHeight - SPACING.gutter;
   const hasPrompt = illustrationHeight >= MIN_HEIGHT_WITH_PROMPT;
+  const scale = Math.min(1, illustrationHeight / FULL_SCALE_HEIGHT);
 
   return (
     <Screen footer={footer}>
@@ -29,7 +32,7 @@ export function HeroScreen({ footer, children }: PropsWithChildren<{ footer?: Re
         <View aria-hidden style={styles.spare} onLayout={(event) => setSpareHeight(event.nativeEvent.layout.height)}>
           {illustrationHeight >= MIN_ILLUSTRATION_HEIGHT && (
             <View style={styles.frame}>
-              <View style={[styles.illustration, { transform: [{ translateY: hasPrompt ? 12 : -8 }] }]}>
+              <View style={[styles.illustration, { transform: [{ scale }, { translateY: hasPrompt ? 10 : -14 }] }]}>
                 <RoundaboutIllustration />
               </View>
               {hasPrompt && (

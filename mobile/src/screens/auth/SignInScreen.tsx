@@ -38,7 +38,7 @@ export function SignInScreen({ navigation }: SignedOutScreenProps<'SignIn'>) {
     <HeroScreen>
       <PageTitle title="Ready to practise?" subtitle="Local routes, with spoken prompts." />
       {signedOutState?.reason && <Banner message={SIGNED_OUT_MESSAGES[signedOutState.reason]} />}
-      <OfflineBanner consequence="Connect to sign in." />
+      <OfflineBanner consequence="Connect to use your password." />
       <PhoneField
         {...form.getTextFieldProps('phone')}
         textContentType="username"

@@ -50,7 +50,8 @@ export function SessionRow({ entry }: { entry: HistoryEntry }) {
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', gap: SPACING.inset, paddingVertical: SPACING.gap },
   text: { flex: 1, justifyContent: 'center', gap: 2 },
-  titleRow: { flexDirection: 'row', gap: SPACING.small },
-  title: { flex: 1 },
+  titleRow: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.small },
+  // With large text, the percentage wraps below the title.
+  title: { flexGrow: 1, flexBasis: '72%' },
   percent: { fontVariant: ['tabular-nums'] },
 });

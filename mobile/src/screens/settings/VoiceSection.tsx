@@ -39,7 +39,7 @@ export function VoiceSection() {
       />
       <SwitchRow
         title="Basics reminder"
-        subtitle="Says “Mirrors, signal, position” after a prompt."
+        subtitle="Says “Mirrors, signal, position”."
         value={settings.isReminderEnabled}
         onChange={(isReminderEnabled) => updateSettings({ isReminderEnabled })}
       />

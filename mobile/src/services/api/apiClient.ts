@@ -1,4 +1,5 @@
 import {
+  type ApproveBody,
   authResponseSchema,
   type CompanionLinkBody,
   companionLinkSchema,
@@ -66,7 +67,8 @@ export function createApiClient(options: HttpClientOptions) {
     deleteDraft: (routeId: string) => sendRequest('DELETE', `/routes/${routeId}`),
     submitRoute: (routeId: string) => requestJson('POST', `/routes/${routeId}/submit`, routeSchema),
     getReviewQueue: () => requestJson('GET', '/review-queue', routeSummarySchema.array()),
-    approveRoute: (routeId: string) => requestJson('POST', `/routes/${routeId}/approve`, routeSchema),
+    approveRoute: (routeId: string, body: ApproveBody) =>
+      requestJson('POST', `/routes/${routeId}/approve`, routeSchema, body),
     rejectRoute: (routeId: string, body: RejectBody) =>
       requestJson('POST', `/routes/${routeId}/reject`, routeSchema, body),
 
