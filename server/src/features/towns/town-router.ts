@@ -2,7 +2,7 @@ import { townPositionQuerySchema, townSearchQuerySchema } from '@third-exit/core
 import { Router } from 'express';
 import type { AppDependencies } from '../../dependencies';
 
-export function createTownRouter({ geocoder }: AppDependencies): Router {
+export function createTownRouter({ geocoder }: Pick<AppDependencies, 'geocoder'>): Router {
   const router = Router();
 
   router.get('/towns', ({ query }, response) => {
