@@ -14,7 +14,7 @@ export interface ScheduledMessage {
   messages: MessageLog;
 }
 
-export const GPS_LOSS_DURATION_S = 20;
+const GPS_LOSS_DURATION_S = 20;
 /** iOS may send no fixes while the car is stationary, so this outlasts a red light. */
 const STATIONARY_GPS_LOSS_DURATION_S = 150;
 const MAX_STATIONARY_SPEED_MPS = 1.5;

@@ -1,6 +1,7 @@
 import type { Manoeuvre } from '../api';
 import { isCruising, predictMaxTravelM } from './car-estimate';
 import { MIN_PROMPT_TIME_S } from './close-points';
+import { isTurn } from './instruction-text';
 import { MESSAGES } from './messages';
 import {
   formatUncountedPrompt,
@@ -19,7 +20,8 @@ const URBAN_SPEED_LIMIT_KMH = 50;
 const URBAN_PROMPT_DISTANCE_M = 150;
 const DEFAULT_PROMPT_DISTANCE_M = 300;
 const FIX_INTERVAL_S = 1;
-const MIN_REPEAT_LEAD_S = 1;
+const MIN_LEAD_TIME_S = 1;
+const MAX_TURN_SPEED_MPS = 9;
 const SPEED_ERROR_FRACTION = 0.05;
 /** A nearer junction is in sight, and the distance would be out of date before it had been spoken. */
 const MIN_SPOKEN_DISTANCE_M = 90;
@@ -52,7 +54,7 @@ export function isLastChance({ car }: Approach, point: Manoeuvre): boolean {
   return point.offsetM - car.offsetM <= car.errorM + car.speedMps * MIN_PROMPT_TIME_S;
 }
 
-/** Drops the distance first and the reminder second. Returns null while it is better to wait for a side road to pass. */
+/** Drops the distance first and the reminder second. Returns null when no prompt would be true and safe now. */
 export function chooseFirstPrompt(approach: Approach, isReminderEnabled: boolean): FirstPrompt | null {
   const { car, point, speechRate } = approach;
   const text = chooseInstruction(approach);
@@ -79,7 +81,7 @@ export function chooseRepeat(approach: Approach): string | null {
   const { car, point } = approach;
   const text = listRepeatPrompts(approach).pop();
   const marginM = Math.max(car.errorM, getLateralMarginM(car.track));
-  const travelM = Math.max(car.speedMps, MIN_PLANNING_SPEED_MPS) * MIN_REPEAT_LEAD_S;
+  const travelM = Math.max(car.speedMps, MIN_PLANNING_SPEED_MPS) * MIN_LEAD_TIME_S;
   const isInTime = point.offsetM - car.offsetM >= marginM + travelM;
   return text !== undefined && isInTime ? text : null;
 }
@@ -92,11 +94,19 @@ export function chooseAnnouncingRepeat(approach: Approach): string | null {
 }
 
 function chooseInstruction(approach: Approach): string | null {
+  if (isTooLateToTurn(approach)) return null;
   const { fullTexts, shortTexts } = listFirstPrompts(approach);
   const canWait = !hasReachedMark(approach, REPEAT_DISTANCE_M) && !isLastChance(approach, approach.point);
   if (fullTexts.length === 0 && canWait) return null;
   const texts = [...fullTexts, ...shortTexts];
   return texts.find((text) => endsBeforePoint(approach, text)) ?? texts.pop() ?? formatUncountedPrompt(approach);
+}
+
+/** A missed turn is safer than a last-second instruction at speed, as when fixes resume beside the junction. */
+function isTooLateToTurn({ car, point }: Approach): boolean {
+  return (
+    isTurn(point) && car.speedMps > MAX_TURN_SPEED_MPS && point.offsetM - car.offsetM < car.speedMps * MIN_LEAD_TIME_S
+  );
 }
 
 function endsBeforePoint({ car, point, speechRate }: Approach, text: string): boolean {

@@ -6,8 +6,8 @@ import { hasClearedExit, hasMovedOff, MIN_DRIVING_SPEED_MPS } from './junction-e
 import { findFollowedStretches, getLastLegOffsetM, matchStart, type FollowedStretch } from './route-joining';
 import { advanceTrack, getHeadingErrorDeg, isNearRoute, type Track } from './track';
 
-export const POINT_PASSED_DISTANCE_M = 25;
-export const OFF_ROUTE_DURATION_MS = 15_000;
+const POINT_PASSED_DISTANCE_M = 25;
+const OFF_ROUTE_DURATION_MS = 15_000;
 
 export interface RouteProgress {
   /** `starting` means that the car is at the start but has not yet shown its direction of travel. */

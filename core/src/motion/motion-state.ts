@@ -1,9 +1,9 @@
 import { normalizeFix, type LocationFix } from './location-fix';
 import { addRecentFix, estimateSpeedKmh } from './speed-estimate';
 
-export const PARKED_SPEED_KMH = 5;
-export const LOCK_SPEED_KMH = 10;
-export const PARKED_DURATION_MS = 10_000;
+const PARKED_SPEED_KMH = 5;
+const LOCK_SPEED_KMH = 10;
+const PARKED_DURATION_MS = 10_000;
 
 /**
  * - `parked`: everything is available.

@@ -42,6 +42,12 @@ describe('loss of signal', () => {
     expect(runDrive(SQUARE_LOOP, positions).listTimesS('first_prompt')).toEqual([35]);
   });
 
+  it('gives no last-second turn when fixes resume at speed beside the junction', () => {
+    const positions = [...driveAlong(SQUARE_LOOP, 0, 140, 14), ...loseSignal(24), ...driveAlong(SQUARE_LOOP, 490, 490)];
+
+    expect(runDrive(SQUARE_LOOP, positions).listSeqs('first_prompt')).toEqual([]);
+  });
+
   it('announces a long loss once', () => {
     const { transcript } = runDrive(SQUARE_LOOP, [
       ...driveAlong(SQUARE_LOOP, 0, 100),
