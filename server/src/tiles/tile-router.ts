@@ -46,12 +46,13 @@ export function createTileRouter({ metadata, getTile, onError }: TileRouterOptio
       return;
     }
     try {
-      response.type('png').send(await getTile(tileRequest));
+      const pngBytes = await getTile(tileRequest);
+      response.type('png').send(pngBytes);
     } catch (error) {
       onError(error);
-      // react-native-maps on iOS stores any response body as the tile, whatever the status. It does not store a
-      // network error.
-      response.destroy();
+      // The response has no body, because react-native-maps on iOS takes any body for the tile, whatever the status.
+      response.removeHeader('ETag');
+      response.status(503).set('Cache-Control', 'no-store').end();
     }
   });
 

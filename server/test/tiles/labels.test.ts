@@ -182,17 +182,15 @@ it('names a park only once it is large enough on screen', async () => {
 describe.each([14, 15, 17])('a dense street network at zoom %d', async (zoom) => {
   const offsetM = fc.noBias(fc.integer({ min: -700, max: 700 }));
   const position = fc.tuple(offsetM, offsetM);
-  const ways = fc
-    .sample(fc.tuple(position, position, position), { seed: 1, numRuns: 150 })
-    .map((positions, index) => [
-      {
-        highway: index % 3 === 0 ? 'secondary' : 'residential',
-        name: `Lane ${index % 100}`,
-        ref: `R${index}`,
-        oneway: index % 4 === 0 ? 'yes' : 'no',
-      },
-      positions,
-    ]);
+  const ways = fc.sample(fc.tuple(position, position, position), { seed: 1, numRuns: 150 }).map((positions, index) => [
+    {
+      highway: index % 3 === 0 ? 'secondary' : 'residential',
+      name: `Lane ${index % 100}`,
+      ref: `R${index}`,
+      oneway: index % 4 === 0 ? 'yes' : 'no',
+    },
+    positions,
+  ]);
   const scene = await createScene({ ways });
   const [leftPx, topPx] = getBoxAroundOrigin(zoom);
   const labels = scene.placeLabels(getBoxAroundOrigin(zoom), zoom);

@@ -44,7 +44,7 @@ it('serves a tile as a 512 px PNG', async () => {
   const response = await request(app).get(TILE_PATH);
 
   expect(response.type).toBe('image/png');
-  expect(decode(response.body)).toMatchObject({ width: 512, height: 512 });
+  expect(decode(response.body, { checkCrc: true })).toMatchObject({ width: 512, height: 512 });
 });
 
 it.each(['preview', 'drive'])('draws the road in the colour of the %s style', async (style) => {
@@ -87,14 +87,20 @@ it.each([
   expect((await request(app).get(TILE_PATH).set('If-None-Match', entityTag)).status).toBe(status);
 });
 
-it('closes the connection without a response when rendering fails', async () => {
-  const router = createTileRouter({
-    metadata,
-    getTile: () => Promise.reject(new Error('Worker exited')),
-    onError: vi.fn(),
-  });
+function requestFailingTile() {
+  const getTile = () => Promise.reject(new Error('Worker exited'));
+  const router = createTileRouter({ metadata, getTile, onError: vi.fn() });
+  return request(express().use(router)).get(TILE_PATH).query({ v: metadata.version });
+}
 
-  await expect(request(express().use(router)).get(TILE_PATH)).rejects.toMatchObject({ code: 'ECONNRESET' });
+it('responds with 503 and no body when rendering fails', async () => {
+  expect(await requestFailingTile()).toMatchObject({ status: 503, text: '' });
+});
+
+it('lets no cache store or revalidate a failed tile', async () => {
+  const { headers } = await requestFailingTile();
+
+  expect([headers['cache-control'], headers.etag]).toEqual(['no-store', undefined]);
 });
 
 it('asks for a new import when the tile features are missing', async () => {
