@@ -4,12 +4,12 @@ import type { RouteDescription } from './route-builder';
 type MeasuredRoute = Pick<RouteDescription, 'distanceM' | 'facts' | 'points'>;
 
 /** The lowest `getSkillRate` at which a route counts as practice for a skill. */
-export const MIN_SKILL_RATES: Record<Skill, number> = {
+const MIN_SKILL_RATES: Record<Skill, number> = {
   roundabouts: 0.15,
   junctions: 1,
   right_turns: 0.5,
   left_turns: 0.5,
-  traffic_lights: 0.3,
+  traffic_lights: 0.25,
   dual_carriageways: 0.1,
   country_roads: 0.25,
   quiet_roads: 0.2,

@@ -6,9 +6,9 @@ import { getNodeCoordinate, type RoadGraph } from './graph/road-graph';
 import type { RoadGraphArrays } from './graph/road-graph-arrays';
 import type { LoopRequest, PathRequest, RouteBuildResult } from './route-builder';
 
-const WARM_UP_LOOP_COUNT = 24;
+const WARM_UP_LOOP_COUNT = 48;
 const WARM_UP_LOOP_LENGTH_M = 8000;
-const WARM_UP_TIMEOUT_MS = 700;
+const WARM_UP_TIMEOUT_MS = 1000;
 
 export type RouteTask = { kind: 'loop'; request: LoopRequest } | { kind: 'path'; request: PathRequest };
 

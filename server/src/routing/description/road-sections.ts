@@ -7,9 +7,9 @@ import {
 } from '@third-exit/core/geo';
 import {
   EdgeFlag,
-  getArmEdges,
   getNodeCoordinate,
   getReverseEdge,
+  NO_EDGE,
   RoadClass,
   TrafficControl,
   type RoadGraph,
@@ -36,12 +36,22 @@ function isStreet(graph: RoadGraph, edge: number): boolean {
 }
 
 export function getStreetEdges(graph: RoadGraph, node: number): number[] {
-  return getArmEdges(graph, node).filter((edge) => isStreet(graph, edge));
+  return getArmEdgesAbove(graph, node, RoadClass.Service);
 }
 
 /** Returns the edges from `node` that a driver sees as roads. */
 export function getVisibleEdges(graph: RoadGraph, node: number): number[] {
-  return getArmEdges(graph, node).filter((edge) => graph.getRoadClass(edge) !== RoadClass.Driveway);
+  return getArmEdgesAbove(graph, node, RoadClass.Driveway);
+}
+
+/** Returns the edges from `node` whose class is more important than `roadClass`, except `excludedEdge`. */
+function getArmEdgesAbove(graph: RoadGraph, node: number, roadClass: RoadClass, excludedEdge = NO_EDGE): number[] {
+  const edges: number[] = [];
+  for (let armIndex = 0; armIndex < graph.getArmCount(node); armIndex += 1) {
+    const edge = graph.getArmEdge(node, armIndex);
+    if (edge !== excludedEdge && graph.getRoadClass(edge) < roadClass) edges.push(edge);
+  }
+  return edges;
 }
 
 /** Returns true when two edges start with the same segment, which happens where a road is mapped twice. */
@@ -54,7 +64,10 @@ export function isDuplicateEdge(graph: RoadGraph, first: number, second: number)
 }
 
 function isRingNode(graph: RoadGraph, node: number): boolean {
-  return getArmEdges(graph, node).some((edge) => graph.hasFlag(edge, EdgeFlag.Roundabout));
+  for (let armIndex = 0; armIndex < graph.getArmCount(node); armIndex += 1) {
+    if (graph.hasFlag(graph.getArmEdge(node, armIndex), EdgeFlag.Roundabout)) return true;
+  }
+  return false;
 }
 
 export function endsAtRoundabout(graph: RoadGraph, edge: number): boolean {
@@ -84,7 +97,7 @@ export function findRoadSection(graph: RoadGraph, firstEdge: number, maxLengthM:
 
 /** Returns the street edges from the end node of `edge`, except its reverse. */
 export function getOnwardStreetEdges(graph: RoadGraph, edge: number): number[] {
-  return getStreetEdges(graph, graph.getEndNode(edge)).filter((armEdge) => armEdge !== getReverseEdge(edge));
+  return getArmEdgesAbove(graph, graph.getEndNode(edge), RoadClass.Service, getReverseEdge(edge));
 }
 
 /** Returns the onward street edges that one-way rules allow. */

@@ -9,6 +9,8 @@ import type { LoopSearch } from './loop-search';
 import { growSearchTree, type SearchTree } from './search-tree';
 
 const MAX_OVERLAP_CHECK_COUNT = 400;
+/** The joins after this many without overlap cannot reach the top of the ranking. */
+const MAX_OVERLAP_FREE_COUNT = 20;
 const MAX_EVALUATION_COUNT = 16;
 /** Applies while no legal loop is known. */
 const MAX_INITIAL_EVALUATION_COUNT = 60;
@@ -92,7 +94,13 @@ function findJoins(
 function rankByOverlap(search: LoopSearch, { ends, head, tails }: OpenLoop, joins: FlatQueue<Join>): FlatQueue<Join> {
   const { usedRoads } = search;
   const rankedJoins = new FlatQueue<Join>();
-  while (joins.length > 0 && rankedJoins.length < MAX_OVERLAP_CHECK_COUNT) {
+  let overlapFreeCount = 0;
+  while (
+    joins.length > 0 &&
+    rankedJoins.length < MAX_OVERLAP_CHECK_COUNT &&
+    overlapFreeCount < MAX_OVERLAP_FREE_COUNT
+  ) {
+    const optimisticScore = joins.peekValue();
     const join = joins.pop()!;
     const totals = sumTotals(join.forward, join.transition, join.backward);
     usedRoads.clear();
@@ -102,7 +110,9 @@ function rankByOverlap(search: LoopSearch, { ends, head, tails }: OpenLoop, join
       totals.penalty += label.link.lengthM * REPEATED_ROAD_PENALTY_RATE;
       totals.featureAmount -= label.featureAmount - label.parent.featureAmount;
     }
-    rankedJoins.push(join, getScore(search, ends, totals));
+    const score = getScore(search, ends, totals);
+    if (score === optimisticScore) overlapFreeCount += 1;
+    rankedJoins.push(join, score);
   }
   return rankedJoins;
 }

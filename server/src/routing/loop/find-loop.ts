@@ -8,13 +8,16 @@ import { findLoopStarts, type LoopStart } from './loop-starts';
 import { SEARCH_SCOPES } from './search-scope';
 import { findUnannounceablePoints } from './unannounceable-points';
 
-/** Further attempts are made until this much work is done, or until the second figure while the best loop is poor. */
-const NORMAL_LABEL_COUNT = 15_000;
+/** The work spent on comparing the initial loops of several starts before the best one is improved. */
+const START_COMPARISON_LABEL_COUNT = 2500;
+/** An attempt that ends before this much work is followed by another. */
+const RETRY_LABEL_COUNT = 6000;
+/** While the best loop is poor, attempts continue up to this much work. */
 const MAX_LABEL_COUNT = 60_000;
-const MAX_ATTEMPT_COUNT = 16;
+const ATTEMPTS_PER_START = 2;
 const MAX_REPAIR_COUNT = 5;
 const PROMISED_LENGTH_TOLERANCE = 0.05;
-const GOOD_REPEATED_RATIO = 0.05;
+const GOOD_REPEATED_RATIO = 0.1;
 /** Driving out to a roundabout and back repeats just under half of the length. More than that is a second lap. */
 const MAX_REPEATED_RATIO = 0.5;
 
@@ -50,15 +53,29 @@ function compareLoops(first: DescribedLoop, second: DescribedLoop): number {
 function findBestLoop(search: LoopSearch, starts: readonly LoopStart[]): Loop | null {
   const initialLabelCount = search.labelCount;
   let bestLoop: Loop | null = null;
-  for (let attempt = 0; attempt < MAX_ATTEMPT_COUNT; attempt += 1) {
-    const budget = bestLoop && isGood(search, bestLoop) ? NORMAL_LABEL_COUNT : MAX_LABEL_COUNT;
-    if (search.labelCount - initialLabelCount >= budget) break;
-    const initialLoop = createInitialLoop(search, starts[attempt % starts.length]!);
-    if (!initialLoop) continue;
+  for (const initialLoop of generateInitialLoops(search, starts)) {
     const loop = improveLoop(search, initialLoop);
     if (isAcceptable(search, loop) && loop.score < (bestLoop?.score ?? Infinity)) bestLoop = loop;
+    const budget = bestLoop && isGood(search, bestLoop) ? RETRY_LABEL_COUNT : MAX_LABEL_COUNT;
+    if (search.labelCount - initialLabelCount >= budget) break;
   }
   return bestLoop;
+}
+
+/** Builds the initial loops in batches, and yields each batch best first. */
+function* generateInitialLoops(search: LoopSearch, starts: readonly LoopStart[]): Generator<Loop> {
+  for (let round = 0; round < ATTEMPTS_PER_START; round += 1) {
+    const pendingStarts = [...starts];
+    while (pendingStarts.length > 0) {
+      const maxLabelCount = search.labelCount + START_COMPARISON_LABEL_COUNT;
+      const loops: Loop[] = [];
+      while (pendingStarts.length > 0 && search.labelCount < maxLabelCount) {
+        const loop = createInitialLoop(search, pendingStarts.shift()!);
+        if (loop) loops.push(loop);
+      }
+      yield* loops.sort((first, second) => first.score - second.score);
+    }
+  }
 }
 
 /**

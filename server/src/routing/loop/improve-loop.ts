@@ -1,15 +1,16 @@
 import { closeLoop } from './close-loop';
-import { createRootLabel, extendLabel, type LinkLabel } from './link-label';
+import { createFinishLabel, createStartLabel, extendLabel, type LinkLabel } from './link-label';
 import { createLoopEnds } from './loop-ends';
 import { getLengthError, LENGTH_TOLERANCE, MAX_LENGTH_ERROR, type Loop } from './loop-score';
 import type { LoopSearch } from './loop-search';
 import type { LoopStart } from './loop-starts';
 
 /** The range of the share of a loop that one step replaces. */
-const MIN_SECTION_SHARE = 0.12;
+const MIN_SECTION_SHARE = 0.1;
 const MAX_SECTION_SHARE = 0.6;
-const MAX_CONSECUTIVE_FAILURE_COUNT = 5;
-const IMPROVEMENT_LABEL_COUNT = 18_000;
+/** Steps of the golden ratio spread any number of sections evenly round the loop. */
+const SECTION_STRIDE = 0.618;
+const MAX_CONSECUTIVE_FAILURE_COUNT = 7;
 /** The extra budget for a loop that is still improving and has not reached the requested length. */
 const GROWTH_LABEL_COUNT = 60_000;
 
@@ -19,8 +20,8 @@ export function createInitialLoop(search: LoopSearch, start: LoopStart): Loop | 
   if (ends.finishLinks.length === 0) return null;
   return closeLoop(search, {
     ends,
-    head: createRootLabel(ends.startLink),
-    tails: ends.finishLinks.map(createRootLabel),
+    head: createStartLabel(ends.startLink),
+    tails: ends.finishLinks.map(createFinishLabel),
     maxLengthM: search.targetLengthM * (1 + MAX_LENGTH_ERROR),
     maxScore: Infinity,
   });
@@ -28,13 +29,15 @@ export function createInitialLoop(search: LoopSearch, start: LoopStart): Loop | 
 
 /** Replaces random sections of the loop with better ones, until that stops helping or the budget is spent. */
 export function improveLoop(search: LoopSearch, initialLoop: Loop): Loop {
-  const maxLabelCount = search.labelCount + IMPROVEMENT_LABEL_COUNT;
+  const maxLabelCount = search.labelCount + search.labelBudget;
   let loop = initialLoop;
   let failureCount = 0;
+  let fraction = search.random();
   while (failureCount < MAX_CONSECUTIVE_FAILURE_COUNT) {
     const isStillGrowing = failureCount === 0 && getLengthError(search, loop.lengthM) > LENGTH_TOLERANCE;
     if (search.labelCount >= maxLabelCount + (isStillGrowing ? GROWTH_LABEL_COUNT : 0)) break;
-    const nextLoop = replaceSection(search, loop, search.random() * loop.lengthM);
+    fraction = (fraction + SECTION_STRIDE) % 1;
+    const nextLoop = replaceSection(search, loop, fraction * loop.lengthM);
     failureCount = nextLoop === loop ? failureCount + 1 : 0;
     loop = nextLoop;
   }
@@ -44,17 +47,19 @@ export function improveLoop(search: LoopSearch, initialLoop: Loop): Loop {
 /** Returns the best loop that differs from `loop` only in a section of random length around `middleOffsetM`. */
 export function replaceSection(search: LoopSearch, loop: Loop, middleOffsetM: number): Loop {
   const { ends, labels } = loop;
-  const share = MIN_SECTION_SHARE + (MAX_SECTION_SHARE - MIN_SECTION_SHARE) * search.random();
+  const isWithinTolerance = getLengthError(search, loop.lengthM) <= LENGTH_TOLERANCE;
+  // The work grows with the square of the share, so only a loop of the wrong length favours long sections.
+  const draw = search.random() ** (isWithinTolerance ? 2 : 0.5);
+  const share = MIN_SECTION_SHARE + (MAX_SECTION_SHARE - MIN_SECTION_SHARE) * draw;
   const halfLengthM = (share * loop.lengthM) / 2;
   const headIndex = Math.max(0, labels.findIndex(({ lengthM }) => lengthM >= middleOffsetM - halfLengthM) - 1);
   const lastIndex = labels.findIndex(({ lengthM }) => lengthM >= middleOffsetM + halfLengthM);
   const reachesFinish = lastIndex < 0 || lastIndex >= labels.length - 2;
-  const isWithinTolerance = getLengthError(search, loop.lengthM) <= LENGTH_TOLERANCE;
   const improvedLoop = closeLoop(search, {
     ends,
     head: labels[headIndex]!,
     tails: reachesFinish
-      ? ends.finishLinks.map(createRootLabel)
+      ? ends.finishLinks.map(createFinishLabel)
       : [createTailLabel(search, loop, headIndex, lastIndex + 1)],
     maxLengthM: search.targetLengthM * (1 + (isWithinTolerance ? LENGTH_TOLERANCE : MAX_LENGTH_ERROR)),
     maxScore: loop.score,
@@ -72,9 +77,9 @@ function createTailLabel(
   const { usedRoads } = search;
   usedRoads.clear();
   for (const { link } of labels.slice(0, headIndex + 1)) usedRoads.add(link);
-  let label = createRootLabel(labels.at(-1)!.link);
+  let label = createFinishLabel(labels.at(-1)!.link);
   for (const transition of transitions.slice(tailIndex).reverse()) {
-    label = extendLabel(search, label, transition, 'backward', usedRoads.has(transition.from));
+    label = extendLabel(search, label, transition, transition.from, usedRoads.has(transition.from));
     usedRoads.add(label.link);
   }
   return label;

@@ -2,7 +2,7 @@ import type { Link, Transition } from './loop-network';
 import type { LoopSearch } from './loop-search';
 import { FINISH_CLEARANCE_M, START_CLEARANCE_M } from './start-clearance';
 
-export const REPEATED_ROAD_PENALTY_RATE = 4;
+export const REPEATED_ROAD_PENALTY_RATE = 8;
 /** The feature amount of one point, which makes amount per metre of loop equal to points per kilometre. */
 export const POINT_FEATURE_AMOUNT = 1000;
 /** The score that a point adds when it cannot be announced in time. It outweighs length, skill and repetition. */
@@ -12,11 +12,9 @@ const UNANNOUNCEABLE_POINT_SCORE = 3;
 const MAX_JUNCTION_EXTENT_M = 20;
 const CHAINED_POINT_PENALTY = 120;
 /** Costs cannot be negative, so a feature earns credit that pays for up to this share of the road from there on. */
-const MAX_DISCOUNT_SHARE = 0.75;
+const MAX_DISCOUNT_SHARE = 0.92;
 /** The share of the first feature's worth that each feature earns as credit. */
-const CREDIT_SHARE = 0.4;
-
-export type SearchDirection = 'forward' | 'backward';
+const CREDIT_SHARE = 0.55;
 
 /** A path from the start to the end of `link` (forward), or from the beginning of `link` to the finish (backward). */
 export interface LinkLabel {
@@ -39,9 +37,19 @@ export interface LinkLabel {
   credit: number;
   /** The last point is too close to the one before it for a prompt of its own. */
   isChained: boolean;
+  /** The distance from the root within which there should be no point. */
+  clearanceM: number;
 }
 
-export function createRootLabel(link: Link): LinkLabel {
+export function createStartLabel(link: Link): LinkLabel {
+  return createRootLabel(link, START_CLEARANCE_M);
+}
+
+export function createFinishLabel(link: Link): LinkLabel {
+  return createRootLabel(link, FINISH_CLEARANCE_M);
+}
+
+function createRootLabel(link: Link, clearanceM: number): LinkLabel {
   return {
     link,
     parent: null,
@@ -55,18 +63,19 @@ export function createRootLabel(link: Link): LinkLabel {
     pointGapM: link.lengthM,
     credit: 0,
     isChained: false,
+    clearanceM,
   };
 }
 
-/** Returns the label for the path of `parent` continued through `transition`. */
+/** Returns the label for the path of `parent` continued through `transition` along `link`. */
 export function extendLabel(
   search: LoopSearch,
   parent: LinkLabel,
   transition: Transition,
-  direction: SearchDirection,
+  link: Link,
   isRepeated: boolean,
 ): LinkLabel {
-  const link = direction === 'forward' ? transition.to : transition.from;
+  const { clearanceM } = parent;
   let { pointGapM, featureAmount, credit, isChained } = parent;
   let penalty = transition.penalty + link.penalty;
   let isFault = transition.isUnannounceable;
@@ -74,7 +83,6 @@ export function extendLabel(
 
   if (transition.isPoint) {
     const { minPointGapM, weight, saturationRate } = search.preference;
-    const clearanceM = direction === 'forward' ? START_CLEARANCE_M : FINISH_CLEARANCE_M;
     if (parent.lengthM < clearanceM) penalty += Math.round(faultPenalty * (1 - parent.lengthM / clearanceM));
     if (pointGapM > MAX_JUNCTION_EXTENT_M) {
       const isTooClose = pointGapM < parent.link.minPromptGapM;
@@ -109,6 +117,7 @@ export function extendLabel(
     pointGapM: link.isRoundabout ? pointGapM : pointGapM + link.lengthM,
     credit: Math.max(0, credit - discount),
     isChained,
+    clearanceM,
   };
 }
 

@@ -9,6 +9,8 @@ import type { SearchArea } from './search-area';
 
 /** Keeps the polygon through the ends of a loop's links close to the loop's shape. */
 const MAX_LINK_LENGTH_M = 600;
+/** A real junction can span several nodes, which leaves less room than its predicted point does. */
+const PROMPT_GAP_MARGIN_M = 8;
 
 /** Consecutive edges with no choice of road and no predicted point between them. Its quantities are integers. */
 export interface Link {
@@ -109,8 +111,9 @@ function followRoad(graph: RoadGraph, area: SearchArea, firstEdge: number, start
 /** Returns the edge after `edge` when no other road of the area meets their node, and `NO_EDGE` otherwise. */
 function findOnlyContinuation(graph: RoadGraph, area: SearchArea, edge: number): number {
   const node = graph.getEndNode(edge);
+  const armCount = graph.getArmCount(node);
   let continuation = NO_EDGE;
-  for (let armIndex = 0; armIndex < graph.getArmCount(node); armIndex += 1) {
+  for (let armIndex = 0; armIndex < armCount; armIndex += 1) {
     const arm = graph.getArmEdge(node, armIndex);
     if (arm === getReverseEdge(edge)) continue;
     if (area.includesEdge(arm)) {
@@ -136,8 +139,9 @@ function createLink(
   for (const edge of edges) {
     const edgeLengthM = graph.getLengthM(edge);
     lengthM += edgeLengthM;
-    penalty += edgeLengthM * getRoadPenaltyRate(graph, edge, preference);
-    if (getRoadType(graph, edge) === preference.roadType) featureLengthM += edgeLengthM;
+    const roadType = getRoadType(graph, edge);
+    penalty += edgeLengthM * getRoadPenaltyRate(graph, edge, roadType, preference);
+    if (roadType === preference.roadType) featureLengthM += edgeLengthM;
   }
   const lastEdge = edges[edges.length - 1]!;
   const startNode = graph.getStartNode(edges[0]!);
@@ -151,7 +155,7 @@ function createLink(
     penalty: Math.round(penalty),
     featureLengthM: Math.round(featureLengthM),
     isRoundabout: graph.hasFlag(lastEdge, EdgeFlag.Roundabout),
-    minPromptGapM: Math.ceil(getMinPromptGapM(graph.getSpeedLimitKmh(lastEdge))),
+    minPromptGapM: Math.ceil(getMinPromptGapM(graph.getSpeedLimitKmh(lastEdge))) + PROMPT_GAP_MARGIN_M,
     startEastM: area.getEastM(startNode),
     startNorthM: area.getNorthM(startNode),
     endEastM: area.getEastM(endNode),

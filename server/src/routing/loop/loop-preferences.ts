@@ -1,5 +1,4 @@
 import type { RoadType, Skill } from '@third-exit/core/api';
-import { getRoadType } from '../description/route-facts';
 import { EdgeFlag, RoadClass, type RoadGraph } from '../graph/road-graph';
 import type { PredictedPoint } from './predict-point';
 
@@ -15,9 +14,9 @@ const LIVING_STREET_PENALTY_RATE = 1.5;
 const RURAL_LANE_PENALTY_RATE = 0.3;
 const HIGH_SPEED_PENALTY_RATE = 2;
 const HIGH_SPEED_LIMIT_KMH = 100;
-const POINT_PENALTY = 170;
+const POINT_PENALTY = 280;
 const ESTATE_POINT_PENALTY = 60;
-const SHARP_TURN_PENALTY = 400;
+const SHARP_TURN_PENALTY = 600;
 
 /** How the search values the feature of a skill. */
 export interface SkillPreference {
@@ -32,6 +31,8 @@ export interface SkillPreference {
   saturationRate: number;
   /** Beyond this distance from the start, the loop keeps to through roads. */
   residentialRadiusM: number;
+  /** Multiplies the search budget. A loop gains common features a few at a time, which takes more steps. */
+  budgetFactor: number;
 }
 
 const NO_SKILL_PREFERENCE: SkillPreference = {
@@ -40,15 +41,17 @@ const NO_SKILL_PREFERENCE: SkillPreference = {
   minPointGapM: 0,
   weight: 0,
   saturationRate: 1,
-  residentialRadiusM: 900,
+  residentialRadiusM: 800,
+  budgetFactor: 1,
 };
 
 const TURN_PREFERENCE = {
   ...NO_SKILL_PREFERENCE,
   minPointGapM: 100,
-  weight: 3,
+  weight: 3.5,
   saturationRate: 2.5,
-  residentialRadiusM: 2000,
+  residentialRadiusM: 1500,
+  budgetFactor: 1.5,
 };
 
 const SKILL_PREFERENCES: Record<Skill, SkillPreference> = {
@@ -57,35 +60,39 @@ const SKILL_PREFERENCES: Record<Skill, SkillPreference> = {
     isFeature: ({ kind }) => kind === 'roundabout',
     weight: 6,
     saturationRate: 3,
-    residentialRadiusM: 1500,
   },
   junctions: {
     ...TURN_PREFERENCE,
     isFeature: ({ kind, isInEstate }) => kind !== 'roundabout' && !isInEstate,
-    minPointGapM: 65,
-    weight: 12,
+    minPointGapM: 30,
+    weight: 16,
     saturationRate: 15,
+    budgetFactor: 2,
   },
   right_turns: { ...TURN_PREFERENCE, isFeature: ({ kind, isInEstate }) => kind === 'right' && !isInEstate },
   left_turns: { ...TURN_PREFERENCE, isFeature: ({ kind, isInEstate }) => kind === 'left' && !isInEstate },
   traffic_lights: {
     ...NO_SKILL_PREFERENCE,
     isFeature: ({ hasLights }) => hasLights,
-    minPointGapM: 60,
-    weight: 4,
-    saturationRate: 5,
+    minPointGapM: 30,
+    weight: 10,
+    saturationRate: 8,
   },
-  dual_carriageways: { ...NO_SKILL_PREFERENCE, roadType: 'dual_carriageway', weight: 1.5, saturationRate: 0.5 },
-  country_roads: { ...NO_SKILL_PREFERENCE, roadType: 'country', weight: 3 },
-  quiet_roads: { ...NO_SKILL_PREFERENCE, roadType: 'residential', weight: 3, residentialRadiusM: Infinity },
+  dual_carriageways: { ...NO_SKILL_PREFERENCE, roadType: 'dual_carriageway', weight: 2.5, saturationRate: 0.5 },
+  country_roads: { ...NO_SKILL_PREFERENCE, roadType: 'country', weight: 4 },
+  quiet_roads: { ...NO_SKILL_PREFERENCE, roadType: 'residential', weight: 5, residentialRadiusM: Infinity },
 };
 
 export function getSkillPreference(skill: Skill | null): SkillPreference {
   return skill ? SKILL_PREFERENCES[skill] : NO_SKILL_PREFERENCE;
 }
 
-export function getRoadPenaltyRate(graph: RoadGraph, edge: number, preference: SkillPreference): number {
-  const roadType = getRoadType(graph, edge);
+export function getRoadPenaltyRate(
+  graph: RoadGraph,
+  edge: number,
+  roadType: RoadType,
+  preference: SkillPreference,
+): number {
   const roadClass = graph.getRoadClass(edge);
   const isPractised = roadType === preference.roadType;
   let rate = isPractised ? 0 : ROAD_TYPE_PENALTY_RATES[roadType];

@@ -1,5 +1,5 @@
 import type { EdgePath } from '../route-builder';
-import { createRootLabel, extendLabel, type LinkLabel } from './link-label';
+import { createStartLabel, extendLabel, type LinkLabel } from './link-label';
 import type { LoopEnds } from './loop-ends';
 import type { Link, Transition } from './loop-network';
 import type { LoopSearch } from './loop-search';
@@ -56,7 +56,7 @@ export function getScore(search: LoopSearch, ends: LoopEnds, totals: LoopTotals)
 /** Scores the loop that leaves by `ends.startLink`, takes `transitions` and arrives by `finishLink`. */
 export function evaluateLoop(search: LoopSearch, ends: LoopEnds, transitions: Transition[], finishLink: Link): Loop {
   const { usedRoads } = search;
-  let label = createRootLabel(ends.startLink);
+  let label = createStartLabel(ends.startLink);
   const labels = [label];
   let repeatedLengthM = 0;
   usedRoads.clear();
@@ -67,7 +67,7 @@ export function evaluateLoop(search: LoopSearch, ends: LoopEnds, transitions: Tr
     // A start and a finish in the same direction are different parts of one link.
     const isRepeated = usedRoads.has(link) && !(isLast && link.index === ends.startLink.index);
     if (isRepeated) repeatedLengthM += link.lengthM;
-    label = extendLabel(search, label, isLast ? { ...transition, to: link } : transition, 'forward', isRepeated);
+    label = extendLabel(search, label, transition, link, isRepeated);
     labels.push(label);
   });
   search.labelCount += labels.length;

@@ -9,6 +9,9 @@ import { RoadSet } from './road-set';
 import { SearchArea } from './search-area';
 import type { SearchScope } from './search-scope';
 
+const BASE_LABEL_BUDGET = 5000;
+const LABEL_BUDGET_PER_M = 0.15;
+
 /** The state of one request's search. */
 export interface LoopSearch {
   graph: RoadGraph;
@@ -21,6 +24,8 @@ export interface LoopSearch {
   usedRoads: RoadSet;
   /** The work done so far. Budgets count labels and not time, so that a seed always gives the same loop. */
   labelCount: number;
+  /** The work that one attempt may spend on improving its loop. */
+  labelBudget: number;
 }
 
 export function createLoopSearch(
@@ -50,5 +55,6 @@ export function createLoopSearch(
     random,
     usedRoads,
     labelCount: 0,
+    labelBudget: Math.round((BASE_LABEL_BUDGET + LABEL_BUDGET_PER_M * request.distanceM) * preference.budgetFactor),
   };
 }

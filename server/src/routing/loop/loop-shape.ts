@@ -1,4 +1,5 @@
 import type { LinkLabel } from './link-label';
+import type { Link } from './loop-network';
 import { getPlaneDistanceM } from './search-area';
 
 const SELF_CROSSING_PENALTY = 250;
@@ -10,7 +11,7 @@ const MAX_DETOUR_DIRECTNESS = 0.45;
 
 /** Returns the penalty for the faults of shape that no sum over links can show. */
 export function getShapePenalty(labels: readonly LinkLabel[]): number {
-  return getRevisitPenalty(labels) + countTinyDetours(labels) * TINY_DETOUR_PENALTY;
+  return getRevisitPenalty(labels) + (countTinyDetours(labels) + countRingReentries(labels)) * TINY_DETOUR_PENALTY;
 }
 
 /** Penalises each return to an earlier node. A stretch of repeated road counts once. */
@@ -45,6 +46,24 @@ function countTinyDetours(labels: readonly LinkLabel[]): number {
     if (isDetour || link.isRoundabout) approaches = [];
   }
   return detourCount;
+}
+
+/** Counts the times that the loop leaves a roundabout and soon enters the same one again. */
+function countRingReentries(labels: readonly LinkLabel[]): number {
+  const ringLabels = labels.filter(({ link }) => link.isRoundabout);
+  return ringLabels.filter((entry, index) => {
+    const exit = ringLabels[index - 1];
+    if (!exit || exit === entry.parent || entry.lengthM - exit.lengthM > MAX_DETOUR_LENGTH_M) return false;
+    return getRingLinks(exit.link).has(entry.link);
+  }).length;
+}
+
+function getRingLinks(firstLink: Link): Set<Link> {
+  const links = new Set([firstLink]);
+  for (const link of links) {
+    for (const { to } of link.outgoing) if (to.isRoundabout) links.add(to);
+  }
+  return links;
 }
 
 function getDirectness(from: LinkLabel, to: LinkLabel): number {

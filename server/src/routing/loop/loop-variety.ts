@@ -5,9 +5,9 @@ import type { LoopRequest } from '../route-builder';
 import type { Link, LoopNetwork } from './loop-network';
 import { getPlaneDistanceM } from './search-area';
 
-const OPPOSITE_HEADING_PENALTY_RATE = 0.2;
-const MAX_RANDOM_PENALTY_RATE = 0.15;
-const PREVIOUS_LOOP_PENALTY_RATE = 0.2;
+const OPPOSITE_HEADING_PENALTY_RATE = 0.35;
+const MAX_RANDOM_PENALTY_RATE = 0.4;
+const PREVIOUS_LOOP_PENALTY_RATE = 0.4;
 /** A loop that has more than this share of its length in common with another one looks the same to the user. */
 const MAX_SHARED_RATIO = 0.75;
 /** The weight of road that is shared in the opposite direction, so that a reversed loop beats a copy. */

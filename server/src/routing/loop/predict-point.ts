@@ -53,8 +53,9 @@ export function predictPoint(
 /** Returns the most important class among the arms that the path does not use. */
 function getSideRoadClass(graph: RoadGraph, approachEdge: number, exitEdge: number): RoadClass {
   const node = graph.getEndNode(approachEdge);
+  const armCount = graph.getArmCount(node);
   let sideClass = RoadClass.Driveway;
-  for (let armIndex = 0; armIndex < graph.getArmCount(node); armIndex += 1) {
+  for (let armIndex = 0; armIndex < armCount; armIndex += 1) {
     const arm = graph.getArmEdge(node, armIndex);
     if (arm !== exitEdge && arm !== getReverseEdge(approachEdge))
       sideClass = Math.min(sideClass, graph.getRoadClass(arm));

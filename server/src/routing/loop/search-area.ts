@@ -22,6 +22,7 @@ export class SearchArea {
   private readonly residentialRadiusM: number;
   private readonly deadEndRadiusM: number;
   private readonly isUsable: EdgeFilter;
+  private readonly uncertainExitCache = new Map<number, boolean>();
 
   constructor(
     private readonly graph: RoadGraph,
@@ -50,10 +51,7 @@ export class SearchArea {
   includesEdge(edge: number): boolean {
     const { graph } = this;
     if (!this.isUsable(edge)) return false;
-    if (graph.hasFlag(edge, EdgeFlag.Roundabout)) {
-      // Past an arm that may or may not be an exit, no exit number is certain.
-      return !getArmEdges(graph, graph.getEndNode(edge)).some((arm) => isUntaggedEntry(graph, arm));
-    }
+    if (graph.hasFlag(edge, EdgeFlag.Roundabout)) return !this.hasUncertainExit(graph.getEndNode(edge));
     if (!isOnCycle(graph, edge)) return this.isEdgeWithin(edge, this.deadEndRadiusM);
     return graph.getRoadClass(edge) < RoadClass.Residential || this.isEdgeWithin(edge, this.residentialRadiusM);
   }
@@ -65,15 +63,20 @@ export class SearchArea {
     return linkCount < this.scope.maxLinkCount && roundTripM <= this.loopLengthM * this.scope.maxReachShare;
   }
 
-  private isEdgeWithin(edge: number, radiusM: number): boolean {
-    return (
-      this.isNodeWithin(this.graph.getStartNode(edge), radiusM) ||
-      this.isNodeWithin(this.graph.getEndNode(edge), radiusM)
-    );
+  /** Past an arm that may or may not be an exit, no exit number is certain. */
+  private hasUncertainExit(ringNode: number): boolean {
+    let isUncertain = this.uncertainExitCache.get(ringNode);
+    if (isUncertain === undefined) {
+      isUncertain = getArmEdges(this.graph, ringNode).some((arm) => isUntaggedEntry(this.graph, arm));
+      this.uncertainExitCache.set(ringNode, isUncertain);
+    }
+    return isUncertain;
   }
 
-  private isNodeWithin(node: number, radiusM: number): boolean {
-    return getPlaneDistanceM(this.getEastM(node), this.getNorthM(node)) <= radiusM;
+  /** Measures to the same node for both directions of a road, so that they are included together. */
+  private isEdgeWithin(edge: number, radiusM: number): boolean {
+    const node = Math.min(this.graph.getStartNode(edge), this.graph.getEndNode(edge));
+    return getPlaneDistanceM(this.getEastM(node), this.getNorthM(node)) <= radiusM + this.graph.getLengthM(edge);
   }
 }
 

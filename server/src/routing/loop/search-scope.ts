@@ -17,11 +17,11 @@ export const MAX_START_DISTANCE_M = 2000;
 /** The second scope is searched only when the first one gives no loop of the right length with room for its prompts. */
 export const SEARCH_SCOPES: readonly SearchScope[] = [
   {
-    startRadiiM: [200, 500, MAX_START_DISTANCE_M],
-    startCount: 6,
+    startRadiiM: [150, 300, 500, MAX_START_DISTANCE_M],
+    startCount: 5,
     startSeparationM: 120,
     residentialRadiusFactor: 1,
-    maxReachShare: 0.9,
+    maxReachShare: 0.8,
     maxLinkCount: 4000,
   },
   {

@@ -1,11 +1,11 @@
 import FlatQueue from 'flatqueue';
-import { extendLabel, type LinkLabel, type SearchDirection } from './link-label';
+import { extendLabel, type LinkLabel } from './link-label';
 import type { Link } from './loop-network';
 import type { LoopSearch } from './loop-search';
 import { getPlaneDistanceM } from './search-area';
 
 /** The share of the missing length that one of the two trees may cover. */
-const MAX_TREE_SHARE = 0.65;
+const MAX_TREE_SHARE = 0.56;
 
 export interface SearchTree {
   /** The cheapest path to each link that the tree reaches, after the roots. */
@@ -14,7 +14,7 @@ export interface SearchTree {
 }
 
 interface TreeOptions {
-  direction: SearchDirection;
+  direction: 'forward' | 'backward';
   roots: readonly LinkLabel[];
   /** The root of the tree that grows from the other end. */
   opposite: LinkLabel;
@@ -44,7 +44,7 @@ export function growSearchTree(
       if (existing && existing.cost <= label.cost) continue;
       const gapM = isForward ? getGapM(link, opposite.link) : getGapM(opposite.link, link);
       if (label.lengthM + link.lengthM + gapM > maxLengthM) continue;
-      const next = extendLabel(search, label, transition, direction, search.usedRoads.has(link));
+      const next = extendLabel(search, label, transition, link, search.usedRoads.has(link));
       if (existing && existing.cost <= next.cost) continue;
       labelsByLinkIndex[link.index] = next;
       queue.push(next, next.cost);

@@ -21,6 +21,8 @@ export interface EdgeLabel {
 interface EdgeSearch {
   sources: readonly EdgeLabel[];
   isUsable: EdgeFilter;
+  /** The search ends once it has settled all of these. */
+  targetEdges?: Iterable<number>;
   /** A lower bound of the cost from `node` to the target. */
   estimateRemainingCost?: (node: number) => number;
 }
@@ -32,6 +34,7 @@ interface EdgeSearch {
 export function* searchEdges(graph: RoadGraph, search: EdgeSearch): Generator<EdgeLabel> {
   const queue = new FlatQueue<EdgeLabel>();
   const settledEdges = new Set<number>();
+  const pendingTargets = new Set(search.targetEdges);
   const visitCounts = new Map<number, number>();
 
   /** Queues the continuations of `label`. Returns false when another approach to its edge could allow more. */
@@ -58,8 +61,12 @@ export function* searchEdges(graph: RoadGraph, search: EdgeSearch): Generator<Ed
     if (settledEdges.has(label.edge)) continue;
     yield label;
     const visitCount = (visitCounts.get(label.edge) ?? 0) + 1;
-    if (expandLabel(label) || visitCount === MAX_VISIT_COUNT) settledEdges.add(label.edge);
-    else visitCounts.set(label.edge, visitCount);
+    if (expandLabel(label) || visitCount === MAX_VISIT_COUNT) {
+      settledEdges.add(label.edge);
+      if (pendingTargets.delete(label.edge) && pendingTargets.size === 0) return;
+    } else {
+      visitCounts.set(label.edge, visitCount);
+    }
   }
 }
 

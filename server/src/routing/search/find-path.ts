@@ -94,7 +94,12 @@ function findArrivals(
   });
   let lowestCost = Math.min(...arrivals.map((arrival) => getArrivalCost(graph, arrival)));
   const sources = origins.map(({ label }) => label);
-  for (const label of searchEdges(graph, { sources, isUsable, estimateRemainingCost })) {
+  for (const label of searchEdges(graph, {
+    sources,
+    isUsable,
+    targetEdges: targetsByEdge.keys(),
+    estimateRemainingCost,
+  })) {
     search.remainingLabelCount -= 1;
     const estimatedCost = label.parent!.cost + estimateRemainingCost(graph.getStartNode(label.edge));
     if (search.remainingLabelCount < 0 || estimatedCost > lowestCost + MAX_EXTRA_COST) break;
