@@ -9,7 +9,7 @@ import {
   type PracticeRequestBody,
   type Skill,
 } from '../api';
-import { createClampNotice, createPlaceNotice, createTopicNotice, UNNAMED_PLACE_NOTICE } from './notices';
+import { createClampNotice, createTopicNotice, listPlaceNotices, UNNAMED_PLACE_NOTICE } from './notices';
 import { parseRequestText } from './parse-request-text';
 import type { PlaceMention, PlacePredicate } from './place-mentions';
 import type { Quantity } from './quantities';
@@ -36,7 +36,7 @@ export interface InterpretedRequest {
  */
 export function interpretPracticeRequest(body: PracticeRequestBody, isKnownPlace: PlacePredicate): InterpretedRequest {
   const { places, mentions, quantity, hasUnnamedPlace } = parseRequestText(body.text ?? '', isKnownPlace);
-  const startPlace = chooseStartPlace(places);
+  const startPlace = body.start ? undefined : chooseStartPlace(places);
   const place = body.start ? null : (body.place ?? startPlace?.text ?? null);
   const skill = body.skill ?? findRequestedSkill(mentions);
   const requestedDistanceKm = body.distanceKm ?? convertToDistanceKm(quantity, skill);
@@ -46,11 +46,15 @@ export function interpretPracticeRequest(body: PracticeRequestBody, isKnownPlace
     (option) => option === 'motorways' || body.avoid?.includes(option) || excludedTopics.includes(option),
   );
 
+  const startsInUserTown = !body.start && place === null;
+  const unusedPlaces = places.filter(
+    (mention) => mention !== startPlace && (startsInUserTown || mention.evidence !== 'unlikely'),
+  );
   const notices = [
     distanceKm === requestedDistanceKm ? null : createClampNotice(distanceKm),
-    hasUnnamedPlace && !body.start && place === null ? UNNAMED_PLACE_NOTICE : null,
+    hasUnnamedPlace && startsInUserTown ? UNNAMED_PLACE_NOTICE : null,
     ...mentions.map((mention) => createTopicNotice(mention, skill)),
-    ...places.filter((mention) => mention !== startPlace).map(createPlaceNotice),
+    ...listPlaceNotices(unusedPlaces),
   ].filter((notice) => notice !== null);
   const distinctNotices = [...new Map(notices.map((notice) => [notice.message, notice])).values()];
   return { place, skill, distanceKm, avoid, notices: distinctNotices };
@@ -58,7 +62,7 @@ export function interpretPracticeRequest(body: PracticeRequestBody, isKnownPlace
 
 /** An unknown place that the text states first is chosen over a later known one, so that the request fails on it. */
 function chooseStartPlace(places: readonly PlaceMention[]): PlaceMention | undefined {
-  return places.find(({ isExcluded, evidence }) => !isExcluded && evidence !== 'possible');
+  return places.find(({ isExcluded, evidence }) => !isExcluded && (evidence === 'known' || evidence === 'stated'));
 }
 
 /** A skill that the text both requests and excludes, as in "roundabouts, actually no roundabouts", is not chosen. */

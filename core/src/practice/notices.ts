@@ -36,7 +36,7 @@ const ABSENT_TOPICS: readonly string[] = [
 ] satisfies UnsupportedTopic[];
 
 export const UNNAMED_PLACE_NOTICE = createNotice(
-  'This route starts in your town. To start where you are, switch on “Start from where I’m parked”.',
+  "This route starts in your town. To start where you are, switch on “Start from where I'm parked”.",
 );
 
 export function createClampNotice(distanceKm: number): Notice {
@@ -52,28 +52,40 @@ export function createTopicNotice({ topic, stance }: Mention, skill: Skill | nul
   if (topic === 'motorways') {
     return stance === 'excluded'
       ? null
-      : createNotice('A learner permit doesn’t allow motorways, so this route stays off them.');
+      : createNotice("A learner permit doesn't allow motorways, so this route stays off them.");
   }
   const label = TOPIC_LABELS[topic].toLowerCase();
   if (stance === 'excluded') {
     if (topic === 'dual_carriageways' || ABSENT_TOPICS.includes(topic)) return null;
-    return createNotice(`We can’t promise to avoid ${label}. Check the map before you set off.`);
+    return createNotice(`We can't promise to avoid ${label}. Check the map before you set off.`);
   }
   if (topic === skill || topic === 'town_centres' || topic === 'traffic') return null;
-  if (topic === 'test_routes') return createNotice('We don’t have driving test routes. This one is for practice only.');
+  if (topic === 'test_routes') return createNotice("We don't have driving test routes. This one is for practice only.");
   if (skill && topic in SKILL_LABELS) {
     return createNotice(
       `A route focuses on one skill, so this one is for ${SKILL_LABELS[skill].toLowerCase()}. Ask again for ${label}.`,
     );
   }
-  return createNotice(`We can’t plan a route for ${label}, so we left that out.`);
+  return createNotice(`We can't plan a route for ${label}, so we left that out.`);
 }
 
-/** Returns the notice for a place in the text that is not the route's start. */
-export function createPlaceNotice({ text, isExcluded, evidence }: PlaceMention): Notice {
-  if (isExcluded) return createNotice(`We can’t promise to avoid “${text}”. Check the map before you set off.`);
-  if (evidence === 'known') return createNotice(`A route is a loop from one place, so this one may not reach ${text}.`);
-  return createNotice(`We didn’t recognise “${text}”, so we left it out.`);
+/** Returns the notices for the places in the text that are not the route's start. Unknown words share one. */
+export function listPlaceNotices(mentions: readonly PlaceMention[]): Notice[] {
+  const notices: Notice[] = [];
+  const unknownTexts = new Set<string>();
+  for (const { text, isExcluded, evidence } of mentions) {
+    if (isExcluded) {
+      notices.push(createNotice(`We can't promise to avoid “${text}”. Check the map before you set off.`));
+    } else if (evidence === 'known') {
+      notices.push(createNotice(`A route is a loop from one place, so this one may not reach ${text}.`));
+    } else {
+      unknownTexts.add(`“${text}”`);
+    }
+  }
+  if (unknownTexts.size > 0) {
+    notices.push(createNotice(`We didn't recognise ${[...unknownTexts].join(' or ')}, so we left that out.`));
+  }
+  return notices;
 }
 
 function createNotice(message: string): Notice {

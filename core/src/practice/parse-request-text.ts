@@ -2,23 +2,7 @@ import { isClauseBoundary, splitIntoPhrases, type Phrase } from './phrases';
 import { listPlaceMentions, type PlaceMention, type PlacePredicate } from './place-mentions';
 import type { Quantity } from './quantities';
 import { listMentions, type Mention } from './stances';
-
-/** A number after one of these is a time, an age or an ordinal. */
-const NON_DISTANCE_PREFIXES = [
-  'at',
-  'by',
-  'before',
-  'after',
-  'until',
-  'till',
-  'im',
-  'am',
-  'is',
-  'exit',
-  'junction',
-  'lesson',
-  'edt',
-];
+import { NON_DISTANCE_PREFIXES } from './word-lists';
 
 export interface ParsedText {
   places: PlaceMention[];
@@ -56,9 +40,7 @@ function findQuantity(phrases: readonly Phrase[]): Quantity | null {
   const number = phrases.find(({ words }, index) => {
     const next = phrases[index + 1];
     const countsNothing = isClauseBoundary(next) || next?.kind === 'negation' || next?.kind === 'preposition';
-    return (
-      /^\d[\d.]*$/.test(words) && countsNothing && !NON_DISTANCE_PREFIXES.includes(phrases[index - 1]?.words ?? '')
-    );
+    return /^\d[\d.]*$/.test(words) && countsNothing && !NON_DISTANCE_PREFIXES.has(phrases[index - 1]?.words ?? '');
   });
   return number ? { distanceKm: Number(number.words) } : null;
 }

@@ -1,10 +1,11 @@
 import { findNameWords, listNameExtensions, type Span } from './name-spans';
 import type { Phrase } from './phrases';
 import { findLeadingMarker } from './stances';
-import { COUNTY_WORDS, OBJECT_WORDS, PERSONAL_WORDS, WEAK_PREPOSITIONS } from './word-lists';
+import { COUNTY_WORDS, OBJECT_WORDS, PERSONAL_WORDS, TOWN_HOMONYMS, WEAK_PREPOSITIONS } from './word-lists';
 
 /** Bounds the time that a long list of unknown words takes. Later names count as unknown. */
 const MAX_LOOKUP_COUNT = 80;
+const ENGLISH_SUFFIX_PATTERN = /(ing|ed|tions?|ments?|ness|able)$/;
 
 export type PlacePredicate = (text: string) => boolean;
 
@@ -15,9 +16,9 @@ export interface PlaceMention {
   isExcluded: boolean;
   /**
    * `known`: the name exists. `stated`: it does not, but the sentence presents it as a place. `possible`: it does not,
-   * and it may be any other word.
+   * and it may be any other word. `unlikely`: as `possible`, and nothing before it introduces a place.
    */
-  evidence: 'known' | 'stated' | 'possible';
+  evidence: 'known' | 'stated' | 'possible' | 'unlikely';
 }
 
 /** Returns the parts of `text` that name, or may name, a place. */
@@ -58,7 +59,7 @@ export function listPlaceMentions(
     const scopeStartIndex = mentions.length > 0 && followsPreposition(phrases, span) ? previousEndIndex : 0;
     const isExcluded = findLeadingMarker(phrases.slice(scopeStartIndex, span.startIndex))?.kind === 'negation';
     previousEndIndex = span.endIndex;
-    if (!evidence) continue;
+    if (!evidence || (isExcluded && evidence === 'unlikely')) continue;
     mentions.push({
       text: getSpanText(span),
       phrases: phrases.slice(span.startIndex, span.endIndex),
@@ -69,24 +70,50 @@ export function listPlaceMentions(
   return mentions;
 }
 
-/** Ordinary words name a place only as in "near the airport", "college road" and "Long Lane". */
+/** Ordinary words name a place only as in "near the airport", "college road", "long lane 5k" and "do Long Lane". */
 function canBePlace(phrases: readonly Phrase[], span: Span): boolean {
-  if (PERSONAL_WORDS.has(phrases[span.startIndex - 1]?.words ?? '')) return false;
+  if (PERSONAL_WORDS.has(phrases[span.startIndex - 1]?.words ?? '') || isOrdinaryUse(phrases, span)) return false;
   if (hasUnknownWord(phrases, span) || followsPreposition(phrases, span)) return true;
   if (findNameWords(phrases, span.startIndex).endIndex > span.startIndex + 1) return true;
+  if (isStandaloneName(phrases, span)) return true;
   return span.endIndex > 1 && phrases[span.endIndex - 1]!.isCapitalised && phrases[span.endIndex - 2]!.words !== '.';
+}
+
+/** Returns whether `span` is a town's name that the sentence uses as an ordinary word. */
+function isOrdinaryUse(phrases: readonly Phrase[], span: Span): boolean {
+  const { words, isCapitalised } = phrases[span.endIndex - 1]!;
+  if (!TOWN_HOMONYMS.has(words) || isCapitalised || followsPreposition(phrases, span)) return false;
+  return isInProse(phrases, span) || isVerb(phrases, span);
+}
+
+/** Returns true for "long lane junctions" and "on the well road", but not for "a long lane" or "nice long lane". */
+function isStandaloneName(phrases: readonly Phrase[], span: Span): boolean {
+  const namePhrases = phrases.slice(span.startIndex, span.endIndex).filter(({ words }) => words !== 'the');
+  const hasOnlyListedWords = namePhrases.every(({ kind }) => kind === 'listed_word');
+  return namePhrases.length > 1 && hasOnlyListedWords && !isInProse(phrases, span);
 }
 
 function assessUnknownName(phrases: readonly Phrase[], span: Span): PlaceMention['evidence'] | null {
   if (!canBePlace(phrases, span)) return null;
   const introducer = findIntroducer(phrases, span);
   if (introducer?.kind === 'preposition') return 'stated';
-  const isInProse = introducer?.kind === 'listed_word' && !WEAK_PREPOSITIONS.has(introducer.words);
   const isProperNoun = phrases[span.startIndex]!.isCapitalised && introducer !== undefined && introducer.words !== '.';
-  if (isProperNoun) return isInProse ? 'possible' : 'stated';
+  if (isProperNoun) return isInProse(phrases, span) ? 'possible' : 'stated';
   const next = phrases[span.endIndex];
   if (next?.kind === 'quantity' || phrases[span.startIndex - 2]?.kind === 'preposition') return 'possible';
-  return isInProse || OBJECT_WORDS.has(next?.words ?? '') ? null : 'possible';
+  if (isVerb(phrases, span)) return null;
+  if (!isInProse(phrases, span)) return 'possible';
+  return ENGLISH_SUFFIX_PATTERN.test(phrases[span.startIndex]!.words) ? null : 'unlikely';
+}
+
+function isVerb(phrases: readonly Phrase[], span: Span): boolean {
+  return OBJECT_WORDS.has(phrases[span.endIndex]?.words ?? '');
+}
+
+/** Returns whether `span` follows an ordinary word, which does not introduce a place. */
+function isInProse(phrases: readonly Phrase[], span: Span): boolean {
+  const introducer = findIntroducer(phrases, span);
+  return introducer?.kind === 'listed_word' && !WEAK_PREPOSITIONS.has(introducer.words);
 }
 
 /** Returns the phrase before `span`, looking past "the" and "county". */

@@ -17,7 +17,8 @@ const STANCES_BY_MARKER: Partial<Record<Phrase['kind'], Stance>> = {
 };
 const CONTRAST_WORDS = ['but', 'so', 'then', 'because', 'cos', 'just', 'only'];
 const LIST_WORDS = [',', 'and', 'or', 'nor', 'the', 'any', 'all', 'also', 'a'];
-const TRAILING_AFFIRMATIONS = ['practise', 'only', 'instead', 'yes'];
+const OMISSION_VERBS = ['leave', 'cut', 'keep'];
+const TRAILING_AFFIRMATIONS = ['practise', 'only', 'instead', 'now', 'yes'];
 
 /** Returns each topic in `phrases`, in order, with whether the user requests, excludes or merely tolerates it. */
 export function listMentions(phrases: readonly Phrase[]): Mention[] {
@@ -32,7 +33,7 @@ export function listMentions(phrases: readonly Phrase[]): Mention[] {
 
     const gap = phrases.slice(gapStartIndex, index);
     const following = phrases.slice(index + 1);
-    const trailingMarker = findTrailingMarker(following);
+    const trailingMarker = findTrailingMarker(gap, following);
     const isListItem =
       previous && listMarker && continuesList(listMarker, previous.topic, gap, phrase.topic, following);
     listMarker = findLeadingMarker(gap) ?? (isListItem ? listMarker : undefined);
@@ -45,6 +46,8 @@ export function listMentions(phrases: readonly Phrase[]): Mention[] {
 
 /** Returns the marker that governs whatever follows `preceding`. A negation outranks any affirmation in its clause. */
 export function findLeadingMarker(preceding: readonly Phrase[]): Phrase | undefined {
+  const last = preceding.at(-1);
+  if (last?.kind === 'adjacent_negation') return { ...last, kind: 'negation' };
   let marker: Phrase | undefined;
   for (const phrase of preceding) {
     if (phrase.words === ',' || endsMarkerScope(phrase)) marker = undefined;
@@ -54,9 +57,13 @@ export function findLeadingMarker(preceding: readonly Phrase[]): Phrase | undefi
   return marker;
 }
 
-/** Recognises "toll free", "tolls are fine" and "roundabouts, no thanks". */
-function findTrailingMarker(following: readonly Phrase[]): { stance: Stance; phraseCount: number } | null {
-  if (following[0]?.words === 'free') return { stance: 'excluded', phraseCount: 1 };
+/** Recognises "toll free", "leave the tolls out", "tolls are fine" and "roundabouts, no thanks". */
+function findTrailingMarker(
+  gap: readonly Phrase[],
+  following: readonly Phrase[],
+): { stance: Stance; phraseCount: number } | null {
+  const isOmitted = following[0]?.words === 'out' && gap.some(({ words }) => OMISSION_VERBS.includes(words));
+  if (isOmitted || following[0]?.words === 'free') return { stance: 'excluded', phraseCount: 1 };
   const markerIndex = following.findIndex(({ words }) => words !== ',' && !AUXILIARY_WORDS.has(words));
   const marker = following[markerIndex];
   if (marker?.kind !== 'negation' && marker?.kind !== 'tolerance') return null;

@@ -6,10 +6,14 @@ const TOKEN_PATTERNS = {
   eircode: /\b[a-z]\d\d ?[a-z][a-z\d]\d[a-z\d]\b|\b[a-z]\d\d\b/,
   roadNumber: /\b[mnrld]\d+\b/,
   fraction: /[½¼¾]|\b[13]\/[24]\b/,
+  ordinal: /\d+(?:st|nd|rd|th)\b/,
+  clockTime: /\d+(?:[.:]\d\d)? ?[ap]m\b|\d+:\d\d\b/,
   number: /\d+(?:[.,]\d+)?/,
   abbreviation: /\b(?:co|st|mt|approx|excl|nr)\./,
   word: /\p{L}[\p{L}\p{M}]*(?:['‘’`´][\p{L}\p{M}]+)*/u,
   punctuation: /[,.;!?()&+]|\s[-–—]\s|(?<=\d)[-–](?=\d)/,
+  // Excludes the slash of an abbreviation: "w/o", "km/h".
+  slash: /(?<=\p{L}{3})\//u,
 };
 const TOKEN_PATTERN = new RegExp(
   Object.values(TOKEN_PATTERNS)
@@ -21,10 +25,12 @@ const SYMBOL_WORDS = new Map(
   Object.entries({
     '&': 'and',
     '+': 'and',
+    '/': 'or',
     '-': 'to',
     '–': 'to',
     ',': ',',
     ';': ',',
+    '?': ',',
     '½': 'half',
     '1/2': 'half',
     '¼': 'quarter',
@@ -35,7 +41,7 @@ const SYMBOL_WORDS = new Map(
 );
 
 export interface Token {
-  /** A lower-case word with its spelling corrected, a number, "," for a comma, or "." for any other punctuation. */
+  /** A lower-case word with its spelling corrected, a number, "," for a pause, or "." for any other punctuation. */
   word: string;
   startIndex: number;
   endIndex: number;

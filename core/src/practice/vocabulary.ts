@@ -24,14 +24,21 @@ export type UnsupportedTopic =
 
 /** A phrase that sets the meaning of the topics or the place next to it. */
 export type Marker =
-  'negation' | 'affirmation' | 'tolerance' | 'reaffirmation' | 'preposition' | 'unnamed_place' | 'idiom';
+  | 'negation'
+  | 'adjacent_negation'
+  | 'affirmation'
+  | 'tolerance'
+  | 'reaffirmation'
+  | 'preposition'
+  | 'unnamed_place'
+  | 'idiom';
 
 // Each pattern is a regular expression over lower-case words, without apostrophes, separated by single spaces.
 // The longest match wins, so "not good at" is an affirmation although "not" is a negation.
 
 const ROADS = '(roads?|streets?|lanes?|routes?|driving|drive|areas?)';
 const TURNS = '(hand )?(turns?|turnings?|corners?|handers?)';
-const NOT = '(not|never|dont|do not|cant|cannot|havent|have not|isnt|arent|amnt|no)';
+const NOT = '(not|never|dont|do not|doesnt|wouldnt|shouldnt|mustnt|cant|cannot|havent|have not|isnt|arent|amnt|no)';
 
 export const TOPIC_PATTERNS: Record<Topic, string[]> = {
   roundabouts: [
@@ -51,7 +58,7 @@ export const TOPIC_PATTERNS: Record<Topic, string[]> = {
     'right of way',
     'turns',
     'turning',
-    `(turning )?(lefts? (and )?rights?|rights? (and )?lefts?)( ${TURNS})?`,
+    `(turning )?(lefts? (and |or )?rights?|rights? (and |or )?lefts?)( ${TURNS})?`,
   ],
   right_turns: [`(right|rite|rt|rh) ?${TURNS}`, '(turns?|turning) (to the )?right', 'rights'],
   left_turns: [`(left|lt|lh) ?${TURNS}`, '(turns?|turning) (to the )?left', 'lefts'],
@@ -73,7 +80,7 @@ export const TOPIC_PATTERNS: Record<Topic, string[]> = {
     'bends',
   ],
   quiet_roads: [
-    `(quiet|quieter|quite|calm|easy|side|residential) ?${ROADS}`,
+    `(quiet|quieter|quite|calm|easy|slow|side|residential) ?${ROADS}`,
     'quiet(er)?',
     '(housing )?estates',
     '(an|housing) estate',
@@ -93,7 +100,7 @@ export const TOPIC_PATTERNS: Record<Topic, string[]> = {
   crossings: ['(pedestrian|zebra|level|pelican) crossings?', 'crossings'],
   one_way_streets: ['one ?ways?( (streets?|systems?|roads?))?'],
   bus_lanes: ['(bus|cycle|bike) lanes?', '(luas|tram) (lines?|tracks?)', 'luas'],
-  tunnels: ['tunnels?'],
+  tunnels: ['(port |jack lynch )?tunnels?'],
   main_roads: ['(main|national|fast|big|major|n) roads?', '(80|100) ?(km h|kmh|kph|km|k)? roads', 'bypass(es)?'],
   narrow_roads: [`narrow ${ROADS}`],
   town_centres: ['(city|town)( (centre|center))?'],
@@ -110,11 +117,19 @@ export const MARKER_PATTERNS: Record<Marker, string[]> = {
     'hates?|cant stand|sick of|fed up (of|with)|tired of|(had|done|did) enough( of)?|no more|no need for',
     `${NOT} (want|wanna|need|like|ready|allowed)( (to|for))?( (do|try|practi[sc]e|learn|work on))?`,
     `(not|dont|do not) (do|include|give me|practi[sc]e)|${NOT} (too many|as many|a lot of|lots of)`,
+    'to a minimum|for another (day|time)|can (wait|\\w+ off)',
+  ],
+  // These negate only what directly follows: "forget roundabouts", but not "I forget to indicate at roundabouts".
+  adjacent_negation: [
+    '(forget( about)?|ditch|dodge|drop|scrap|lose|omit|ban|cut out|cut down on|go easy on|minimi[sz]e)( the| any)?',
+    '(done|finished|cba|cant be (bothered|arsed)) with( the)?',
+    'bypass the|sans|minimal|as few|very few|fewest|least|(hardly|barely) any|0',
   ],
   affirmation: [
-    'practi[sc](e|es|ing)|work(ing)? on|focus(ing)? on|wants?|wanna|needs?|id like|give me|try|learn|improve',
+    'practi[sc](e|es|ing)|work(ing)? on|focus(ing)? on|wants?|wanna|needs?|id like|give me|do|try|learn|improve',
     'just|only|mostly|mainly|more|lots|loads|plenty|a lot of|a few|some|includ(e|ing)|nothing (but|except|only)',
-    `${NOT} ((very|too|so|that|really|feel|feeling) )?(good|great|confident|comfortable|sure|used to|the best)`,
+    `${NOT} ((very|too|so|(all )?that|much|any|really|feel|feeling) )?(good|great|confident|comfortable|sure|used to|the best)`,
+    '(get|getting|be|become|was) ((very|really|any) )?good|wouldnt (mind|say no to)',
     `(cant|cannot) (do|get|manage|handle)|${NOT} (understand|know how)|dont get`,
     'no (idea|clue|experience|confidence)|havent a clue',
     '(never|havent|have not|not) (done|tried|driven|been on|practi[sc]ed)',
@@ -125,6 +140,7 @@ export const MARKER_PATTERNS: Record<Marker, string[]> = {
     'no need to avoid',
     '(ok|okay|fine|grand|alright)( with)?',
     'happy (with|to pay)',
+    'good at|already (did|done)',
   ],
   reaffirmation: ['(practi[sc]e|work on|learn|better at|do more of) (them|those|these)', 'need (the|more) practi[sc]e'],
   preposition: [
@@ -144,7 +160,7 @@ export const MARKER_PATTERNS: Record<Marker, string[]> = {
     'nothing (too )?(long|far|hard|mad|scary|fancy)',
     '(less|more) than',
     'test cent(re|er)',
-    'right now|no rush|(in|on|of) the road',
+    'right now|no rush|(in|on|of) the road|in the mood',
     '\\d+ (km h|km hr|km per hour|kmh|kmph|kph|mph)',
     '\\d+ (km |k )?(zones?|limits?|speed)',
   ],

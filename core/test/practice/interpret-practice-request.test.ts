@@ -49,11 +49,23 @@ describe('notices', () => {
     ['hill starts', 'hill starts'],
     ['avoid roundabouts', 'avoid roundabouts'],
     ['motorway practice', 'learner permit'],
-    ['mock test', 'don’t have driving test routes'],
+    ['mock test', "don't have driving test routes"],
     ['narnia roundabouts', '“narnia”'],
   ])('name the unmet wish in "%s"', (text, expectedWords) => {
     expect(interpretText(text).notices).toEqual([
       { code: 'unsupported_option', message: expect.stringContaining(expectedWords) },
+    ]);
+  });
+
+  it('name a place that the start position replaces', () => {
+    expect(interpretText('near Douglas', { start: { lat: 52, lon: -8 } }).notices).toEqual([
+      { code: 'unsupported_option', message: expect.stringContaining('may not reach Douglas') },
+    ]);
+  });
+
+  it('list unknown words in one message', () => {
+    expect(interpretText('narnia or mordor').notices).toEqual([
+      { code: 'unsupported_option', message: "We didn't recognise “narnia” or “mordor”, so we left that out." },
     ]);
   });
 
@@ -106,6 +118,9 @@ describe('properties', () => {
       'not',
       'skip the',
       'no more',
+      "that doesn't have",
+      'forget the',
+      'cut out',
     );
     const suffix = fc.constantFrom('', 'please', 'near Blarney', ', 5 miles', 'or motorways');
     const property = fc.property(

@@ -21,6 +21,8 @@ it.each([
   ['back roads', { skill: 'country_roads' }],
   ['quite roads', { skill: 'quiet_roads' }],
   ['housing estates', { skill: 'quiet_roads' }],
+  ['slow roads', { skill: 'quiet_roads' }],
+  ['left/right turns', { skill: 'junctions' }],
 ])('reads the skill in "%s"', (text, expected) => {
   expect(summariseText(text)).toEqual(expected);
 });
@@ -51,6 +53,9 @@ it.each([
   ['50 km/h zones, 6km', 6],
   ['test in 2 weeks', 10],
   ['lesson at 5', 10],
+  ['lesson at 4:30', 10],
+  ['lesson at 4pm on the 15th', 10],
+  ['a short loop x2', 10],
 ])('reads the distance in "%s" as %d km', (text, km) => {
   expect({ km: 10, ...summariseText(text) }).toEqual({ km });
 });
@@ -78,6 +83,21 @@ it.each([
   ["I'm not good at roundabouts", { skill: 'roundabouts' }],
   ['never done a dual carriageway', { skill: 'dual_carriageways' }],
   ['no more than 6km of junctions', { skill: 'junctions', km: 6 }],
+  ["a route that doesn't use dual carriageways", { avoid: 'dual_carriageways' }],
+  ['shouldnt have tolls', { avoid: 'tolls' }],
+  ["wouldn't mind a few roundabouts", { skill: 'roundabouts' }],
+  ['dodge the tolls', { avoid: 'tolls' }],
+  ['forget roundabouts, do junctions', { skill: 'junctions', noticeCount: 1 }],
+  ['I forget to indicate at roundabouts', { skill: 'roundabouts' }],
+  ['done with roundabouts, junctions now', { skill: 'junctions', noticeCount: 1 }],
+  ['as few roundabouts as possible', { noticeCount: 1 }],
+  ['keep roundabouts to a minimum', { noticeCount: 1 }],
+  ['leave the roundabouts out', { noticeCount: 1 }],
+  ['need to figure roundabouts out', { skill: 'roundabouts' }],
+  ['roundabouts? no way', { noticeCount: 1 }],
+  ['no roundabouts/lights', { noticeCount: 2 }],
+  ['good at left turns, bad at right turns', { skill: 'right_turns' }],
+  ['want to get good at roundabouts', { skill: 'roundabouts' }],
 ])('reads the negation in "%s"', (text, expected) => {
   expect(summariseText(text)).toEqual(expected);
 });
@@ -105,6 +125,14 @@ it.each([
   ['junctions in the rain at night', { skill: 'junctions' }],
   ['junctions, avoid Douglas', { skill: 'junctions', noticeCount: 1 }],
   ['from Douglas to Carrigaline', { place: 'Douglas', noticeCount: 1 }],
+  ['long lane junctions', { place: 'long lane', skill: 'junctions' }],
+  ['a long lane with junctions', { skill: 'junctions' }],
+  ['junctions kill me', { skill: 'junctions' }],
+  ["I'm in a rush, 5k", { km: 5 }],
+  ['junctions near rush', { place: 'rush', skill: 'junctions' }],
+  ['head over narnia way', { noticeCount: 1 }],
+  ['near Douglas for the missus', { place: 'Douglas' }],
+  ['I keep misjudging roundabouts', { skill: 'roundabouts' }],
 ])('reads the place in "%s"', (text, expected) => {
   expect(summariseText(text)).toEqual(expected);
 });

@@ -4,9 +4,9 @@ import { splitIntoWords } from '../../src/text';
 const KNOWN_PLACES = new Set(
   `athlone, ballincollig, bishopstown, blackrock, blackrock co louth, blanchardstown, blarney, bray, carrick on shannon,
   carrigaline, clara, cork, cork city, cork city centre, douglas, douglas co cork, douglas road, drogheda, dublin,
-  dun laoghaire, ennis, finglas, ford, galway, glanmire, hospital, kinsale, kinsale road roundabout, letterkenny,
-  limerick, limerick junction, lucan, main street, main street midleton, mallow, midleton, naas, navan, new ross,
-  patricks hill, phoenix park, raheny, six mile bridge, swords, tallaght, the lough, tralee, turners cross,
+  dun laoghaire, ennis, finglas, ford, galway, glanmire, hospital, kill, kinsale, kinsale road roundabout, letterkenny,
+  limerick, limerick junction, long lane, lucan, main street, main street midleton, mallow, midleton, naas, navan, new ross,
+  patricks hill, phoenix park, raheny, rush, six mile bridge, swords, tallaght, the lough, tralee, turners cross,
   walkinstown roundabout, wilton`.split(/,\s+/),
 );
 
