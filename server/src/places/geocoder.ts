@@ -13,6 +13,8 @@ const MAP_COVERAGE_RADIUS_M = 1500;
 
 export interface NamedPlace extends Coordinate {
   name: string;
+  /** True when the map lacks the requested area, and this is a road or junction that is named after it. */
+  isApproximate: boolean;
 }
 
 export interface Geocoder {
@@ -57,7 +59,7 @@ export function createGeocoder(
 
     findPlace(text, near) {
       const place = findNearestPlace(text, near ?? mapCentre);
-      return place && { name: place.name, lat: place.lat, lon: place.lon };
+      return place && { name: place.name, lat: place.lat, lon: place.lon, isApproximate: place.isApproximate ?? false };
     },
   };
 }

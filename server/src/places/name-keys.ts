@@ -23,7 +23,7 @@ const ABBREVIATIONS = new Map([
 ]);
 
 const SAINT_WORDS = new Set(['st', 'saint']);
-const GENERIC_SUFFIXES = new Set(['area', 'center', 'centre', 'city', 'county', 'eire', 'ireland', 'town', 'village']);
+const GENERIC_SUFFIXES = new Set('area center centre city county eire ireland shopping town village'.split(' '));
 const QUALIFIER_PREFIXES = new Set(['co', 'contae', 'county', 'in', 'near']);
 
 /** Returns the string by which names are compared: "St. Patrick's St" and "patrick street" have the same key. */
@@ -48,6 +48,11 @@ export function removeGenericSuffixes(words: readonly string[]): string[] {
 /** Reduces "in co cork" to "cork". */
 export function removeQualifierPrefixes(words: readonly string[]): string[] {
   return words.slice(words.findIndex((word) => !QUALIFIER_PREFIXES.has(word)));
+}
+
+/** Reduces "tallaght dublin 24" and "tallaght d24" to "tallaght dublin". */
+export function replacePostalDistrict(words: readonly string[]): string[] {
+  return splitIntoWords(words.join(' ').replace(/\b(dublin ?|d)\d{1,2}w?\b/, 'dublin'));
 }
 
 export function isQualifierPrefix(word: string): boolean {

@@ -3,14 +3,9 @@ import { splitIntoWords } from '@third-exit/core/text';
 import Flatbush from 'flatbush';
 import type { MapPlace } from '../map-data/map-data';
 import type { TownRecord } from './bundled-towns';
-import { createNameIndex } from './name-index';
-import { getNameKey, listCorrectedKeys, removeGenericSuffixes, removeQualifierPrefixes } from './name-keys';
+import { getNameKey, removeGenericSuffixes, removeQualifierPrefixes, replacePostalDistrict } from './name-keys';
+import { createNameMatchers, type NameMatcher, type Place } from './name-matchers';
 import { sortByDistance } from './sort-by-distance';
-
-type Place = MapPlace | (TownRecord & { kind: 'town' });
-
-/** Returns the places that a sequence of words names. */
-type NameMatcher = (words: string[]) => readonly Place[];
 
 /** Added to the distance of a namesake, so that "Kinsale" is the town and not a nearer cul-de-sac of that name. */
 const KIND_PENALTY_M: Record<Place['kind'], number> = {
@@ -22,7 +17,6 @@ const KIND_PENALTY_M: Record<Place['kind'], number> = {
 };
 const MAX_NAME_WORD_COUNT = 10;
 const MAX_QUALIFIER_DISTANCE_M = 6_000;
-const MAX_MISSPELLED_PLACE_DISTANCE_M = 25_000;
 /** Map places carry no county. One is taken to be in the county of any of this many nearest towns. */
 const COUNTY_NEIGHBOUR_COUNT = 2;
 
@@ -32,30 +26,11 @@ export function createPlaceFinder(
   mapPlaces: readonly MapPlace[],
 ): (text: string, origin: Coordinate) => Place | null {
   const townPlaces = towns.map((town): Place => ({ ...town, kind: 'town' }));
-  const listNamesakes = createNameIndex(townPlaces.concat(mapPlaces));
+  const { matchUsualName, matchAnyName } = createNameMatchers(townPlaces.concat(mapPlaces));
   const countiesByKey = new Map(towns.map(({ county }) => [getNameKey(splitIntoWords(county)), county]));
   const townIndex = new Flatbush(towns.length);
   for (const { x, y } of towns.map(projectToWorld)) townIndex.add(x, y);
   townIndex.finish();
-
-  /** The article is optional, except that "the hospital" is not the village of Hospital. */
-  function matchExactName(words: string[]): Place[] {
-    const key = getNameKey(words);
-    if (words[0] !== 'the') return [...listNamesakes(key), ...listNamesakes(`the${key}`), ...listNamesakes(`an${key}`)];
-    const withoutArticle = listNamesakes(getNameKey(words.slice(1)));
-    return [...listNamesakes(key), ...withoutArticle.filter(({ kind }) => kind !== 'town' && kind !== 'settlement')];
-  }
-
-  function matchMisspelledName(words: string[], origin: Coordinate): Place[] {
-    const matchesByKey = [...new Set(listCorrectedKeys(getNameKey(words)))]
-      .map((key) =>
-        listNamesakes(key).filter(
-          (place) => place.kind === 'town' || getDistanceM(origin, place) <= MAX_MISSPELLED_PLACE_DISTANCE_M,
-        ),
-      )
-      .filter((matches) => matches.length > 0);
-    return matchesByKey.length === 1 ? matchesByKey[0]! : [];
-  }
 
   function isInCounty(place: Place, county: string): boolean {
     if (place.kind === 'town') return place.county === county;
@@ -70,7 +45,7 @@ export function createPlaceFinder(
     origin: Coordinate,
     matchName: NameMatcher,
   ): Place | null {
-    const words = removeGenericSuffixes(removeQualifierPrefixes(qualifierWords));
+    const words = removeGenericSuffixes(removeQualifierPrefixes(replacePostalDistrict(qualifierWords)));
     const county = countiesByKey.get(getNameKey(words));
     if (county) return rankPlaces(candidates, origin).find((place) => isInCounty(place, county)) ?? null;
     const parent = resolveWords(words, origin, matchName);
@@ -82,11 +57,11 @@ export function createPlaceFinder(
 
   function resolveWords(words: string[], origin: Coordinate, matchName: NameMatcher): Place | null {
     const [place] = [words, removeGenericSuffixes(words)].flatMap((nameWords) =>
-      rankPlaces(matchName(nameWords), origin),
+      rankPlaces(matchName(nameWords, origin), origin),
     );
     if (place) return place;
     for (let nameWordCount = words.length - 1; nameWordCount > 0; nameWordCount -= 1) {
-      const candidates = matchName(removeGenericSuffixes(words.slice(0, nameWordCount)));
+      const candidates = matchName(removeGenericSuffixes(words.slice(0, nameWordCount)), origin);
       if (candidates.length > 0) return chooseByQualifier(candidates, words.slice(nameWordCount), origin, matchName);
     }
     return null;
@@ -95,11 +70,7 @@ export function createPlaceFinder(
   return (text, origin) => {
     const words = splitIntoWords(text);
     if (words.length === 0 || words.length > MAX_NAME_WORD_COUNT) return null;
-    const matchAnySpelling: NameMatcher = (nameWords) => {
-      const exactMatches = matchExactName(nameWords);
-      return exactMatches.length > 0 ? exactMatches : matchMisspelledName(nameWords, origin);
-    };
-    return resolveWords(words, origin, matchExactName) ?? resolveWords(words, origin, matchAnySpelling);
+    return resolveWords(words, origin, matchUsualName) ?? resolveWords(words, origin, matchAnyName);
   };
 }
 

@@ -1,14 +1,21 @@
+import { getDistanceM } from '@third-exit/core/geo';
 import { isTypoOf, splitIntoWords } from '@third-exit/core/text';
 import type { TownRecord } from './bundled-towns';
-import { getNameKey, isQualifierPrefix, listNameKeys, removeGenericSuffixes } from './name-keys';
+import { getNameKey, isQualifierPrefix, listNameKeys, removeGenericSuffixes, replacePostalDistrict } from './name-keys';
 
 const MIN_MISSPELLED_PREFIX_LENGTH = 5;
+const MAX_ADJACENT_COUNTY_DISTANCE_M = 30_000;
+const COMPASS_WORDS = ['north', 'south', 'east', 'west'];
 
 /** Ordered from the best to the worst. */
 enum MatchRank {
   Exact,
   NamePrefix,
+  /** The query has no name, and at most a county. */
+  AnyName,
   WordPrefix,
+  /** Athlone is listed under Westmeath, although part of it is in Roscommon. */
+  AdjacentCounty,
   Misspelled,
   MisspelledPrefix,
   None,
@@ -27,20 +34,42 @@ interface SearchEntry {
   countyKey: string;
 }
 
+/** One division of a query into a town name and a county. Either key can be empty or partly typed. */
+interface QueryReading {
+  nameKey: string;
+  countyKey: string;
+}
+
 /** Returns a function that lists the towns matching a complete or partly typed query, in no order. */
 export function createTownSearch(towns: readonly TownRecord[]): (query: string) => TownMatch[] {
   const entries = towns.map(createSearchEntry);
+  const countyKeys = new Set(entries.map(({ countyKey }) => countyKey));
+
+  function isNearCounty(town: TownRecord, countyKey: string): boolean {
+    return entries.some(
+      (entry) => entry.countyKey === countyKey && getDistanceM(entry.town, town) <= MAX_ADJACENT_COUNTY_DISTANCE_M,
+    );
+  }
+
+  function rankReading(entry: SearchEntry, { nameKey, countyKey }: QueryReading): MatchRank {
+    if (entry.countyKey.startsWith(countyKey) || isTypoOf(countyKey, entry.countyKey)) return rankName(entry, nameKey);
+    const isAcrossBorder = entry.nameKeys.includes(nameKey) && isNearCounty(entry.town, countyKey);
+    return isAcrossBorder ? MatchRank.AdjacentCounty : MatchRank.None;
+  }
+
   return (query) => {
-    const words = splitIntoWords(query);
-    const readings = [{ nameKey: getNameKey(words), countyKey: '' }, ...listReadings(removeGenericSuffixes(words))];
-    const matches = entries.map((entry) => {
-      const ranks = readings
-        .filter(({ countyKey }) => entry.countyKey.startsWith(countyKey) || isTypoOf(countyKey, entry.countyKey))
-        .map(({ nameKey }) => rankEntry(entry, nameKey));
-      return { town: entry.town, rank: Math.min(...ranks) };
-    });
-    const hasLiteralMatch = matches.some(({ rank }) => rank < MatchRank.Misspelled);
-    return matches.filter(({ rank }) => rank < (hasLiteralMatch ? MatchRank.Misspelled : MatchRank.None));
+    const words = replacePostalDistrict(splitIntoWords(query));
+    const readings = [
+      { nameKey: getNameKey(words), countyKey: '' },
+      ...listNameFirstReadings(removeGenericSuffixes(words)),
+      ...listCountyFirstReadings(words).filter(({ countyKey }) => countyKeys.has(countyKey)),
+    ];
+    const matches = entries.map((entry) => ({
+      town: entry.town,
+      rank: Math.min(...readings.map((reading) => rankReading(entry, reading))),
+    }));
+    const hasLiteralMatch = matches.some(({ rank }) => rank < MatchRank.AdjacentCounty);
+    return matches.filter(({ rank }) => rank < (hasLiteralMatch ? MatchRank.AdjacentCounty : MatchRank.None));
   };
 }
 
@@ -52,7 +81,7 @@ function createSearchEntry(town: TownRecord): SearchEntry {
 }
 
 /** Returns each division of `words` into a town name and a county. "co cork" has an empty name. */
-function listReadings(words: string[]): { nameKey: string; countyKey: string }[] {
+function listNameFirstReadings(words: string[]): QueryReading[] {
   const readings = [];
   const minNameWordCount = words.length > 1 && isQualifierPrefix(words[0]!) ? 0 : 1;
   for (let nameWordCount = minNameWordCount; nameWordCount <= words.length; nameWordCount += 1) {
@@ -64,7 +93,15 @@ function listReadings(words: string[]): { nameKey: string; countyKey: string }[]
   return readings;
 }
 
-function rankEntry({ nameKeys, suffixKeys }: SearchEntry, queryKey: string): MatchRank {
+/** Reads "cork douglas", "kerry" and "south dublin". */
+function listCountyFirstReadings(words: string[]): QueryReading[] {
+  const countyIndex = words.findIndex((word) => !isQualifierPrefix(word) && !COMPASS_WORDS.includes(word));
+  if (countyIndex === -1) return [];
+  return [{ countyKey: getNameKey([words[countyIndex]!]), nameKey: getNameKey(words.slice(countyIndex + 1)) }];
+}
+
+function rankName({ nameKeys, suffixKeys }: SearchEntry, queryKey: string): MatchRank {
+  if (queryKey === '') return MatchRank.AnyName;
   if (nameKeys.includes(queryKey)) return MatchRank.Exact;
   if (nameKeys[0]!.startsWith(queryKey)) return MatchRank.NamePrefix;
   if (suffixKeys.some((key) => key.startsWith(queryKey))) return MatchRank.WordPrefix;

@@ -14,6 +14,10 @@ const PLACES = [
   ["Saint Patrick's Street", 'road', 51.899, -8.473, 'Sráid Phádraig'],
   ['Kinsale', 'road', 51.9, -8.48],
   ['Kinsale Road Roundabout', 'roundabout', 51.874, -8.469],
+  ['Wilton Road', 'road', 51.886, -8.507],
+  ['Wilton Roundabout', 'roundabout', 51.883, -8.507],
+  ['Togher Road', 'road', 51.874, -8.496],
+  ['Mallow Road', 'road', 51.92, -8.48],
   ['The Lough', 'locality', 51.887, -8.486],
 ].map(([name, kind, lat, lon, ...alternateNames]) => ({ name, kind, lat, lon, alternateNames }));
 
@@ -77,6 +81,13 @@ describe('searchTowns', () => {
     ['letterk', 'letterkenny'],
     ['laoghaire', 'dun-laoghaire'],
     ['Co. Kerry', 'tralee'],
+    ['kerry', 'tralee'],
+    ['south dublin', 'dublin'],
+    ['cork douglas', 'douglas'],
+    ['Tallaght, D24', 'tallaght'],
+    ['Athlone, Co. Roscommon', 'athlone'],
+    ['Ballysadare', 'ballisodare'],
+    ['Dromcolliher', 'dromcollogher'],
   ])('ranks the expected town first for "%s"', (query, townId) => {
     expect(geocoder.searchTowns(query)[0]?.id).toBe(townId);
   });
@@ -127,6 +138,9 @@ describe('findPlace', () => {
     ['sraid phadraig', "Saint Patrick's Street"],
     ['the Kinsale Rd roundabout', 'Kinsale Road Roundabout'],
     ['lough', 'The Lough'],
+    ['Douglas shopping centre', 'Douglas'],
+    ['Tallaght, Dublin 24', 'Tallaght'],
+    ['Gaillimh', 'Galway'],
   ])('resolves "%s" to %s', (text, name) => {
     expect(geocoder.findPlace(text, CORK)?.name).toBe(name);
   });
@@ -163,6 +177,22 @@ describe('findPlace', () => {
 
   it('prefers a town to a nearer road of the same name', () => {
     expect(geocoder.findPlace('Kinsale', CORK).lat).toBe(geocoder.getTown('kinsale').lat);
+  });
+
+  it('approximates an unmapped suburb by the junction that is named after it', () => {
+    expect(geocoder.findPlace('Wilton', CORK)).toMatchObject({ name: 'Wilton Roundabout', isApproximate: true });
+  });
+
+  it('does not approximate a suburb by a distant road', () => {
+    expect(geocoder.findPlace('Wilton', DUNDALK)).toBeNull();
+  });
+
+  it('prefers a town to a nearer road that leads to it', () => {
+    expect(geocoder.findPlace('Mallow', CORK)).toMatchObject({ name: 'Mallow', isApproximate: false });
+  });
+
+  it("prefers a nearby suburb to a distant town's former name", () => {
+    expect(geocoder.findPlace('Togher', CORK)?.name).toBe('Togher Road');
   });
 
   it('finds a place that the background indexing has not reached', () => {

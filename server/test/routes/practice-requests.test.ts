@@ -3,7 +3,7 @@ import { offsetCoordinate } from '@third-exit/core/geo';
 import { describe, expect, it, vi } from 'vitest';
 import { getOutcome, listIds } from '../support/api-client';
 import { findTablesContaining } from '../support/database-inspection';
-import { CORK, DOUGLAS } from '../support/fake-geocoder';
+import { CORK, DOUGLAS, fakeGeocoder } from '../support/fake-geocoder';
 import { createBuiltRoute } from '../support/fake-route-builder';
 import { createReadyRequest } from '../support/route-fixtures';
 import { setUpTestApp } from '../support/test-app';
@@ -54,6 +54,16 @@ describe('POST /practice-requests', () => {
     const { body } = await requestPractice({ text: 'junctions' });
 
     expect(body.parsed).toMatchObject({ place: 'Cork', distanceKm: 10 });
+  });
+
+  it('reports that the start only approximates the place', async () => {
+    vi.spyOn(fakeGeocoder, 'findPlace').mockReturnValue({ ...CORK, name: 'Wilton Roundabout', isApproximate: true });
+
+    const { body } = await requestPractice({ place: 'Wilton' });
+
+    expect(body.notices).toEqual([
+      { code: 'start_moved', message: 'The closest match we found for “Wilton” is Wilton Roundabout.' },
+    ]);
   });
 
   it('prefers start to place', async () => {

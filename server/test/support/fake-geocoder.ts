@@ -13,5 +13,8 @@ export const fakeGeocoder: Geocoder = {
   searchTowns: (query) => FAKE_TOWNS.filter(({ id }) => id.startsWith(query.toLowerCase())),
   findNearestTowns: (position) =>
     FAKE_TOWNS.toSorted((first, second) => getDistanceM(first, position) - getDistanceM(second, position)),
-  findPlace: (text) => FAKE_TOWNS.find(({ id }) => id === text.toLowerCase()) ?? null,
+  findPlace(text) {
+    const town = FAKE_TOWNS.find(({ id }) => id === text.toLowerCase());
+    return town ? { ...town, isApproximate: false } : null;
+  },
 };

@@ -22,6 +22,11 @@ export function listResultNotices(
   start: LoopStart,
 ): Notice[] {
   const notices: Notice[] = [];
+  if (start.approximatedArea !== undefined) {
+    const message = `The closest match we found for “${start.approximatedArea}” is ${start.place}.`;
+    notices.push({ code: 'start_moved', message });
+  }
+
   if (skill !== null && !route.skills.includes(skill)) {
     const message = `We couldn't find enough ${SKILL_LABELS[skill].toLowerCase()} near here, so this is a general practice route.`;
     notices.push({ code: 'skill_unavailable', message });

@@ -13,6 +13,8 @@ export interface LoopStart {
   /** The name for the route's title. It is null for a position that is far from every town. */
   areaName: string | null;
   townId: string;
+  /** The area that the user named, when the map lacks it and `place` is a road that is named after it. */
+  approximatedArea?: string;
 }
 
 interface StartOptions {
@@ -31,7 +33,8 @@ export function resolveStart(geocoder: Geocoder, { position, place, userTown }: 
   if (place !== null) {
     const match = geocoder.findPlace(place, userTown);
     if (!match) throw new ApiError('unknown_place', `No place matches "${place}"`, { place });
-    return createNamedStart(match, getNearestTown(geocoder, match).id);
+    const start = createNamedStart(match, getNearestTown(geocoder, match).id);
+    return match.isApproximate ? { ...start, approximatedArea: place } : start;
   }
   if (!userTown) throw new ApiError('town_required', 'place or start is required while the user has no townId');
   return createNamedStart(userTown, userTown.id);
