@@ -35,6 +35,8 @@ const BACKTRACK_TOLERANCE_M = 25;
 const MAX_FOLLOWING_HEADING_ERROR_DEG = 60;
 /** Up to this many unmatched fixes are position errors; more are a detour, whose skipped points earn nothing. */
 const MAX_OUTLIER_FIX_COUNT = 3;
+/** POINT_PASSED_DISTANCE_M with an allowance for a track that lags the car. */
+const JUNCTION_REACHED_DISTANCE_M = 45;
 const EXIT_SEARCH_LENGTH_M = 120;
 const MIN_FINISH_FRACTION = 0.25;
 
@@ -150,10 +152,13 @@ function findTrackAfterExit(
   history: FixHistory,
   fix: LocationFix,
 ): Track | null {
-  const point = route.points[progress.nextUnpassedIndex - 1];
-  if (!point || progress.nextUnpassedIndex <= progress.nextPointIndex) return null;
+  const reachedOffsetM = progress.furthestOffsetM + JUNCTION_REACHED_DISTANCE_M;
+  const unreachedIndex = findPointIndex(route, progress.nextPointIndex, ({ offsetM }) => offsetM > reachedOffsetM);
+  if (unreachedIndex === progress.nextPointIndex) return null;
+  const { exitOffsetM: firstExitOffsetM } = route.points[progress.nextPointIndex]!;
+  const { exitOffsetM: lastExitOffsetM } = route.points[unreachedIndex - 1]!;
   const stretch = findFollowedStretches(route, history, fix).find(
-    ({ track }) => track.offsetM > point.exitOffsetM && track.offsetM <= point.exitOffsetM + EXIT_SEARCH_LENGTH_M,
+    ({ track }) => track.offsetM > firstExitOffsetM && track.offsetM <= lastExitOffsetM + EXIT_SEARCH_LENGTH_M,
   );
   return stretch?.track ?? null;
 }

@@ -53,6 +53,20 @@ describe('a route that meets itself', () => {
   );
 });
 
+describe('a hairpin turn', () => {
+  it('counts as passed when the fixes turn back 35 m short of it', () => {
+    const route = createTestRoute([
+      { lengthM: 500, ...RIGHT, turnAngleDeg: 175 },
+      { lengthM: 400, ...LEFT },
+      { lengthM: 300 },
+    ]);
+
+    const { listSeqs } = runDrive(route, [...driveAlong(route, 0, 465, 5), ...driveAlong(route, 535)]);
+
+    expect(listSeqs('point_passed')).toEqual([1, 2, 3]);
+  });
+});
+
 describe('turning onto the later leg at a crossing', () => {
   it('does not jump at once', () => {
     const { view } = runDrive(CROSSING_ROUTE, driveThrough([0, 0], [0, 300], [-120, 300]));
