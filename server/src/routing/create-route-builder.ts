@@ -5,6 +5,8 @@ import type { RouteBuilder, RouteBuildResult } from './route-builder';
 import type { RouteTask } from './route-worker';
 
 const MAX_THREAD_COUNT = 4;
+/** Larger than the garbage of one search, so that most searches finish without a collection. */
+const YOUNG_GENERATION_SIZE_MB = 96;
 
 /** Returns a builder that searches on worker threads, so that a search never blocks other requests. */
 export function createRouteBuilder({ graphArrays }: Pick<MapData, 'graphArrays'>): RouteBuilder {
@@ -12,6 +14,7 @@ export function createRouteBuilder({ graphArrays }: Pick<MapData, 'graphArrays'>
     moduleUrl: new URL('./route-worker.ts', import.meta.url),
     sharedData: graphArrays,
     threadCount: Math.min(MAX_THREAD_COUNT, Math.ceil(availableParallelism() / 2)),
+    resourceLimits: { maxYoungGenerationSizeMb: YOUNG_GENERATION_SIZE_MB },
   });
   return {
     buildLoop: (request) => pool.run({ kind: 'loop', request }),

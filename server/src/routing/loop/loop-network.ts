@@ -174,7 +174,7 @@ function addTransition(graph: RoadGraph, preference: SkillPreference, from: Link
     isPoint: point !== null,
     isFeature,
     isUnannounceable: false,
-    penalty: point ? getPointPenalty(point, isFeature) : 0,
+    penalty: point && !isFeature ? getPointPenalty(point, preference) : 0,
     banCost: 0,
   };
   from.outgoing.push(transition);

@@ -14,7 +14,6 @@ const LIVING_STREET_PENALTY_RATE = 1.5;
 const RURAL_LANE_PENALTY_RATE = 0.3;
 const HIGH_SPEED_PENALTY_RATE = 2;
 const HIGH_SPEED_LIMIT_KMH = 100;
-const POINT_PENALTY = 280;
 const ESTATE_POINT_PENALTY = 60;
 const SHARP_TURN_PENALTY = 600;
 
@@ -29,24 +28,30 @@ export interface SkillPreference {
   weight: number;
   /** The feature amount per kilometre that earns half of `weight`. Further amounts earn less and less. */
   saturationRate: number;
+  /** The penalty for a point that is not a feature. */
+  pointPenalty: number;
   /** Beyond this distance from the start, the loop keeps to through roads. */
   residentialRadiusM: number;
   /** Multiplies the search budget. A loop gains common features a few at a time, which takes more steps. */
   budgetFactor: number;
 }
 
-const NO_SKILL_PREFERENCE: SkillPreference = {
+const BASE_PREFERENCE: SkillPreference = {
   roadType: null,
   isFeature: () => false,
   minPointGapM: 0,
   weight: 0,
   saturationRate: 1,
   residentialRadiusM: 800,
+  pointPenalty: 280,
   budgetFactor: 1,
 };
 
+/** A general loop should meet a mix of junctions, so it does little to avoid them. */
+const NO_SKILL_PREFERENCE = { ...BASE_PREFERENCE, pointPenalty: 50 };
+
 const TURN_PREFERENCE = {
-  ...NO_SKILL_PREFERENCE,
+  ...BASE_PREFERENCE,
   minPointGapM: 100,
   weight: 3.5,
   saturationRate: 2.5,
@@ -56,7 +61,7 @@ const TURN_PREFERENCE = {
 
 const SKILL_PREFERENCES: Record<Skill, SkillPreference> = {
   roundabouts: {
-    ...NO_SKILL_PREFERENCE,
+    ...BASE_PREFERENCE,
     isFeature: ({ kind }) => kind === 'roundabout',
     weight: 6,
     saturationRate: 3,
@@ -67,20 +72,27 @@ const SKILL_PREFERENCES: Record<Skill, SkillPreference> = {
     minPointGapM: 30,
     weight: 16,
     saturationRate: 15,
+    pointPenalty: 110,
     budgetFactor: 2,
   },
   right_turns: { ...TURN_PREFERENCE, isFeature: ({ kind, isInEstate }) => kind === 'right' && !isInEstate },
   left_turns: { ...TURN_PREFERENCE, isFeature: ({ kind, isInEstate }) => kind === 'left' && !isInEstate },
   traffic_lights: {
-    ...NO_SKILL_PREFERENCE,
+    ...BASE_PREFERENCE,
     isFeature: ({ hasLights }) => hasLights,
     minPointGapM: 30,
     weight: 10,
     saturationRate: 8,
   },
-  dual_carriageways: { ...NO_SKILL_PREFERENCE, roadType: 'dual_carriageway', weight: 2.5, saturationRate: 0.5 },
-  country_roads: { ...NO_SKILL_PREFERENCE, roadType: 'country', weight: 4 },
-  quiet_roads: { ...NO_SKILL_PREFERENCE, roadType: 'residential', weight: 5, residentialRadiusM: Infinity },
+  dual_carriageways: { ...BASE_PREFERENCE, roadType: 'dual_carriageway', weight: 2.5, saturationRate: 0.5 },
+  country_roads: { ...BASE_PREFERENCE, roadType: 'country', weight: 4 },
+  quiet_roads: {
+    ...BASE_PREFERENCE,
+    roadType: 'residential',
+    weight: 4,
+    pointPenalty: 110,
+    residentialRadiusM: Infinity,
+  },
 };
 
 export function getSkillPreference(skill: Skill | null): SkillPreference {
@@ -103,7 +115,6 @@ export function getRoadPenaltyRate(
   return rate;
 }
 
-export function getPointPenalty({ isSharp, isInEstate }: PredictedPoint, isFeature: boolean): number {
-  if (isFeature) return 0;
-  return (isSharp ? SHARP_TURN_PENALTY : POINT_PENALTY) + (isInEstate ? ESTATE_POINT_PENALTY : 0);
+export function getPointPenalty({ isSharp, isInEstate }: PredictedPoint, { pointPenalty }: SkillPreference): number {
+  return (isSharp ? SHARP_TURN_PENALTY : pointPenalty) + (isInEstate ? ESTATE_POINT_PENALTY : 0);
 }
