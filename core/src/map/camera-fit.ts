@@ -1,5 +1,5 @@
 import { projectToWorld, type Coordinate, type WorldPoint } from '../geo';
-import { MIN_CAMERA_ZOOM, type Camera } from './camera';
+import { getCameraShiftPt, MIN_CAMERA_ZOOM, type Camera } from './camera';
 import { getVertexAt, type Line } from './line';
 import { clampValue, getBoundingRect, getPlaneSizePt, getPointDistance, scalePoint, type Rect } from './plane';
 
@@ -10,6 +10,8 @@ const FIT_MARGIN_PT = 20;
 /** The car's position between the top (0) and the bottom (1) of the uncovered area. */
 const CAR_ANCHOR_FRACTION = { onRoute: 0.75, offRoute: 0.5 };
 const OFF_ROUTE_LOOKAHEAD_M = 300;
+/** A native map reports a camera that differs slightly from the one requested. */
+export const CAMERA_TOLERANCE = { zoom: 0.1, shiftPt: 8 };
 
 export interface Size {
   width: number;
@@ -66,6 +68,13 @@ export function getFollowCamera(car: CarPosition, worldLine: Line, size: Size, p
   // Each change of zoom redraws the line, so the zoom changes in half steps.
   const zoom = Math.floor(2 * getFitZoom(2 * worldRadius, Math.min(area.width, area.height))) / 2;
   return { target, anchor, zoom: clampValue(zoom, MIN_CAMERA_ZOOM, FOLLOW_ZOOM), bearingDeg: car.bearingDeg };
+}
+
+export function isSameView(first: Camera, second: Camera): boolean {
+  return (
+    Math.abs(first.zoom - second.zoom) < CAMERA_TOLERANCE.zoom &&
+    getCameraShiftPt(first, second) < CAMERA_TOLERANCE.shiftPt
+  );
 }
 
 /** Returns the part of the plane that a view shows. For a rotated camera, it covers the view at every bearing. */

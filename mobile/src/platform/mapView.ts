@@ -34,6 +34,8 @@ export interface MapViewProps {
   focus?: MapFocus;
   /** The view follows the car heading up, dims the part driven, and zooms out while the car is off the route. */
   car?: MapCar;
+  /** Reports whether a pan or zoom has moved the camera away from `focus`. */
+  onCameraMovedChange?: (isCameraMoved: boolean) => void;
   onMarkerPress?: (markerId: string) => void;
   onMapPress?: (coordinate: Coordinate) => void;
 }

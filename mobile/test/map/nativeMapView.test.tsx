@@ -106,6 +106,40 @@ describe('on react-native-maps', () => {
     expect(screen.getAllByLabelText(/on the map$/)).toHaveLength(1);
   });
 
+  it('opens without an animation', async () => {
+    await renderNativeMap();
+    fireEvent(getMap(), 'mapReady');
+    expect(mockAnimateToRegion.mock.calls).toEqual([[getMap().props.initialRegion, 0]]);
+  });
+
+  it('starts no animation to the region that it already shows', async () => {
+    await renderNativeMap();
+    fireEvent(getMap(), 'mapReady');
+    await pressButton(/^Point 1\./);
+    mockAnimateToRegion.mockClear();
+
+    await pressButton(/^Point 1\./);
+
+    expect(mockAnimateToRegion).not.toHaveBeenCalled();
+  });
+
+  it('does not offer the whole route while it shows the whole route', async () => {
+    await renderNativeMap();
+    fireEvent(getMap(), 'regionChangeComplete', getMap().props.initialRegion);
+    expect(screen.queryByRole('button', { name: 'Show whole route' })).toBeNull();
+  });
+
+  it('returns to the whole route after a pan', async () => {
+    await renderNativeMap();
+    const { initialRegion } = getMap().props;
+    fireEvent(getMap(), 'mapReady');
+    fireEvent(getMap(), 'regionChangeComplete', { ...initialRegion, longitude: initialRegion.longitude + 0.01 });
+
+    await pressButton('Show whole route');
+
+    expect(mockAnimateToRegion.mock.lastCall[0]).toEqual(initialRegion);
+  });
+
   it('keeps UrlTile mounted while the selection changes', async () => {
     await renderNativeMap();
     const urlTile = screen.getByTestId('url-tile');

@@ -73,6 +73,17 @@ describe('gestures', () => {
     expect(getMarkerPosition('Point 1 on the map').x).toBeCloseTo(before.x + 40);
   });
 
+  it('returns to the whole route after a pan', async () => {
+    await renderSvgMap();
+    const before = getMarkerPosition('Point 1 on the map');
+    await performGesture('map-pan', [{ translationX: 0 }, { translationX: 0 }, { translationX: 40, velocityX: 0 }]);
+
+    await pressButton('Show whole route');
+    await advanceTime(1000);
+
+    expect(getMarkerPosition('Point 1 on the map')).toEqual(before);
+  });
+
   it('omits the markers that would overlap after a pinch', async () => {
     await renderSvgMap();
 

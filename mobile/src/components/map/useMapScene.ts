@@ -1,29 +1,30 @@
 import { projectToWorld, unprojectFromWorld, type WorldPoint } from '@third-exit/core/geo';
 import {
-  createWorldLine,
   findTouchedMarker,
   fitCamera,
   getFollowCamera,
   getPlaneSizePt,
+  isSameView,
   layOutLine,
   layOutScene,
   scalePoint,
   type Camera,
   type Size,
 } from '@third-exit/core/map';
-import { useCallback, useMemo, useState } from 'react';
+import { useCallback, useEffect, useMemo, useState } from 'react';
 import type { MapViewProps } from '../../platform/mapView';
+import { getWorldLine } from '../../utils/routeGeometry';
 
 /** The drawn car is up to one fix behind `car.offsetM`. This lag keeps the end of the dimmed line underneath it. */
 const DRIVEN_LINE_LAG_M = 15;
 
 /** Derives the camera and the scene from a map view's props. Both map views use it. */
 export function useMapScene(props: MapViewProps, size: Size) {
-  const { tileStyle, route, markers, highlight, focus, car, onMarkerPress, onMapPress } = props;
+  const { tileStyle, route, markers, highlight, focus, car, onCameraMovedChange, onMarkerPress, onMapPress } = props;
   const { top, right, bottom, left } = props.padding ?? {};
   const geometry = route?.geometry;
 
-  const worldLine = useMemo(() => (geometry ? createWorldLine(geometry) : []), [geometry]);
+  const worldLine = useMemo(() => (geometry ? getWorldLine(geometry) : []), [geometry]);
   const focusPositions = useMemo(() => focus?.coordinates?.map(projectToWorld), [focus]);
   const fittedPositions = focusPositions ?? worldLine;
   const padding = useMemo(() => ({ top, right, bottom, left }), [top, right, bottom, left]);
@@ -44,6 +45,10 @@ export function useMapScene(props: MapViewProps, size: Size) {
     (movedCamera: Camera) => setOverride({ overridden: requestedCamera, camera: movedCamera }),
     [requestedCamera],
   );
+  const isCameraMoved = !isSameView(requestedCamera, camera);
+  useEffect(() => {
+    onCameraMovedChange?.(isCameraMoved);
+  }, [isCameraMoved, onCameraMovedChange]);
 
   const line = useMemo(() => layOutLine(worldLine, camera.zoom, tileStyle), [worldLine, camera.zoom, tileStyle]);
   const drivenOffsetM = car && car.offsetM - DRIVEN_LINE_LAG_M;

@@ -1,5 +1,5 @@
 import { MAX_TILE_ZOOM, projectToWorld, TILE_SIZE_PX } from '@third-exit/core/geo';
-import type { Size } from '@third-exit/core/map';
+import { CAMERA_TOLERANCE, isSameView, type Camera, type Size } from '@third-exit/core/map';
 import Constants from 'expo-constants';
 import { useEffect, useRef, useState } from 'react';
 import { Platform, StyleSheet } from 'react-native';
@@ -15,9 +15,6 @@ import { useAdapters } from '../adapters';
 import type { MapViewProps } from '../mapView';
 import { convertCameraToRegion, convertRegionToCamera } from './mapRegion';
 import { NativeMapOverlays } from './NativeMapOverlays';
-
-/** A reported zoom differs slightly after every pan. Ignoring that avoids replacing every overlay. */
-const ZOOM_TOLERANCE = 0.1;
 
 /** The phone's map: react-native-maps over our tiles, or the SVG map where that library cannot do the job. */
 export function NativeMapView(props: MapViewProps) {
@@ -44,18 +41,23 @@ function TiledMap({ size, mapVersion, ...props }: MapViewProps & { size: Size; m
   const [initialRegion] = useState(() => convertCameraToRegion(requestedCamera, size));
   // Android drops camera commands until the map is ready. iOS accepts them at once.
   const [isReady, setIsReady] = useState(Platform.OS === 'ios');
+  const latestCameraRef = useRef<Camera>(null);
 
   useEffect(() => {
-    if (!isReady) return;
-    mapRef.current?.animateToRegion(
-      convertCameraToRegion(requestedCamera, size),
-      isMotionReduced ? 0 : DURATION_MS.long,
-    );
+    const latestCamera = latestCameraRef.current;
+    // iOS suppresses region events until an animation ends, so one that moves nothing would hide the next gesture.
+    if (!isReady || (latestCamera && isSameView(latestCamera, requestedCamera))) return;
+    latestCameraRef.current = requestedCamera;
+    // The first move is immediate, because iOS shows its default region until it applies `initialRegion`.
+    const durationMs = latestCamera && !isMotionReduced ? DURATION_MS.long : 0;
+    mapRef.current?.animateToRegion(convertCameraToRegion(requestedCamera, size), durationMs);
   }, [isReady, requestedCamera, size, isMotionReduced]);
 
   function handleRegionChange(region: Region): void {
     const reportedCamera = convertRegionToCamera(region, size);
-    const isSameZoom = Math.abs(reportedCamera.zoom - camera.zoom) < ZOOM_TOLERANCE;
+    latestCameraRef.current = reportedCamera;
+    // A reported zoom differs slightly after every pan. Ignoring that avoids replacing every overlay.
+    const isSameZoom = Math.abs(reportedCamera.zoom - camera.zoom) < CAMERA_TOLERANCE.zoom;
     overrideCamera(isSameZoom ? { ...reportedCamera, zoom: camera.zoom } : reportedCamera);
   }
 

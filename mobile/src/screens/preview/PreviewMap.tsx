@@ -1,7 +1,8 @@
 import type { Route } from '@third-exit/core/api';
 import { START_SEQ } from '@third-exit/core/map';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { FitRouteButton } from '../../components/map/FitRouteButton';
 import { MapCredit } from '../../components/map/MapCredit';
 import { MapHeader, useMapHeaderHeight } from '../../components/map/MapHeader';
 import { AppText, BottomBar, Button, IconButton } from '../../components/ui';
@@ -48,6 +49,7 @@ export function PreviewMap({
   const collapsedHeight = useCollapsedMapHeight();
   const { selectedStep, mapProps, selectStep } = selection;
   const hasFloatingControls = selectedStep && !isExpanded;
+  const [isCameraMoved, setIsCameraMoved] = useState(false);
 
   return (
     <View style={[styles.container, { height: isExpanded ? '100%' : collapsedHeight }]}>
@@ -57,11 +59,12 @@ export function PreviewMap({
           accessibilityLabel={`Map of ${route.title}`}
           route={route}
           padding={{ top: headerHeight, bottom: hasFloatingControls ? MIN_TOUCH_SIZE + SPACING.gutter : SPACING.inset }}
+          onCameraMovedChange={setIsCameraMoved}
           onMarkerPress={(markerId) => onSelectStep(Number(markerId))}
           {...mapProps}
         />
         <MapHeader onBack={onBack}>
-          <IconButton icon="map-outline" label="Show whole route" variant="floating" onPress={() => selectStep(null)} />
+          {(selectedStep || isCameraMoved) && <FitRouteButton onPress={() => selectStep(null)} />}
           <IconButton
             icon={isExpanded ? 'contract-outline' : 'expand-outline'}
             label={isExpanded ? 'Leave full screen' : 'Full screen map'}

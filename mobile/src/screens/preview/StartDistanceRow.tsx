@@ -1,15 +1,17 @@
 import type { Route } from '@third-exit/core/api';
-import { decodePolyline, getDistanceM, type Coordinate } from '@third-exit/core/geo';
+import { getDistanceM, unprojectFromWorld, type Coordinate } from '@third-exit/core/geo';
 import { useMemo, useState } from 'react';
 import { Linking, Platform } from 'react-native';
 import { useCurrentPosition } from '../../hooks/useCurrentPosition';
 import { formatDistance } from '../../utils/format';
+import { getWorldLine } from '../../utils/routeGeometry';
 import { FactRow } from './FactRow';
 
 const AT_START_DISTANCE_M = 50;
 
 /** Returns a link to a pin. A link to directions could start the maps app on a motorway, which learners may not use. */
-function getMapsUrl({ lat, lon }: Coordinate): string {
+function getMapsUrl(start: Coordinate): string {
+  const [lat, lon] = [start.lat, start.lon].map((degrees) => Number(degrees.toFixed(6)));
   return Platform.OS === 'android'
     ? `geo:${lat},${lon}?q=${lat},${lon}(Start)`
     : `https://maps.apple.com/?ll=${lat},${lon}&q=Start`;
@@ -23,7 +25,7 @@ function describeStart(start: Coordinate, position: Coordinate | null): string {
 
 export function StartDistanceRow({ route }: { route: Route }) {
   const position = useCurrentPosition();
-  const start = useMemo(() => decodePolyline(route.geometry)[0]!, [route.geometry]);
+  const start = useMemo(() => unprojectFromWorld(getWorldLine(route.geometry)[0]!), [route.geometry]);
   const [hasLinkFailed, setHasLinkFailed] = useState(false);
   const openMapsApp = () => Linking.openURL(getMapsUrl(start)).catch(() => setHasLinkFailed(true));
   return (

@@ -1,9 +1,10 @@
 import type { Route, RoutePoint } from '@third-exit/core/api';
 import { unprojectFromWorld } from '@third-exit/core/geo';
-import { createRouteMarkers, createWorldLine, getStepRange, sliceLine, START_SEQ } from '@third-exit/core/map';
+import { createRouteMarkers, getStepRange, sliceLine, START_SEQ } from '@third-exit/core/map';
 import { useCallback, useMemo, useState } from 'react';
 import { useAdapters } from '../../platform/adapters';
 import type { MapFocus } from '../../platform/mapView';
+import { getWorldLine } from '../../utils/routeGeometry';
 
 const JUNCTION_ZOOM = 17.25;
 
@@ -20,7 +21,7 @@ export function useStepSelection({ geometry, points }: Route) {
   const { haptics } = useAdapters();
   // An object, so that selecting the same step again returns the camera to it after a pan.
   const [selection, setSelection] = useState<{ seq: number | null }>({ seq: null });
-  const worldLine = useMemo(() => createWorldLine(geometry), [geometry]);
+  const worldLine = useMemo(() => getWorldLine(geometry), [geometry]);
   const steps = useMemo<Step[]>(
     () => [{ seq: START_SEQ, point: null }, ...points.map((point) => ({ seq: point.seq, point }))],
     [points],

@@ -2,6 +2,7 @@ import { decodePolyline, type Coordinate } from '@third-exit/core/geo';
 import type { MapMarker } from '@third-exit/core/map';
 import { useMemo, useState, type Dispatch, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { FitRouteButton } from '../../components/map/FitRouteButton';
 import { MapCredit } from '../../components/map/MapCredit';
 import { MapHeader, useMapHeaderHeight } from '../../components/map/MapHeader';
 import { Banner, ErrorBanner, IconButton } from '../../components/ui';
@@ -83,12 +84,7 @@ export function EditorMap({ state, dispatch, geometry, townCentre, error, header
           isDisabled={undoStack.length === 0}
           onPress={() => dispatch({ type: 'undo' })}
         />
-        <IconButton
-          icon="map-outline"
-          label="Show whole route"
-          variant="floating"
-          onPress={() => setFocus(createFocus())}
-        />
+        <FitRouteButton onPress={() => setFocus(createFocus())} />
         {headerAction}
       </MapHeader>
       <View style={styles.hint}>{error ? <ErrorBanner error={error} /> : <Banner message={getHint(state)} />}</View>

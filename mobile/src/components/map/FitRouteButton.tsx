@@ -1,0 +1,26 @@
+import { createStyles, MIN_TOUCH_SIZE, RADIUS, SHADOWS, SPACING } from '../../theme';
+import { AppText, PressableScale } from '../ui';
+
+/** A `MapHeader` control that fits the camera to the route again. It is text, since no common icon means this. */
+export function FitRouteButton({ onPress }: { onPress: () => void }) {
+  const styles = useStyles();
+  return (
+    <PressableScale aria-label="Show whole route" onPress={() => onPress()} style={styles.button}>
+      <AppText variant="captionStrong" numberOfLines={1} adjustsFontSizeToFit maxFontSizeMultiplier={1.4}>
+        Whole route
+      </AppText>
+    </PressableScale>
+  );
+}
+
+const useStyles = createStyles(({ colors }) => ({
+  button: {
+    height: MIN_TOUCH_SIZE,
+    flexShrink: 1,
+    justifyContent: 'center',
+    paddingHorizontal: SPACING.inset,
+    borderRadius: RADIUS.round,
+    backgroundColor: colors.surface,
+    boxShadow: SHADOWS.floating,
+  },
+}));
