@@ -1,5 +1,5 @@
 import type { ExpoConfig } from 'expo/config';
-import { withInfoPlist } from 'expo/config-plugins';
+import { CodeGenerator, withAppDelegate, withInfoPlist } from 'expo/config-plugins';
 import { FIREBASE_FILES, hasFirebaseFiles } from './firebaseFiles';
 
 const APPLICATION_ID = 'ie.thirdexit.app';
@@ -49,6 +49,29 @@ function withIosBackgroundModes(config: ExpoConfig): ExpoConfig {
   });
 }
 
+const BACKUP_EXCLUSION_SWIFT = `\
+    var offlineDirectory = FileManager.default.urls(for: .documentDirectory, in: .userDomainMask)[0]
+      .appendingPathComponent("offline", isDirectory: true)
+    var resourceValues = URLResourceValues()
+    resourceValues.isExcludedFromBackup = true
+    try? FileManager.default.createDirectory(at: offlineDirectory, withIntermediateDirectories: true)
+    try? offlineDirectory.setResourceValues(resourceValues)`;
+
+/** Excludes the offline tiles from iCloud backups at each launch. expo-file-system has no call for this. */
+function withIosBackupExclusion(config: ExpoConfig): ExpoConfig {
+  return withAppDelegate(config, (delegateConfig) => {
+    delegateConfig.modResults.contents = CodeGenerator.mergeContents({
+      src: delegateConfig.modResults.contents,
+      newSrc: BACKUP_EXCLUSION_SWIFT,
+      tag: 'backup-exclusion',
+      anchor: /let delegate = ReactNativeDelegate\(\)/,
+      offset: 0,
+      comment: '//',
+    }).contents;
+    return delegateConfig;
+  });
+}
+
 function assertHttpsApiUrl(apiUrl = ''): void {
   if (!URL.canParse(apiUrl) || !apiUrl.startsWith('https://')) {
     throw new Error(`A release build needs EXPO_PUBLIC_API_URL to be an https:// address, received "${apiUrl}".`);
@@ -61,7 +84,7 @@ export default function createAppConfig(): ExpoConfig {
   const googleMapsApiKey = process.env.GOOGLE_MAPS_API_KEY;
   const hasFirebase = hasFirebaseFiles();
 
-  return withIosBackgroundModes({
+  const config: ExpoConfig = {
     name: 'Third Exit',
     slug: 'third-exit',
     version: '1.0.0',
@@ -100,5 +123,6 @@ export default function createAppConfig(): ExpoConfig {
       ...(hasFirebase ? FIREBASE_PLUGINS : []),
     ],
     extra: { hasFirebase, hasGoogleMapsKey: Boolean(googleMapsApiKey) },
-  });
+  };
+  return withIosBackupExclusion(withIosBackgroundModes(config));
 }

@@ -2,7 +2,7 @@ import { registerRootComponent } from 'expo';
 import { createElement } from 'react';
 import { App } from './src/App';
 import type { PlatformAdapters } from './src/platform/adapters';
-import { fileTileStore } from './src/platform/native/fileTileStore';
+import { createFileTileStore } from './src/platform/native/fileTileStore';
 import { createNativeCrashReporter } from './src/platform/native/nativeCrashReporter';
 import { nativeCredentials } from './src/platform/native/nativeCredentials';
 import { nativeHaptics } from './src/platform/native/nativeHaptics';
@@ -26,7 +26,7 @@ const adapters: PlatformAdapters = {
   speech: createNativeSpeech(),
   location: createNativeLocation(),
   keepAwake: createNativeKeepAwake(),
-  tileStore: fileTileStore,
+  tileStore: createFileTileStore(),
   MapView: NativeMapView,
 };
 

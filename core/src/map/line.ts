@@ -72,3 +72,17 @@ export function sliceLine(line: Line, { startOffsetM, endOffsetM }: OffsetRange)
   const end = getVertexAt(line, endOffsetM);
   return [start, ...line.filter(({ offsetM }) => offsetM > start.offsetM && offsetM < end.offsetM), end];
 }
+
+/** Returns the position at every `intervalM` from the start of the line, and its end. */
+export function sampleLine(line: Line, intervalM: number): Point[] {
+  const samples: Point[] = [];
+  let offsetM = line[0]!.offsetM;
+  for (let index = 1; index < line.length; index += 1) {
+    const from = line[index - 1]!;
+    const to = line[index]!;
+    for (; offsetM < to.offsetM; offsetM += intervalM) {
+      samples.push(interpolatePoint(from, to, (offsetM - from.offsetM) / (to.offsetM - from.offsetM)));
+    }
+  }
+  return [...samples, line[line.length - 1]!];
+}

@@ -1,7 +1,8 @@
 import type { TileStyle } from '../api';
-import { createPath, decodePolyline, getBoundsAround, getCoordinateAt, projectToWorld, type Path } from '../geo';
+import { getBoundsAround, unprojectFromWorld } from '../geo';
 import { fitCamera } from './camera-fit';
-import { expandRect, getBoundingRect, listGridCells } from './plane';
+import { sampleLine, type Line } from './line';
+import { listGridCells } from './plane';
 import { getTileKey, listVisibleTiles, MAX_TILE_ZOOM_BY_STYLE, type StyledTile } from './tiles';
 
 export const THUMBNAIL_HEIGHT_PT = 168;
@@ -27,22 +28,25 @@ const CORRIDORS: Corridor[] = [
 ];
 
 /** Returns the tiles that Preview, Simulation and Drive need for a route without a network, in download order. */
-export function listOfflineTiles(geometry: string): StyledTile[] {
-  const path = createPath(decodePolyline(geometry));
-  const positions = path.coordinates.map(projectToWorld);
+export function listOfflineTiles(worldLine: Line): StyledTile[] {
   const tiles = [
-    ...[THUMBNAIL_SIZE, PREVIEW_SIZE].flatMap((size) => listVisibleTiles('preview', fitCamera(positions, size), size)),
-    ...CORRIDORS.flatMap((corridor) => listCorridorTiles(path, corridor)),
+    ...[THUMBNAIL_SIZE, PREVIEW_SIZE].flatMap((size) => listVisibleTiles('preview', fitCamera(worldLine, size), size)),
+    ...CORRIDORS.flatMap((corridor) => listCorridorTiles(worldLine, corridor)),
   ];
   return [...new Map(tiles.map((tile) => [getTileKey(tile), tile])).values()];
 }
 
-/** Returns the tiles that touch a square around each sample of the path. The result contains duplicates. */
-function listCorridorTiles(path: Path, { style, z, radiusM }: Corridor): StyledTile[] {
-  const { west, east } = getBoundsAround(path.coordinates[0]!, radiusM);
-  const worldRadius = (east - west) / 2 / 360;
-  const sampleCount = Math.ceil(path.lengthM / radiusM) + 1;
-  return Array.from({ length: sampleCount }, (_, index) => projectToWorld(getCoordinateAt(path, index * radiusM)))
-    .flatMap((sample) => listGridCells(expandRect(getBoundingRect([sample]), worldRadius), 2 ** -z))
-    .map(({ x, y }) => ({ style, z, x, y }));
+/** Returns the tiles that touch a square around each sample of the line. */
+function listCorridorTiles(worldLine: Line, { style, z, radiusM }: Corridor): StyledTile[] {
+  const { west, east } = getBoundsAround(unprojectFromWorld(worldLine[0]!), radiusM);
+  const radius = (east - west) / 2 / 360;
+  const columnCount = 2 ** z;
+  const tilesByIndex = new Map<number, StyledTile>();
+  for (const { x, y } of sampleLine(worldLine, radiusM)) {
+    const square = { left: x - radius, top: y - radius, right: x + radius, bottom: y + radius };
+    for (const cell of listGridCells(square, 1 / columnCount)) {
+      tilesByIndex.set(cell.y * columnCount + cell.x, { style, z, x: cell.x, y: cell.y });
+    }
+  }
+  return [...tilesByIndex.values()];
 }

@@ -36,14 +36,16 @@ describe('listOfflineTiles', () => {
     fc.assert(
       fc.property(arbitraryGeometry, (geometry) => {
         const expectedKeys = decodePolyline(geometry).map((vertex) => getTileKey({ style, ...getTileAt(vertex, 16) }));
-        expect(listOfflineTiles(geometry).map(getTileKey)).toEqual(expect.arrayContaining(expectedKeys));
+        expect(listOfflineTiles(createWorldLine(geometry)).map(getTileKey)).toEqual(
+          expect.arrayContaining(expectedKeys),
+        );
       }),
       PROPERTY_OPTIONS,
     );
   });
 
   it('lists each tile once', () => {
-    const keys = listOfflineTiles(SQUARE_GEOMETRY).map(getTileKey);
+    const keys = listOfflineTiles(createWorldLine(SQUARE_GEOMETRY)).map(getTileKey);
     expect(new Set(keys).size).toBe(keys.length);
   });
 });

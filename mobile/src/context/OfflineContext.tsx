@@ -1,5 +1,5 @@
 import { useEffect, useState, type PropsWithChildren } from 'react';
-import { useIsOnline } from '../hooks/useIsOnline';
+import { useMapVersion } from '../hooks/queries/useMapVersion';
 import { useAdapters, type PlatformAdapters } from '../platform/adapters';
 import { createRouteCache, type RouteCache } from '../services/offline/routeCache';
 import { createTileDownloader, type TileDownloader } from '../services/offline/tileDownloader';
@@ -17,7 +17,7 @@ export { useOfflineServices };
 
 function createOfflineServices(adapters: PlatformAdapters): OfflineServices {
   const routeCache = createRouteCache(adapters);
-  const tileDownloader = createTileDownloader({ ...adapters, onSettled: routeCache.updateTileBytes });
+  const tileDownloader = createTileDownloader({ ...adapters, onSettled: routeCache.recordDownload });
   return {
     routeCache,
     tileDownloader,
@@ -31,7 +31,7 @@ function createOfflineServices(adapters: PlatformAdapters): OfflineServices {
 /** Provides the route cache and the tile downloader for one sign-in, so a download outlasts the screen that starts it. */
 export function OfflineProvider({ children }: PropsWithChildren) {
   const adapters = useAdapters();
-  const isOnline = useIsOnline();
+  const mapVersion = useMapVersion();
   const [services] = useState(() => createOfflineServices(adapters));
   const { routeCache, tileDownloader } = services;
 
@@ -43,9 +43,17 @@ export function OfflineProvider({ children }: PropsWithChildren) {
     };
   }, [routeCache, tileDownloader]);
 
+  // The version becomes known at launch, and again whenever the server is reachable after an outage.
   useEffect(() => {
-    if (isOnline) tileDownloader.resumeFailedDownloads();
-  }, [isOnline, tileDownloader]);
+    if (!mapVersion) return;
+    let isCurrent = true;
+    void routeCache.listPendingRoutes().then((routes) => {
+      if (isCurrent) routes?.forEach((route) => tileDownloader.startDownload(route, mapVersion));
+    });
+    return () => {
+      isCurrent = false;
+    };
+  }, [mapVersion, routeCache, tileDownloader]);
 
   return <OfflineContext value={services}>{children}</OfflineContext>;
 }

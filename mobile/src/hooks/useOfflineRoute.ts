@@ -1,5 +1,5 @@
 import type { Route } from '@third-exit/core/api';
-import { useEffect, useMemo, useState, useSyncExternalStore } from 'react';
+import { useEffect, useState, useSyncExternalStore } from 'react';
 import { useOfflineServices } from '../context/OfflineContext';
 import { useAdapters } from '../platform/adapters';
 import { hasCompletePack } from '../services/offline/tilePacks';
@@ -21,11 +21,6 @@ export function useOfflineRoute(route: Route): { status: OfflineStatus; retryDow
   const [attemptCount, setAttemptCount] = useState(0);
   const [hasWriteFailed, setHasWriteFailed] = useState(false);
   const download = useSyncExternalStore(tileDownloader.subscribe, () => tileDownloader.getStatus(route.id));
-  // With a map version, the downloader makes this check itself.
-  const hasStoredTiles = useMemo(
-    () => mapVersion === null && hasCompletePack(tileStore, route),
-    [mapVersion, tileStore, route],
-  );
 
   useEffect(() => {
     void routeCache.writeRoute(route).then((isStored) => {
@@ -36,10 +31,12 @@ export function useOfflineRoute(route: Route): { status: OfflineStatus; retryDow
 
   function getStatus(): OfflineStatus {
     if (hasWriteFailed) return { state: 'not_stored' };
-    if (hasStoredTiles || download?.state === 'complete') return { state: 'available' };
+    const isDownloading = download?.state === 'downloading';
+    // The store decides, because the tiles of a completed download may have been evicted since.
+    if (!isDownloading && hasCompletePack(tileStore, route)) return { state: 'available' };
     if (mapVersion === null) return { state: 'paused' };
     if (download?.state === 'failed') return { state: 'failed' };
-    return { state: 'downloading', fraction: download?.fraction ?? 0 };
+    return { state: 'downloading', fraction: isDownloading ? download.fraction : 0 };
   }
 
   return { status: getStatus(), retryDownload: () => setAttemptCount(attemptCount + 1) };

@@ -1,8 +1,9 @@
-import { File } from 'expo-file-system';
-import { fileTileStore } from '../../src/platform/native/fileTileStore';
+import { Directory, File, Paths } from 'expo-file-system';
+import { createFileTileStore } from '../../src/platform/native/fileTileStore';
 import { PNG_BYTES } from '../support/tileReplies';
 
 const TILE_KEY = 'preview-1-0-0';
+const fileTileStore = createFileTileStore();
 
 beforeEach(() => fileTileStore.clear());
 
@@ -28,7 +29,7 @@ it('does not list a tile whose write was interrupted', async () => {
 
   await expect(fileTileStore.writeTile('pack', TILE_KEY, PNG_BYTES)).rejects.toThrow('No space');
 
-  expect(fileTileStore.listTileKeys('pack')).toEqual([]);
+  expect([fileTileStore.listTileKeys('pack'), createFileTileStore().listTileKeys('pack')]).toEqual([[], []]);
 });
 
 it('deletes only the given pack', async () => {
@@ -38,4 +39,30 @@ it('deletes only the given pack', async () => {
   await fileTileStore.deletePack('first');
 
   expect(fileTileStore.listPackIds()).toEqual(['second']);
+});
+
+it('lists no tile of a deleted pack', async () => {
+  await fileTileStore.writeTile('pack', TILE_KEY, PNG_BYTES);
+
+  await fileTileStore.deletePack('pack');
+
+  expect(fileTileStore.listTileKeys('pack')).toEqual([]);
+});
+
+it('lists the stored tiles after a restart', async () => {
+  await fileTileStore.writeTile('pack', TILE_KEY, PNG_BYTES);
+  expect(createFileTileStore().listTileKeys('pack')).toEqual([TILE_KEY]);
+});
+
+it('stores tiles in the document directory, which the system does not purge', () => {
+  expect(fileTileStore.getTileUri('pack', TILE_KEY)).toContain(Paths.document.uri);
+});
+
+it('does not scan the stored files again for a lookup', async () => {
+  await fileTileStore.writeTile('pack', TILE_KEY, PNG_BYTES);
+  const readInfo = jest.spyOn(Directory.prototype, 'info');
+
+  fileTileStore.listPackIds().forEach(fileTileStore.listTileKeys);
+
+  expect(readInfo).not.toHaveBeenCalled();
 });

@@ -1,6 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, screen, waitFor } from '@testing-library/react-native';
-import { listOfflineTiles } from '@third-exit/core/map';
+import { createWorldLine, listOfflineTiles } from '@third-exit/core/map';
 import { createRoute } from '../support/fixtures';
 import { openPreview } from '../support/openPreview';
 import { createSignedInPhone, pressButton, renderApp, restartApp } from '../support/renderApp';
@@ -8,7 +8,7 @@ import { createErrorReply, PENDING_REPLY } from '../support/stubApi';
 import { PNG_BYTES, setTileReplies, TILE_ENDPOINT } from '../support/tileReplies';
 
 const route = createRoute();
-const tileCount = listOfflineTiles(route.geometry).length;
+const tileCount = listOfflineTiles(createWorldLine(route.geometry)).length;
 
 async function viewRoute(tileReply?) {
   const phone = await createSignedInPhone({ routes: [route, createRoute({ title: 'Harbour loop' })] });
@@ -100,6 +100,29 @@ describe('a stored route', () => {
     expect(screen.getByLabelText('4.0 km')).toBeOnTheScreen();
   });
 
+  it('is reported as available offline while the server is slow', async () => {
+    const phone = await viewRoute();
+    await screen.findByText('Available offline');
+    phone.api.setReply('GET /tiles/metadata', PENDING_REPLY);
+    await restartApp(phone);
+
+    await openPreview(route);
+
+    expect(screen.getByText('Available offline')).toBeOnTheScreen();
+  });
+
+  it('is not reported as available offline once its tiles are evicted', async () => {
+    const phone = await viewRoute();
+    await screen.findByText('Available offline');
+    await pressButton('Back');
+    await phone.tileStore.clear();
+    await act(async () => phone.network.setOnline(false));
+
+    await openPreview(route);
+
+    expect(screen.getByText(/The map will finish saving when you reconnect/)).toBeOnTheScreen();
+  });
+
   it('is removed with its tiles once the server no longer has it', async () => {
     const phone = await viewRoute();
     await screen.findByText('Available offline');
@@ -154,6 +177,27 @@ describe('the tile download', () => {
     await act(async () => phone.network.setOnline(true));
 
     await waitFor(() => expect(countStoredTiles(phone)).toBe(tileCount));
+  });
+
+  it('resumes after a restart without the route being opened', async () => {
+    const phone = await viewRoute(createInterruptedReply(20, PENDING_REPLY));
+    await waitFor(() => expect(countStoredTiles(phone)).toBe(20));
+    setTileReplies(phone);
+
+    await restartApp(phone);
+
+    await waitFor(() => expect(countStoredTiles(phone)).toBe(tileCount));
+  });
+
+  it('keeps a complete pack after a new map import until the route is opened', async () => {
+    const phone = await viewRoute();
+    await screen.findByText('Available offline');
+    setTileReplies(phone, 'v2');
+
+    await restartApp(phone);
+    await advanceTime(1000);
+
+    expect(phone.tileStore.listPackIds()).toEqual([`${route.id}_v1`]);
   });
 
   it('replaces the tiles after a new map import', async () => {

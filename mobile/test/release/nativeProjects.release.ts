@@ -66,6 +66,10 @@ describe('a build with no optional services', () => {
     expect(project.infoPlist.UIBackgroundModes).toEqual(['audio', 'location']);
   });
 
+  it('excludes the offline tiles from iOS backups', () => {
+    expect(project.readText('ios/ThirdExit/AppDelegate.swift')).toContain('isExcludedFromBackup = true');
+  });
+
   it('sets the application id on both platforms', () => {
     expect(project.readText('android/app/build.gradle')).toContain("applicationId 'ie.thirdexit.app'");
     expect(project.readText('ios/ThirdExit.xcodeproj/project.pbxproj')).toMatch(

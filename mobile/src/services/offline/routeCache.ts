@@ -8,9 +8,9 @@ import {
   type RouteSummary,
   type SavedRoute,
 } from '@third-exit/core/api';
-import { decodePolyline } from '@third-exit/core/geo';
 import { z } from 'zod';
 import type { PlatformAdapters } from '../../platform/adapters';
+import { getWorldLine } from '../../utils/routeGeometry';
 import { createStoredValue, getStoredKeys, type StoredValue } from '../storage/storedValue';
 import { selectRetainedRouteIds } from './eviction';
 import { getPackRouteId, listRoutePackIds } from './tilePacks';
@@ -23,8 +23,22 @@ function createUserValue<Value>(key: string, schema: z.ZodType<Value>): StoredVa
   return createStoredValue({ scope: 'user', key, version: 1, schema });
 }
 
-const drawableRouteSchema = routeSchema.refine(({ geometry }) => decodePolyline(geometry).length >= 2);
-const indexEntrySchema = z.object({ routeId: idSchema, jsonLength: z.int(), tileBytes: z.int() });
+function isDrawable({ geometry }: Route): boolean {
+  try {
+    getWorldLine(geometry);
+    return true;
+  } catch {
+    return false;
+  }
+}
+
+const drawableRouteSchema = routeSchema.refine(isDrawable);
+const indexEntrySchema = z.object({
+  routeId: idSchema,
+  jsonLength: z.int(),
+  tileBytes: z.int(),
+  isDownloadPending: z.boolean(),
+});
 type IndexEntry = z.infer<typeof indexEntrySchema>;
 
 /** Ordered from the most recently viewed route. */
@@ -71,12 +85,25 @@ export function createRouteCache({ tileStore, crashReporter }: Pick<PlatformAdap
     return entries.filter(({ routeId }) => routeIds.includes(routeId));
   }
 
+  /** Returns the routes whose download has not completed, from the least recently viewed. */
+  async function listPendingRoutes(): Promise<Route[]> {
+    await lastWrite;
+    const entries = (await readIndex()).filter(({ isDownloadPending }) => isDownloadPending).reverse();
+    const routes = await Promise.all(entries.map(({ routeId }) => getStoredRoute(routeId).read()));
+    return routes.filter((route) => route !== null);
+  }
+
   function getTileBytes(routeId: string): number {
     return listRoutePackIds(tileStore, routeId).reduce((sum, packId) => sum + tileStore.getPackSizeBytes(packId), 0);
   }
 
   function createIndexEntry(route: Route): IndexEntry {
-    return { routeId: route.id, jsonLength: JSON.stringify(route).length, tileBytes: getTileBytes(route.id) };
+    return {
+      routeId: route.id,
+      jsonLength: JSON.stringify(route).length,
+      tileBytes: getTileBytes(route.id),
+      isDownloadPending: true,
+    };
   }
 
   /** Writes the entries that fit the limits as the index, and deletes every other route and tile pack. */
@@ -116,12 +143,13 @@ export function createRouteCache({ tileStore, crashReporter }: Pick<PlatformAdap
     removeRoute: (removedId: string) =>
       enqueueWrite(async () => retainEntries((await readIndex()).filter(({ routeId }) => routeId !== removedId))),
     /** Measures a route's tiles after a download, and evicts other routes when they no longer fit. */
-    updateTileBytes: (routeId: string) =>
+    recordDownload: (routeId: string, isComplete: boolean) =>
       enqueueWrite(async () => {
         const entries = await readIndex();
-        const tileBytes = getTileBytes(routeId);
-        await retainEntries(entries.map((entry) => (entry.routeId === routeId ? { ...entry, tileBytes } : entry)));
+        const changes = { tileBytes: getTileBytes(routeId), isDownloadPending: !isComplete };
+        await retainEntries(entries.map((entry) => (entry.routeId === routeId ? { ...entry, ...changes } : entry)));
       }),
+    listPendingRoutes: () => listPendingRoutes().catch(reportFailure),
 
     readSavedRoutes: () => storedSavedRoutes.read().catch(reportFailure),
     writeSavedRoutes: (routes: SavedRoute[]) =>

@@ -1,13 +1,14 @@
 import type { Route } from '@third-exit/core/api';
-import { getTileKey, listOfflineTiles, type StyledTile } from '@third-exit/core/map';
+import { getTileKey, type StyledTile } from '@third-exit/core/map';
 import type { PlatformAdapters } from '../../platform/adapters';
+import { getOfflineTiles } from '../../utils/routeGeometry';
 import { fetchTile } from './fetchTile';
 import { getPackId, getTileUrl, listRoutePackIds } from './tilePacks';
 
 /** iOS opens 4 connections to a host and Android 5, so this leaves one for API requests. */
 const WORKER_COUNT = 3;
 
-export interface DownloadStatus {
+interface DownloadStatus {
   state: 'downloading' | 'complete' | 'failed';
   /** The share of the route's tiles that is stored, from 0 to 1. */
   fraction: number;
@@ -26,7 +27,7 @@ interface Download {
 
 interface TileDownloaderOptions extends Pick<PlatformAdapters, 'apiUrl' | 'fetch' | 'tileStore'> {
   /** Called when a download has completed or failed, so that the size of its pack is final. */
-  onSettled(routeId: string): void;
+  onSettled(routeId: string, isComplete: boolean): void;
 }
 
 export type TileDownloader = ReturnType<typeof createTileDownloader>;
@@ -56,14 +57,13 @@ export function createTileDownloader({ apiUrl, fetch, tileStore, onSettled }: Ti
 
     const outdatedPackIds = listRoutePackIds(tileStore, download.route.id).filter((otherId) => otherId !== packId);
     await Promise.all(outdatedPackIds.map(tileStore.deletePack));
-    setState(download, 'complete');
-    onSettled(download.route.id);
+    settleDownload(download, 'complete');
   }
 
-  function failDownload(download: Download): void {
+  function settleDownload(download: Download, state: 'complete' | 'failed'): void {
     if (!isActive(download)) return;
-    setState(download, 'failed');
-    onSettled(download.route.id);
+    setState(download, state);
+    onSettled(download.route.id, state === 'complete');
   }
 
   function startWorkers(): void {
@@ -72,7 +72,7 @@ export function createTileDownloader({ apiUrl, fetch, tileStore, onSettled }: Ti
       if (!download) return;
       activeWorkerCount += 1;
       downloadTile(download, download.queuedTiles.shift()!)
-        .catch(() => failDownload(download))
+        .catch(() => settleDownload(download, 'failed'))
         .finally(() => {
           activeWorkerCount -= 1;
           startWorkers();
@@ -85,7 +85,7 @@ export function createTileDownloader({ apiUrl, fetch, tileStore, onSettled }: Ti
   }
 
   function startDownload(route: DownloadRoute, mapVersion: string): void {
-    const tiles = listOfflineTiles(route.geometry);
+    const tiles = getOfflineTiles(route.geometry);
     const storedKeys = new Set(tileStore.listTileKeys(getPackId(route.id, mapVersion)));
     const queuedTiles = tiles.filter((tile) => !storedKeys.has(getTileKey(tile)));
     const download: Download = {
@@ -98,7 +98,8 @@ export function createTileDownloader({ apiUrl, fetch, tileStore, onSettled }: Ti
     };
     cancelDownload(route.id);
     downloads.unshift(download);
-    setState(download, queuedTiles.length === 0 ? 'complete' : 'downloading');
+    if (queuedTiles.length === 0) return settleDownload(download, 'complete');
+    setState(download, 'downloading');
     startWorkers();
   }
 
@@ -107,10 +108,6 @@ export function createTileDownloader({ apiUrl, fetch, tileStore, onSettled }: Ti
     cancelDownload,
     cancelAllDownloads(): void {
       downloads = [];
-    },
-    resumeFailedDownloads(): void {
-      const failedDownloads = downloads.filter(({ status }) => status.state === 'failed');
-      failedDownloads.reverse().forEach(({ route, mapVersion }) => startDownload(route, mapVersion));
     },
     getStatus(routeId: string): DownloadStatus | null {
       return downloads.find(({ route }) => route.id === routeId)?.status ?? null;

@@ -1,6 +1,7 @@
 import type { Route, TileStyle } from '@third-exit/core/api';
-import { getTileKey, listOfflineTiles } from '@third-exit/core/map';
+import { getTileKey } from '@third-exit/core/map';
 import type { TileStore } from '../../platform/tileStore';
+import { getOfflineTiles } from '../../utils/routeGeometry';
 
 const PACK_ID_SEPARATOR = '_';
 
@@ -33,9 +34,8 @@ export function listRoutePackIds(tileStore: TileStore, routeId: string): string[
 
 /** Returns true when one pack, of any map version, holds every tile along the route. */
 export function hasCompletePack(tileStore: TileStore, route: Pick<Route, 'id' | 'geometry'>): boolean {
-  const requiredKeys = listOfflineTiles(route.geometry).map(getTileKey);
   return listRoutePackIds(tileStore, route.id).some((packId) => {
     const storedKeys = new Set(tileStore.listTileKeys(packId));
-    return requiredKeys.every((key) => storedKeys.has(key));
+    return getOfflineTiles(route.geometry).every((tile) => storedKeys.has(getTileKey(tile)));
   });
 }
