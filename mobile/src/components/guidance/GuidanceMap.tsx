@@ -12,6 +12,8 @@ import { ManoeuvreIcon } from '../route/ManoeuvreIcon';
 const MAX_SIGN_SIZE = 148;
 const SIGN_FRACTION_OF_HEIGHT = 0.18;
 const ICON_FRACTION_OF_SIGN = 0.76;
+/** On a shorter screen, a centred sign would cover the road ahead, so it moves to a corner. */
+const MIN_HEIGHT_FOR_CENTRED_SIGN = 700;
 
 interface GuidanceMapProps {
   route: Route;
@@ -26,11 +28,10 @@ interface GuidanceMapProps {
 export function GuidanceMap({ route, view, intervalMs, bottomPadding }: GuidanceMapProps) {
   const { MapView, crashReporter } = useAdapters();
   const signTop = useSafeAreaInsets().top + SPACING.inset;
-  const signSize = Math.min(MAX_SIGN_SIZE, Math.round(useWindowDimensions().height * SIGN_FRACTION_OF_HEIGHT));
-  const padding = useMemo(
-    () => ({ top: signTop + signSize, bottom: bottomPadding }),
-    [signTop, signSize, bottomPadding],
-  );
+  const { height } = useWindowDimensions();
+  const signSize = Math.min(MAX_SIGN_SIZE, Math.round(height * SIGN_FRACTION_OF_HEIGHT));
+  const isSignInCorner = height < MIN_HEIGHT_FOR_CENTRED_SIGN;
+  const padding = { top: signTop + signSize, bottom: bottomPadding };
   const car = useMapCar(view, intervalMs);
   const point = view?.status === 'finished' ? route.points.at(-1) : view?.nextPoint;
 
@@ -45,7 +46,11 @@ export function GuidanceMap({ route, view, intervalMs, bottomPadding }: Guidance
           accessible
           role="img"
           aria-label={point.promptText}
-          style={[styles.sign, { marginTop: signTop, width: signSize, height: signSize, borderRadius: signSize / 5 }]}
+          style={[
+            styles.sign,
+            isSignInCorner && styles.cornerSign,
+            { marginTop: signTop, width: signSize, height: signSize, borderRadius: signSize / 5 },
+          ]}
         >
           <ManoeuvreIcon point={point} size={signSize * ICON_FRACTION_OF_SIGN} color={LIGHT_COLORS.text} />
         </View>
@@ -76,4 +81,5 @@ const styles = StyleSheet.create({
     backgroundColor: LIGHT_COLORS.surface,
     boxShadow: SHADOWS.floating,
   },
+  cornerSign: { alignSelf: 'flex-end', marginRight: SPACING.inset },
 });
