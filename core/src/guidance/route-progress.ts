@@ -38,6 +38,7 @@ const MAX_OUTLIER_FIX_COUNT = 3;
 /** POINT_PASSED_DISTANCE_M with an allowance for a track that lags the car. */
 const JUNCTION_REACHED_DISTANCE_M = 45;
 const EXIT_SEARCH_LENGTH_M = 120;
+const BEND_SEARCH_LENGTH_M = 250;
 const MIN_FINISH_FRACTION = 0.25;
 
 export const INITIAL_PROGRESS: RouteProgress = {
@@ -67,9 +68,8 @@ export function updateProgress(
     return hasMovedOff(track, progress.joinOffsetM) ? applyTrack(route, progress, track) : { ...progress, track };
   }
 
-  const exitTrack =
-    track && isFollowingRoute(progress, track) ? null : findTrackAfterExit(route, progress, history, fix);
-  if (exitTrack) return applyTrack(route, progress, exitTrack);
+  const trackAhead = track && isFollowingRoute(progress, track) ? null : findTrackAhead(route, progress, history, fix);
+  if (trackAhead) return applyTrack(route, progress, trackAhead);
   if (track && track.offsetM >= progress.furthestOffsetM - MAX_BACKTRACK_M) {
     return applyTrack(route, skipBypassedPoints(route, progress, track), track);
   }
@@ -143,10 +143,10 @@ function joinRoute(
 }
 
 /**
- * Where a junction's exit runs beside its approach, the track can slide back along the approach.
- * Returns the track on the exit road if the car has reached the junction and is now following that road.
+ * Where the route doubles back at a junction or bend, the track can slide back along the approach.
+ * Returns a track just ahead if the car is following the route there. It passes no point that the car has not reached.
  */
-function findTrackAfterExit(
+function findTrackAhead(
   route: GuidanceRoute,
   progress: RouteProgress,
   history: FixHistory,
@@ -154,11 +154,12 @@ function findTrackAfterExit(
 ): Track | null {
   const reachedOffsetM = progress.furthestOffsetM + JUNCTION_REACHED_DISTANCE_M;
   const unreachedIndex = findPointIndex(route, progress.nextPointIndex, ({ offsetM }) => offsetM > reachedOffsetM);
-  if (unreachedIndex === progress.nextPointIndex) return null;
-  const { exitOffsetM: firstExitOffsetM } = route.points[progress.nextPointIndex]!;
-  const { exitOffsetM: lastExitOffsetM } = route.points[unreachedIndex - 1]!;
+  const lastReachedPoint = unreachedIndex > progress.nextPointIndex ? route.points[unreachedIndex - 1] : undefined;
+  const maxOffsetM = lastReachedPoint
+    ? lastReachedPoint.exitOffsetM + EXIT_SEARCH_LENGTH_M
+    : Math.min(progress.furthestOffsetM + BEND_SEARCH_LENGTH_M, route.points[unreachedIndex]!.offsetM);
   const stretch = findFollowedStretches(route, history, fix).find(
-    ({ track }) => track.offsetM > firstExitOffsetM && track.offsetM <= lastExitOffsetM + EXIT_SEARCH_LENGTH_M,
+    ({ track }) => track.offsetM > progress.furthestOffsetM && track.offsetM <= maxOffsetM,
   );
   return stretch?.track ?? null;
 }

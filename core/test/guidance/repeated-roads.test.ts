@@ -67,6 +67,16 @@ describe('a hairpin turn', () => {
   });
 });
 
+describe('a hairpin bend', () => {
+  it('does not delay the next prompt when the fixes turn back 35 m short of it', () => {
+    const route = createTestRoute([{ lengthM: 500, turnAngleDeg: 175 }, { lengthM: 250, ...LEFT }, { lengthM: 300 }]);
+
+    const { transcript } = runDrive(route, [...driveAlong(route, 0, 465, 5), ...driveAlong(route, 535)]);
+
+    expect(transcript[0]).toBe('In 150 metres, take the next road on the left.');
+  });
+});
+
 describe('turning onto the later leg at a crossing', () => {
   it('does not jump at once', () => {
     const { view } = runDrive(CROSSING_ROUTE, driveThrough([0, 0], [0, 300], [-120, 300]));
