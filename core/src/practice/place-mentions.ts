@@ -1,7 +1,14 @@
 import { findNameWords, listNameExtensions, type Span } from './name-spans';
 import type { Phrase } from './phrases';
 import { findLeadingMarker } from './stances';
-import { COUNTY_WORDS, OBJECT_WORDS, PERSONAL_WORDS, TOWN_HOMONYMS, WEAK_PREPOSITIONS } from './word-lists';
+import {
+  COUNTY_WORDS,
+  NEGATED_AUXILIARIES,
+  OBJECT_WORDS,
+  PERSONAL_WORDS,
+  TOWN_HOMONYMS,
+  WEAK_PREPOSITIONS,
+} from './word-lists';
 
 /** Bounds the time that a long list of unknown words takes. Later names count as unknown. */
 const MAX_LOOKUP_COUNT = 80;
@@ -107,7 +114,10 @@ function assessUnknownName(phrases: readonly Phrase[], span: Span): PlaceMention
 }
 
 function isVerb(phrases: readonly Phrase[], span: Span): boolean {
-  return OBJECT_WORDS.has(phrases[span.endIndex]?.words ?? '');
+  return (
+    NEGATED_AUXILIARIES.has(phrases[span.startIndex - 1]?.words ?? '') ||
+    OBJECT_WORDS.has(phrases[span.endIndex]?.words ?? '')
+  );
 }
 
 /** Returns whether `span` follows an ordinary word, which does not introduce a place. */

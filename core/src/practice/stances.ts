@@ -18,6 +18,7 @@ const STANCES_BY_MARKER: Partial<Record<Phrase['kind'], Stance>> = {
 const CONTRAST_WORDS = ['but', 'so', 'then', 'because', 'cos', 'just', 'only'];
 const LIST_WORDS = [',', 'and', 'or', 'nor', 'the', 'any', 'all', 'also', 'a'];
 const OMISSION_VERBS = ['leave', 'cut', 'keep'];
+const PLURAL_PRONOUNS = ['them', 'em', 'those', 'these'];
 const TRAILING_AFFIRMATIONS = ['practise', 'only', 'instead', 'now', 'yes'];
 
 /** Returns each topic in `phrases`, in order, with whether the user requests, excludes or merely tolerates it. */
@@ -28,7 +29,8 @@ export function listMentions(phrases: readonly Phrase[]): Mention[] {
   for (const [index, phrase] of phrases.entries()) {
     const previous = mentions.at(-1);
     if (phrase.kind === 'reaffirmation' && previous && !isNeverPractised(previous.topic)) previous.stance = 'requested';
-    if (phrase.kind === 'negation' && previous && phrases[index + 1]?.words === 'them') previous.stance = 'excluded';
+    const negatesPronoun = phrase.kind === 'negation' && PLURAL_PRONOUNS.includes(phrases[index + 1]?.words ?? '');
+    if (negatesPronoun && previous && phrases[index + 2]?.kind !== 'topic') previous.stance = 'excluded';
     if (phrase.kind !== 'topic') continue;
 
     const gap = phrases.slice(gapStartIndex, index);
@@ -92,6 +94,7 @@ function continuesList(
   if (TRAILING_AFFIRMATIONS.includes(following[0]?.words ?? '') && following[1]?.kind !== 'topic') return false;
 
   if (gapWords.includes('and') || gapWords.includes('or') || isAvoidOption(topic)) return true;
+  if (gapWords[0] === ',' && following[0]?.kind === 'preposition') return false;
 
   const conjunction = following.find(({ kind, words }) => kind !== 'topic' && words !== ',');
   const listEnd =

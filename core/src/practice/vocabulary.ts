@@ -117,7 +117,7 @@ export const MARKER_PATTERNS: Record<Marker, string[]> = {
     'hates?|cant stand|sick of|fed up (of|with)|tired of|(had|done|did) enough( of)?|no more|no need for',
     `${NOT} (want|wanna|need|like|ready|allowed)( (to|for))?( (do|try|practi[sc]e|learn|work on))?`,
     `(not|dont|do not) (do|include|give me|practi[sc]e)|${NOT} (too many|as many|a lot of|lots of)`,
-    'to a minimum|for another (day|time)|can (wait|\\w+ off)',
+    'a miss|are out|to a minimum|for another (day|time)|can (wait|\\w+ off)',
   ],
   // These negate only what directly follows: "forget roundabouts", but not "I forget to indicate at roundabouts".
   adjacent_negation: [
@@ -138,7 +138,7 @@ export const MARKER_PATTERNS: Record<Marker, string[]> = {
     `${NOT} (mind|care about|avoid)`,
     'no (problem|bother)( with)?',
     'no need to avoid',
-    '(ok|okay|fine|grand|alright)( with)?',
+    '(ok|okay|fine|grand|alright)( with| at)?',
     'happy (with|to pay)',
     'good at|already (did|done)',
   ],

@@ -98,6 +98,12 @@ it.each([
   ['no roundabouts/lights', { noticeCount: 2 }],
   ['good at left turns, bad at right turns', { skill: 'right_turns' }],
   ['want to get good at roundabouts', { skill: 'roundabouts' }],
+  ['bad at roundabouts ok at junctions', { skill: 'roundabouts' }],
+  ['give the roundabouts a miss', { noticeCount: 1 }],
+  ["can't face the dual carriageway", { avoid: 'dual_carriageways' }],
+  ['dual carriageways are scary, avoid those', { avoid: 'dual_carriageways' }],
+  ['junctions, avoid those tolls', { skill: 'junctions', avoid: 'tolls' }],
+  ['avoid town, roundabouts in Douglas', { place: 'Douglas', skill: 'roundabouts', noticeCount: 1 }],
 ])('reads the negation in "%s"', (text, expected) => {
   expect(summariseText(text)).toEqual(expected);
 });
