@@ -13,7 +13,7 @@ const MAP_COVERAGE_RADIUS_M = 1500;
 
 export interface NamedPlace extends Coordinate {
   name: string;
-  /** True when the map lacks the requested area, and this is a road or junction that is named after it. */
+  /** True for a road that is named after the requested area, and for a minor place with a similar spelling. */
   isApproximate: boolean;
 }
 
@@ -38,7 +38,10 @@ export function createGeocoder(
   const townsById = new Map(towns.map((town) => [town.id, town]));
   const mapCentre = { lat: (bounds.south + bounds.north) / 2, lon: (bounds.west + bounds.east) / 2 };
   const matchTowns = createTownSearch(records);
-  const findNearestPlace = createPlaceFinder(records, places);
+  const findNearestPlace = createPlaceFinder(
+    records.map((record) => ({ ...record, ...townsById.get(record.id)! })),
+    places,
+  );
 
   return {
     getTown: (id) => townsById.get(id) ?? null,

@@ -1,3 +1,4 @@
+import type { Town } from '@third-exit/core/api';
 import { getDistanceM, type Coordinate } from '@third-exit/core/geo';
 import { splitIntoWords } from '@third-exit/core/text';
 import type { MapPlace } from '../map-data/map-data';
@@ -5,9 +6,9 @@ import type { TownRecord } from './bundled-towns';
 import { createNameIndex } from './name-index';
 import { getNameKey, listCorrectedKeys } from './name-keys';
 
-export type Place = (MapPlace | (TownRecord & { kind: 'town' })) & {
-  /** Set on a road or junction that is named after the requested area, which the map lacks. */
-  isApproximate?: true;
+export type Place = (MapPlace | (TownRecord & Town & { kind: 'town' })) & {
+  /** True when the name only resembles the requested one, so the user may have meant another place. */
+  isApproximate?: boolean;
 };
 
 /** Returns the places that a sequence of words names. */
@@ -15,10 +16,12 @@ export type NameMatcher = (words: string[], origin: Coordinate) => readonly Plac
 
 const MAX_MISSPELLED_PLACE_DISTANCE_M = 25_000;
 const MAX_LOCAL_NAME_DISTANCE_M = 15_000;
+const MAX_ROAD_DESTINATION_DISTANCE_M = 100_000;
 /** Ordered by how reliably "NAME SUFFIX" lies in the area called NAME. */
 const DERIVED_NAME_SUFFIXES = ['cross', 'roundabout', 'interchange', 'bridge', 'business park', 'road', 'avenue'];
 
-export function createNameMatchers(places: readonly Place[]): Record<'matchUsualName' | 'matchAnyName', NameMatcher> {
+/** Returns the matchers to try on a text, in order. */
+export function createNameMatchers(places: readonly Place[]): NameMatcher[] {
   const listNamesakes = createNameIndex(places);
 
   /** The article is optional, except that "the hospital" is not the village of Hospital. */
@@ -42,13 +45,12 @@ export function createNameMatchers(places: readonly Place[]): Record<'matchUsual
     return matches.map((place) => ({ ...place, isApproximate: true }));
   }
 
-  /** Omits a distant place's alternate name: in Cork, "Togher" is not the former name of Roundwood, Co. Wicklow. */
+  /** Omits the places that someone at `origin` is unlikely to mean, such as Roundwood for its former name "Togher". */
   function matchUsualName(words: string[], origin: Coordinate): Place[] {
-    return matchExactName(words).filter(
-      (place) =>
-        getDistanceM(origin, place) <= MAX_LOCAL_NAME_DISTANCE_M ||
-        getNameKey(splitIntoWords(place.name)) === getNameKey(words),
-    );
+    return matchExactName(words).filter((place) => {
+      if (getDistanceM(origin, place) <= MAX_LOCAL_NAME_DISTANCE_M) return true;
+      return getNameKey(splitIntoWords(place.name)) === getNameKey(words) && !isRemoteUnmappedTown(place, origin);
+    });
   }
 
   function matchMisspelledName(words: string[], origin: Coordinate): Place[] {
@@ -59,7 +61,9 @@ export function createNameMatchers(places: readonly Place[]): Record<'matchUsual
         ),
       )
       .filter((matches) => matches.length > 0);
-    return matchesByKey.length === 1 ? matchesByKey[0]! : [];
+    if (matchesByKey.length !== 1) return [];
+    // The names of minor places are often alike: "Liffey Valley" is one edit away from Liffey Vale.
+    return matchesByKey[0]!.map((place) => ({ ...place, isApproximate: place.kind !== 'town' }));
   }
 
   /** Returns the matches of the most reliable matcher that has any. */
@@ -71,5 +75,12 @@ export function createNameMatchers(places: readonly Place[]): Record<'matchUsual
     return [];
   }
 
-  return { matchUsualName, matchAnyName };
+  // The last finds "Blackrock, Co. Louth" when a nearer Blackrock hides it from the others.
+  return [matchUsualName, matchAnyName, matchExactName];
+}
+
+/** Returns true for a town outside the map that no road near `origin` leads to. Roads lead to any county town. */
+function isRemoteUnmappedTown(place: Place, origin: Coordinate): boolean {
+  if (place.kind !== 'town' || place.hasMapData || place.name === place.county) return false;
+  return getDistanceM(origin, place) > MAX_ROAD_DESTINATION_DISTANCE_M;
 }

@@ -1,3 +1,4 @@
+import type { Town } from '@third-exit/core/api';
 import { getDistanceM, projectToWorld, type Coordinate } from '@third-exit/core/geo';
 import { splitIntoWords } from '@third-exit/core/text';
 import Flatbush from 'flatbush';
@@ -22,11 +23,11 @@ const COUNTY_NEIGHBOUR_COUNT = 2;
 
 /** Returns a function that finds the place of a name that is nearest to `origin`, or null for an unknown name. */
 export function createPlaceFinder(
-  towns: readonly TownRecord[],
+  towns: readonly (TownRecord & Town)[],
   mapPlaces: readonly MapPlace[],
 ): (text: string, origin: Coordinate) => Place | null {
   const townPlaces = towns.map((town): Place => ({ ...town, kind: 'town' }));
-  const { matchUsualName, matchAnyName } = createNameMatchers(townPlaces.concat(mapPlaces));
+  const nameMatchers = createNameMatchers(townPlaces.concat(mapPlaces));
   const countiesByKey = new Map(towns.map(({ county }) => [getNameKey(splitIntoWords(county)), county]));
   const townIndex = new Flatbush(towns.length);
   for (const { x, y } of towns.map(projectToWorld)) townIndex.add(x, y);
@@ -50,8 +51,10 @@ export function createPlaceFinder(
     if (county) return rankPlaces(candidates, origin).find((place) => isInCounty(place, county)) ?? null;
     const parent = resolveWords(words, origin, matchName);
     if (!parent) return null;
+    // An approximate parent qualifies only a road: "Cork Airport" is not Cork, although Airport Road is close to it.
+    const children = parent.isApproximate ? candidates.filter(({ kind }) => kind === 'road') : candidates;
     return (
-      rankPlaces(candidates, parent).find((place) => getDistanceM(parent, place) <= MAX_QUALIFIER_DISTANCE_M) ?? null
+      rankPlaces(children, parent).find((place) => getDistanceM(parent, place) <= MAX_QUALIFIER_DISTANCE_M) ?? null
     );
   }
 
@@ -70,7 +73,11 @@ export function createPlaceFinder(
   return (text, origin) => {
     const words = splitIntoWords(text);
     if (words.length === 0 || words.length > MAX_NAME_WORD_COUNT) return null;
-    return resolveWords(words, origin, matchUsualName) ?? resolveWords(words, origin, matchAnyName);
+    for (const matchName of nameMatchers) {
+      const place = resolveWords(words, origin, matchName);
+      if (place) return place;
+    }
+    return null;
   };
 }
 

@@ -17,6 +17,8 @@ const PLACES = [
   ['Wilton Road', 'road', 51.886, -8.507],
   ['Wilton Roundabout', 'roundabout', 51.883, -8.507],
   ['Togher Road', 'road', 51.874, -8.496],
+  ['Grange Road', 'road', 51.868, -8.469],
+  ['Airport Road', 'road', 51.86, -8.476],
   ['Mallow Road', 'road', 51.92, -8.48],
   ['The Lough', 'locality', 51.887, -8.486],
 ].map(([name, kind, lat, lon, ...alternateNames]) => ({ name, kind, lat, lon, alternateNames }));
@@ -183,6 +185,10 @@ describe('findPlace', () => {
     expect(geocoder.findPlace('Wilton', CORK)).toMatchObject({ name: 'Wilton Roundabout', isApproximate: true });
   });
 
+  it('marks a road with a similar spelling as approximate', () => {
+    expect(geocoder.findPlace('Walton Road', CORK)).toMatchObject({ name: 'Wilton Road', isApproximate: true });
+  });
+
   it('does not approximate a suburb by a distant road', () => {
     expect(geocoder.findPlace('Wilton', DUNDALK)).toBeNull();
   });
@@ -193,6 +199,10 @@ describe('findPlace', () => {
 
   it("prefers a nearby suburb to a distant town's former name", () => {
     expect(geocoder.findPlace('Togher', CORK)?.name).toBe('Togher Road');
+  });
+
+  it('prefers a nearby suburb to a remote village outside the map', () => {
+    expect(geocoder.findPlace('Grange', CORK)?.name).toBe('Grange Road');
   });
 
   it('finds a place that the background indexing has not reached', () => {
