@@ -1,5 +1,7 @@
-import { parsePhoneNumberFromString } from 'libphonenumber-js';
+// With this entry point's metadata, only a mobile number is valid.
+import { parsePhoneNumberFromString } from 'libphonenumber-js/mobile';
 import { z } from 'zod';
+import { idSchema } from './fields';
 import { displayNameSchema, userSchema } from './users';
 
 export const MIN_PASSWORD_LENGTH = 8;
@@ -7,7 +9,7 @@ const MAX_PASSWORD_LENGTH = 128;
 const DEFAULT_COUNTRY = 'IE';
 const INVALID_PHONE_MESSAGE = 'Enter a mobile number, like 087 123 4567.';
 
-/** Accepts a number as people type it, Irish by default, and outputs E.164. */
+/** Accepts a mobile number as people type it, Irish by default, and outputs E.164. */
 export const phoneSchema = z
   .string(INVALID_PHONE_MESSAGE)
   .max(40, INVALID_PHONE_MESSAGE)
@@ -35,11 +37,17 @@ const smsCodeSchema = z
   .string('Enter the 6-digit code.')
   .overwrite((text) => text.replace(/[\s-]/g, ''))
   .regex(/^\d{6}$/, 'Enter the 6-digit code.');
+/** Groups the tokens that one phone receives for a user. Logout revokes the whole group. */
+const installationIdSchema = idSchema.optional();
 
 export const smsCodeBodySchema = z.object({ phone: phoneSchema, purpose: z.enum(['register', 'reset']) });
 export type SmsCodeBody = z.infer<typeof smsCodeBodySchema>;
 
-export const loginBodySchema = z.object({ phone: phoneSchema, password: passwordSchema });
+export const loginBodySchema = z.object({
+  phone: phoneSchema,
+  password: passwordSchema,
+  installationId: installationIdSchema,
+});
 export type LoginBody = z.infer<typeof loginBodySchema>;
 
 export const resetPasswordBodySchema = z.object({
@@ -49,7 +57,10 @@ export const resetPasswordBodySchema = z.object({
 });
 export type ResetPasswordBody = z.infer<typeof resetPasswordBodySchema>;
 
-export const registerBodySchema = resetPasswordBodySchema.extend({ displayName: displayNameSchema });
+export const registerBodySchema = resetPasswordBodySchema.extend({
+  displayName: displayNameSchema,
+  installationId: installationIdSchema,
+});
 export type RegisterBody = z.infer<typeof registerBodySchema>;
 
 export const authResponseSchema = z.object({ token: z.string(), user: userSchema });

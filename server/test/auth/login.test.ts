@@ -1,8 +1,9 @@
+import { randomUUID } from 'node:crypto';
 import { afterAll, describe, expect, it } from 'vitest';
 import { countOutcomes, createApiClient, getOutcome } from '../support/api-client';
 import { holdLocks, waitForBlockedBackend } from '../support/database-inspection';
 import { setUpTestApp, startTestApp } from '../support/test-app';
-import { createUser, logIn } from '../support/user-fixtures';
+import { createUser, logIn, PASSWORD } from '../support/user-fixtures';
 
 const app = await setUpTestApp();
 const replica = await startTestApp(app.databaseUrl);
@@ -137,5 +138,36 @@ describe('tokens', () => {
     await createApiClient(app.url, token).post('/auth/logout').expect(204);
 
     expect(getOutcome(await user.get('/me'))).toBe('200');
+  });
+});
+
+describe('logout with an installation id', () => {
+  const installationId = randomUUID();
+
+  async function logInFromInstallation({ phone }, installationId) {
+    const { body } = await app.anonymous.post('/auth/login', { phone, password: PASSWORD, installationId });
+    return createApiClient(app.url, body.token);
+  }
+
+  it.each([
+    ['the same', '401 unauthenticated', installationId],
+    ['another', '200', randomUUID()],
+  ])("answers the user's earlier token from %s installation with %s", async (_description, expected, earlierId) => {
+    const user = await createUser(app);
+    const earlierClient = await logInFromInstallation(user, earlierId);
+    const client = await logInFromInstallation(user, installationId);
+
+    await client.post('/auth/logout').expect(204);
+
+    expect(getOutcome(await earlierClient.get('/me'))).toBe(expected);
+  });
+
+  it("keeps another user's token from the same installation", async () => {
+    const otherClient = await logInFromInstallation(await createUser(app), installationId);
+    const client = await logInFromInstallation(await createUser(app), installationId);
+
+    await client.post('/auth/logout').expect(204);
+
+    expect(getOutcome(await otherClient.get('/me'))).toBe('200');
   });
 });

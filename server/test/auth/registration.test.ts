@@ -77,6 +77,15 @@ describe('SMS codes', () => {
     expect(await findTablesContaining(app.pool, phone)).toEqual([]);
   });
 
+  it.each([
+    ['a landline', '021 427 0000', '400 invalid_request'],
+    ['a premium-rate number', '1550 123 456', '400 invalid_request'],
+    ['a mobile number with an extra digit', '087 123 45678', '400 invalid_request'],
+    ['a mobile number in another country', '+44 7400 123456', '204'],
+  ])('answers a request for %s, %s, with %s', async (_description, phone, expected) => {
+    expect(getOutcome(await app.anonymous.post('/auth/sms-code', { phone, purpose: 'register' }))).toBe(expected);
+  });
+
   it('expires a code 10 minutes after it was sent', async () => {
     const { phone, code } = await startRegistration();
     await app.pool.query(`UPDATE sms_codes SET expires_at = expires_at - interval '10 minutes'`);

@@ -5,7 +5,7 @@ import { createRateLimiter } from '../../http/rate-limits';
 import { logInUser, registerUser, resetPassword } from './auth-service';
 import { getBearerToken } from './authentication';
 import { sendSmsCode } from './sms-codes';
-import { deleteToken } from './token-queries';
+import { deleteInstallationTokens } from './token-queries';
 
 export function createAuthRouter(dependencies: AppDependencies): Router {
   const router = Router();
@@ -31,7 +31,7 @@ export function createAuthRouter(dependencies: AppDependencies): Router {
 
   router.post('/auth/logout', async (request, response) => {
     const token = getBearerToken(request);
-    if (token !== null) await deleteToken(dependencies.pool, token);
+    if (token !== null) await deleteInstallationTokens(dependencies.pool, token);
     response.sendStatus(204);
   });
 

@@ -10,17 +10,20 @@ import { createInvalidCodeError, redeemSmsCode } from './sms-codes';
 import { deleteUserTokens, insertToken } from './token-queries';
 
 export function registerUser(dependencies: AppDependencies, body: RegisterBody): Promise<AuthResponse> {
-  const { phone, code, password, displayName } = body;
+  const { phone, code, password, displayName, installationId } = body;
   return redeemSmsCode(dependencies, { phone, code, purpose: 'register' }, async (transaction) => {
     const user = await insertUser(transaction, { phone, displayName, passwordHash: await hashPassword(password) });
     if (!user) throw createInvalidCodeError();
-    return { token: await insertToken(transaction, user.id), user: formatUser(dependencies.geocoder, user) };
+    return {
+      token: await insertToken(transaction, user.id, installationId),
+      user: formatUser(dependencies.geocoder, user),
+    };
   });
 }
 
 export async function logInUser(
   { pool, geocoder, authSecret }: AppDependencies,
-  { phone, password }: LoginBody,
+  { phone, password, installationId }: LoginBody,
 ): Promise<AuthResponse> {
   const phoneHash = computeHmac(authSecret, phone);
   await assertNotLocked(pool, phoneHash);
@@ -33,7 +36,7 @@ export async function logInUser(
     // A reset or deletion that committed during the password check must not be followed by a new token.
     const user = await lockUserByCredentials(transaction, phone, passwordHash);
     if (!user) throw createInvalidCredentialsError();
-    return { token: await insertToken(transaction, user.id), user: formatUser(geocoder, user) };
+    return { token: await insertToken(transaction, user.id, installationId), user: formatUser(geocoder, user) };
   });
 }
 

@@ -15,8 +15,8 @@ export async function verifyPassword(passwordHash: string | null, password: stri
   return false;
 }
 
-export function hashToken(token: string): Buffer {
-  return createHash('sha256').update(token).digest();
+export function computeSha256(text: string): Buffer {
+  return createHash('sha256').update(text).digest();
 }
 
 /** Phone numbers and SMS codes have few possible values, so their hashes need a key. */

@@ -1,17 +1,19 @@
 import { randomBytes } from 'node:crypto';
 import { executeStatement, queryOptionalRow, type Queryable } from '../../database/query';
 import { USER_COLUMNS, type UserRow } from '../users/user-queries';
-import { hashToken } from './hashing';
+import { computeSha256 } from './hashing';
 
 const TOKEN_LIFETIME = '90 days';
 const TOKEN_BYTE_COUNT = 32;
 
-export async function insertToken(database: Queryable, userId: string): Promise<string> {
+export async function insertToken(database: Queryable, userId: string, installationId?: string): Promise<string> {
   const token = randomBytes(TOKEN_BYTE_COUNT).toString('base64url');
+  const installationHash = installationId === undefined ? null : computeSha256(`${userId}:${installationId}`);
   await executeStatement(
     database,
-    'INSERT INTO auth_tokens (token_hash, user_id, expires_at) VALUES ($1, $2, now() + $3::interval)',
-    [hashToken(token), userId, TOKEN_LIFETIME],
+    `INSERT INTO auth_tokens (token_hash, user_id, installation_hash, expires_at)
+     VALUES ($1, $2, $3, now() + $4::interval)`,
+    [computeSha256(token), userId, installationHash, TOKEN_LIFETIME],
   );
   return token;
 }
@@ -21,12 +23,19 @@ export function findUserByToken(database: Queryable, token: string): Promise<Use
     database,
     `SELECT ${USER_COLUMNS} FROM auth_tokens JOIN users ON users.id = user_id
      WHERE token_hash = $1 AND expires_at > now()`,
-    [hashToken(token)],
+    [computeSha256(token)],
   );
 }
 
-export async function deleteToken(database: Queryable, token: string): Promise<void> {
-  await executeStatement(database, 'DELETE FROM auth_tokens WHERE token_hash = $1', [hashToken(token)]);
+/** Deletes `token`, and the other tokens that its user received on the same phone. */
+export async function deleteInstallationTokens(database: Queryable, token: string): Promise<void> {
+  await executeStatement(
+    database,
+    `DELETE FROM auth_tokens token USING auth_tokens bearer
+     WHERE bearer.token_hash = $1 AND token.user_id = bearer.user_id
+       AND (token.token_hash = $1 OR token.installation_hash = bearer.installation_hash)`,
+    [computeSha256(token)],
+  );
 }
 
 export async function deleteUserTokens(database: Queryable, userId: string): Promise<void> {
