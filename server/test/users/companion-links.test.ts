@@ -92,6 +92,6 @@ describe('generateUnusedLinkCode', () => {
   it('returns 6 characters with no look-alikes', async () => {
     const linkCodes = await Promise.all(Array.from({ length: 100 }, () => generateUnusedLinkCode(app.pool)));
 
-    expect(linkCodes.filter((linkCode) => !/^[^0O1IL5SBZ]{6}$/.test(linkCode))).toEqual([]);
+    expect(linkCodes.filter((linkCode) => !/^[^0OQ1IL5SBZGU]{6}$/.test(linkCode))).toEqual([]);
   });
 });

@@ -117,6 +117,17 @@ describe('POST /deletion-requests', () => {
     expect(await listIds(learner, '/history')).toEqual([session.id]);
   });
 
+  it("invalidates a learner's code when their companion is deleted", async () => {
+    const learner = await createUser(app);
+    const companion = await createCompanion(app, learner);
+    await companion.post('/deletion-requests').expect(200);
+    const newAccount = await createUser(app, 'companion');
+
+    const response = await newAccount.post('/companion-links', { linkCode: learner.linkCode });
+
+    expect(getOutcome(response)).toBe('404 invalid_link_code');
+  });
+
   it('lets the number register again', async () => {
     const { phone, post } = await createUser(app);
     await post('/deletion-requests').expect(200);

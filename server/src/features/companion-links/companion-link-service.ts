@@ -1,11 +1,17 @@
 import type { CompanionLink } from '@third-exit/core/api';
-import type { Pool } from 'pg';
+import type { Pool, PoolClient } from 'pg';
 import { runTransaction } from '../../database/query';
 import { ApiError } from '../../http/api-error';
 import { consumeQuotas, type Quota } from '../quotas/quotas';
 import { generateUnusedLinkCode } from '../users/link-code';
 import { lockCaller, updateUser } from '../users/user-queries';
-import { deleteLink, insertLink, lockLearnerByLinkCode, replaceLearnerLinkCode } from './companion-link-queries';
+import {
+  deleteLink,
+  insertLink,
+  listLinks,
+  lockLearnerByLinkCode,
+  replaceLearnerLinkCode,
+} from './companion-link-queries';
 
 const ATTEMPT_QUOTAS: Quota[] = [
   { name: 'link_attempts_per_hour', limit: 10, window: '1 hour' },
@@ -35,4 +41,13 @@ export function removeLink(pool: Pool, callerId: string, linkId: string): Promis
     if (!isReplaced) throw new ApiError('not_found', `The caller has no companion link with id ${linkId}`);
     await deleteLink(transaction, linkId);
   });
+}
+
+/** Replaces the code of each learner of `companionId`, so that the same person cannot link from a new account. */
+export async function replaceLinkCodesOfLearners(transaction: PoolClient, companionId: string): Promise<void> {
+  for (const link of await listLinks(transaction, companionId)) {
+    if (link.companionId !== companionId) continue;
+    const linkCode = await generateUnusedLinkCode(transaction);
+    await replaceLearnerLinkCode(transaction, { callerId: companionId, linkId: link.id, linkCode });
+  }
 }

@@ -2,6 +2,7 @@ import type { DeletionRequest } from '@third-exit/core/api';
 import { runTransaction } from '../../database/query';
 import type { AppDependencies } from '../../dependencies';
 import { deleteUserTokens } from '../auth/token-queries';
+import { replaceLinkCodesOfLearners } from '../companion-links/companion-link-service';
 import { eraseUser, insertDeletionRequest, listReceivedRequests } from './deletion-queries';
 
 type DeletionDependencies = Pick<AppDependencies, 'pool' | 'logger'>;
@@ -11,6 +12,7 @@ export async function requestDeletion(dependencies: DeletionDependencies, userId
   const request = await runTransaction(dependencies.pool, async (transaction) => {
     const receivedRequest = await insertDeletionRequest(transaction, userId);
     await deleteUserTokens(transaction, userId);
+    await replaceLinkCodesOfLearners(transaction, userId);
     return receivedRequest;
   });
   return { ...request, state: await attemptErasure(dependencies, request) };

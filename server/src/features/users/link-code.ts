@@ -2,8 +2,8 @@ import { randomInt } from 'node:crypto';
 import { LINK_CODE_LENGTH } from '@third-exit/core/api';
 import { queryOptionalRow, type Queryable } from '../../database/query';
 
-/** Omits the look-alike groups 0 and O; 1, I and L; and 5 and S. Of 2 and Z, and 8 and B, it keeps only the digit. */
-const LINK_CODE_ALPHABET = 'ACDEFGHJKMNPQRTUVWXY2346789';
+/** Has at most one character of each look-alike group: 0OQ, 1IL, 2Z, 5S, 6G, 8B and UV. */
+const LINK_CODE_ALPHABET = 'ACDEFHJKMNPRTVWXY2346789';
 
 export function generateLinkCode(): string {
   const pickCharacter = () => LINK_CODE_ALPHABET[randomInt(LINK_CODE_ALPHABET.length)];
