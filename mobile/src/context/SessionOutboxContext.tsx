@@ -1,6 +1,6 @@
 import { useQueryClient } from '@tanstack/react-query';
 import { type PropsWithChildren, useEffect, useState } from 'react';
-import { queryKeys } from '../hooks/queries/queryKeys';
+import { useHistoryQueryOptions } from '../hooks/queries/useHistory';
 import { useIsOnline } from '../hooks/useIsOnline';
 import { useAdapters } from '../platform/adapters';
 import { createSessionOutbox, type SessionOutbox } from '../services/sessions/sessionOutbox';
@@ -18,10 +18,15 @@ export function SessionOutboxProvider({ children }: PropsWithChildren) {
   const api = useApi();
   const userId = useCurrentUser().id;
   const queryClient = useQueryClient();
+  const historyQuery = useHistoryQueryOptions();
   const isOnline = useIsOnline();
   const [outbox] = useState(() => {
-    const onUploaded = () => queryClient.invalidateQueries({ queryKey: queryKeys.history });
-    return createSessionOutbox({ userId, api, crashReporter, onUploaded });
+    /** Also runs while History is closed, so that its stored page gains the session that leaves the outbox. */
+    async function refreshHistory(): Promise<void> {
+      await queryClient.cancelQueries({ queryKey: historyQuery.queryKey });
+      await queryClient.prefetchInfiniteQuery(historyQuery);
+    }
+    return createSessionOutbox({ userId, api, crashReporter, onUploaded: refreshHistory });
   });
 
   useEffect(() => {

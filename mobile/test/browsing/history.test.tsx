@@ -1,8 +1,8 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { HISTORY_PAGE_SIZE } from '@third-exit/core/api';
-import { getStoredSession } from '../../src/services/sessions/sessionStorage';
+import { getStoredSession, readStoredSessions } from '../../src/services/sessions/sessionStorage';
 import { createCompanionLink, createRoute, createSession, createUser } from '../support/fixtures';
-import { createSignedInPhone, fillField, pressButton, renderApp } from '../support/renderApp';
+import { createSignedInPhone, fillField, pressButton, renderApp, restartApp } from '../support/renderApp';
 import { createErrorReply } from '../support/stubApi';
 
 jest.useFakeTimers();
@@ -87,4 +87,71 @@ it('says what to do when there are no sessions', async () => {
   await openHistory([]);
 
   expect(await screen.findByText(/Drive or simulate a route/)).toBeVisible();
+});
+
+it("names the learner for a reviewer who is still that learner's companion", async () => {
+  const phone = await createSignedInPhone({ user: createUser({ role: 'reviewer', displayName: 'Test Reviewer' }) });
+  phone.api.setReply('GET /history', [createSession(learner)]);
+  await renderApp(phone);
+
+  await pressButton('History');
+
+  expect(await screen.findByRole('button', { name: /City loop/ })).toHaveTextContent(/Test Learner/);
+});
+
+describe('after a restart with no network', () => {
+  async function reopenHistoryOffline(phone: Awaited<ReturnType<typeof createSignedInPhone>>) {
+    await act(async () => phone.network.setOnline(false));
+    await restartApp(phone);
+    await pressButton('History');
+  }
+
+  it('lists the sessions that were last shown', async () => {
+    const phone = await openHistory([createSession(learner)]);
+    await screen.findByText('City loop');
+
+    await reopenHistoryOffline(phone);
+
+    expect(await screen.findByText('City loop')).toBeVisible();
+  });
+
+  it('lists a session that was uploaded while History was closed', async () => {
+    const session = { ...createSession(learner), routeId: createRoute().id };
+    await getStoredSession(session.id).write(session);
+    const phone = await createSignedInPhone({ user: learner });
+    phone.api.setReply('GET /history', [session]);
+    await renderApp(phone);
+    await screen.findByText(/No routes in this town/);
+
+    await reopenHistoryOffline(phone);
+
+    expect(await screen.findByRole('button', { name: /City loop/ })).not.toHaveTextContent(/Not uploaded/);
+  });
+});
+
+describe('a session that the server refuses', () => {
+  async function openRefusedSession() {
+    const session = { ...createSession(learner), routeId: createRoute().id };
+    await getStoredSession(session.id).write(session);
+    const phone = await createSignedInPhone({ user: createUser({ role: 'companion', displayName: 'Test Companion' }) });
+    phone.api.setReply('POST /sessions', createErrorReply(403, 'forbidden'));
+    await renderApp(phone);
+    await pressButton('History');
+    await pressButton(/Can't be uploaded/);
+  }
+
+  it('names the removed link as the cause', async () => {
+    await openRefusedSession();
+
+    expect(await screen.findByText(/no longer linked with Test Learner/)).toBeVisible();
+  });
+
+  it('can be removed from the phone', async () => {
+    await openRefusedSession();
+
+    await pressButton('Remove session');
+
+    expect(await screen.findByText('No practice yet')).toBeVisible();
+    expect(await readStoredSessions()).toEqual([]);
+  });
 });

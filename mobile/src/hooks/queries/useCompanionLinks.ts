@@ -1,9 +1,10 @@
 import { useQuery } from '@tanstack/react-query';
 import { companionLinkSchema } from '@third-exit/core/api';
 import { useApi } from '../../context/AuthContext';
-import { isUnreachableError } from '../../services/api/apiError';
+import { useAdapters } from '../../platform/adapters';
 import { createStoredValue } from '../../services/storage/storedValue';
 import { queryKeys } from './queryKeys';
+import { showStoredData } from './showStoredData';
 
 const storedLinks = createStoredValue({
   scope: 'user',
@@ -15,18 +16,15 @@ const storedLinks = createStoredValue({
 /** Returns the user's links. They are stored, so that a companion can credit a drive to a learner while offline. */
 export function useCompanionLinks() {
   const api = useApi();
+  const { crashReporter } = useAdapters();
   return useQuery({
     queryKey: queryKeys.companionLinks,
-    async queryFn() {
-      try {
-        const links = await api.getCompanionLinks();
-        await storedLinks.write(links);
-        return links;
-      } catch (error) {
-        const links = isUnreachableError(error) ? await storedLinks.read() : null;
-        if (!links) throw error;
-        return links;
-      }
+    async queryFn({ client, queryKey, signal }) {
+      showStoredData({ client, queryKey }, await storedLinks.read());
+      const links = await api.getCompanionLinks();
+      // Sign-out aborts the query, and its response must not be stored for the next user.
+      if (!signal.aborted) storedLinks.write(links).catch(crashReporter.recordError);
+      return links;
     },
   });
 }

@@ -1,18 +1,25 @@
-import { useMemo } from 'react';
+import { useMemo, useState } from 'react';
 import { Button, EmptyState, ListSkeleton, OfflineBanner, PageTitle, QueryList, Screen } from '../../components/ui';
 import { useHistory } from '../../hooks/queries/useHistory';
 import { usePendingSessions } from '../../hooks/usePendingSessions';
 import type { ScreenProps } from '../../navigation/types';
-import { mergeSessions } from './mergeSessions';
+import { type HistoryEntry, mergeSessions } from './mergeSessions';
+import { RefusedSessionSheet } from './RefusedSessionSheet';
 import { SessionRow } from './SessionRow';
 
 export function HistoryScreen({ navigation }: ScreenProps<'History'>) {
   const history = useHistory();
   const pendingSessions = usePendingSessions();
+  const [refusedEntry, setRefusedEntry] = useState<HistoryEntry | null>(null);
   const entries = useMemo(
     () => mergeSessions(history.data?.pages.flat() ?? [], pendingSessions),
     [history.data, pendingSessions],
   );
+
+  function openEntry(entry: HistoryEntry) {
+    if (entry.uploadStatus === 'refused') setRefusedEntry(entry);
+    else if (entry.routeId !== null) navigation.navigate('Preview', { routeId: entry.routeId });
+  }
 
   function loadNextPage() {
     if (history.hasNextPage && !history.isFetching) void history.fetchNextPage();
@@ -24,7 +31,7 @@ export function HistoryScreen({ navigation }: ScreenProps<'History'>) {
         query={history}
         items={entries}
         keyExtractor={(entry) => entry.id}
-        renderItem={({ item }) => <SessionRow entry={item} />}
+        renderItem={({ item }) => <SessionRow entry={item} onPress={() => openEntry(item)} />}
         header={
           <>
             <PageTitle title="History" />
@@ -47,6 +54,7 @@ export function HistoryScreen({ navigation }: ScreenProps<'History'>) {
         }
         onEndReached={loadNextPage}
       />
+      {refusedEntry && <RefusedSessionSheet session={refusedEntry} onClose={() => setRefusedEntry(null)} />}
     </Screen>
   );
 }

@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
 import { AppText, IconTile, PressableScale } from '../../components/ui';
 import { useCurrentUser } from '../../context/AuthContext';
@@ -6,18 +5,20 @@ import { SPACING } from '../../theme';
 import { formatDateTime } from '../../utils/format';
 import type { HistoryEntry } from './mergeSessions';
 
-export function SessionRow({ entry }: { entry: HistoryEntry }) {
-  const navigation = useNavigation();
+export function SessionRow({ entry, onPress }: { entry: HistoryEntry; onPress: () => void }) {
   const user = useCurrentUser();
-  const { routeId } = entry;
+  const isRouteRemoved = entry.routeId === null;
+  const isOwnSession = entry.userId === user.id;
   const isDrive = entry.mode === 'drive';
   // Rounded down, so that 100% means every point.
   const completionPercent = Math.floor((100 * entry.pointsPassed) / entry.pointsTotal);
   const summary = `${isDrive ? 'Real drive' : 'Simulated'} · ${formatDateTime(entry.startedAt)}`;
   const notes = [
-    user.role === 'companion' && (entry.userId === user.id ? 'You' : entry.userName),
-    entry.isPending && 'Not uploaded yet',
-    routeId === null && 'Route removed',
+    !isOwnSession && entry.userName,
+    isOwnSession && user.role === 'companion' && 'You',
+    entry.uploadStatus === 'pending' && 'Not uploaded yet',
+    entry.uploadStatus === 'refused' && "Can't be uploaded",
+    isRouteRemoved && 'Route removed',
   ].filter(Boolean);
 
   const content = (
@@ -43,8 +44,8 @@ export function SessionRow({ entry }: { entry: HistoryEntry }) {
       </View>
     </View>
   );
-  if (routeId === null) return <View accessible>{content}</View>;
-  return <PressableScale onPress={() => navigation.navigate('Preview', { routeId })}>{content}</PressableScale>;
+  if (isRouteRemoved) return <View accessible>{content}</View>;
+  return <PressableScale onPress={onPress}>{content}</PressableScale>;
 }
 
 const styles = StyleSheet.create({

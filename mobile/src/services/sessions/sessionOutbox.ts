@@ -13,6 +13,11 @@ interface SessionOutboxOptions {
   onUploaded(): Promise<void>;
 }
 
+export interface OutboxEntry extends PendingSession {
+  /** The server refused the upload, as after the removal of a link. The next launch tries it once more. */
+  isRefused?: boolean;
+}
+
 /**
  * Keeps each session on the phone until the server acknowledges it. The server stores one session per id, so an
  * upload that is repeated after a lost response has no further effect.
@@ -24,22 +29,27 @@ export interface SessionOutbox {
   submitSession(session: PendingSession): void;
   /** Never rejects. A session that could not be uploaded stays pending. */
   uploadPending(): Promise<void>;
+  /** Deletes a session from the phone without uploading it. */
+  discardSession(sessionId: string): Promise<void>;
   /** Returns the ended sessions, newest first. */
-  getPendingSessions(): PendingSession[];
+  getPendingSessions(): OutboxEntry[];
   subscribe(listener: () => void): () => void;
 }
 
 export function createSessionOutbox({ userId, api, crashReporter, onUploaded }: SessionOutboxOptions): SessionOutbox {
   const listeners = new Set<() => void>();
   const recordedSessionIds = new Set<string>();
-  const refusedSessionIds = new Set<string>();
-  let pendingSessions: PendingSession[] = [];
+  let pendingSessions: OutboxEntry[] = [];
   let hasLoadedStorage = false;
   let lastUpload = Promise.resolve();
 
-  function setPendingSessions(sessions: PendingSession[]): void {
+  function setPendingSessions(sessions: OutboxEntry[]): void {
     pendingSessions = sessions.sort((first, second) => Date.parse(second.startedAt) - Date.parse(first.startedAt));
     listeners.forEach((listener) => listener());
+  }
+
+  function getOtherSessions(sessionId: string): OutboxEntry[] {
+    return pendingSessions.filter(({ id }) => id !== sessionId);
   }
 
   function saveProgress(session: PendingSession): void {
@@ -61,18 +71,18 @@ export function createSessionOutbox({ userId, api, crashReporter, onUploaded }: 
     } catch (error) {
       if (!hasErrorCode(error, 'forbidden', 'not_found', 'invalid_request')) throw error;
       // It stays on the phone, where History lists it, and does not block the other sessions.
-      refusedSessionIds.add(session.id);
+      setPendingSessions([...getOtherSessions(session.id), { ...session, isRefused: true }]);
       return;
     }
     await getStoredSession(session.id).remove();
     await onUploaded();
-    setPendingSessions(pendingSessions.filter(({ id }) => id !== session.id));
+    setPendingSessions(getOtherSessions(session.id));
   }
 
   async function uploadSessions(): Promise<void> {
     if (!hasLoadedStorage) await loadSessionsOfEarlierLaunches();
     for (const session of pendingSessions) {
-      if (!refusedSessionIds.has(session.id)) await uploadSession(session);
+      if (!session.isRefused) await uploadSession(session);
     }
   }
 
@@ -90,6 +100,10 @@ export function createSessionOutbox({ userId, api, crashReporter, onUploaded }: 
       void uploadPending();
     },
     uploadPending,
+    async discardSession(sessionId) {
+      await getStoredSession(sessionId).remove();
+      setPendingSessions(getOtherSessions(sessionId));
+    },
     getPendingSessions: () => pendingSessions,
     subscribe(listener) {
       listeners.add(listener);
