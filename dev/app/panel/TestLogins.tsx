@@ -6,7 +6,7 @@ import { devAdapters } from '../devAdapters';
 /** Stores a sign-in as the app does, then restarts the app on it. */
 async function signIn({ phone, password }: TestLogin): Promise<void> {
   const auth = new AuthStore(devAdapters);
-  await auth.signIn(await auth.anonymousApi.logIn({ phone, password }));
+  await auth.signIn(await auth.logIn({ phone, password }));
   window.location.reload();
 }
 

@@ -33,7 +33,6 @@ export function useSchemaForm<Values extends FormikValues, Output>(options: Sche
       return getFieldErrors(schema, values);
     },
     async onSubmit(values, helpers) {
-      Keyboard.dismiss();
       try {
         await onSubmit(schema.parse(values), { ...helpers, values });
       } catch (error) {
@@ -48,6 +47,8 @@ export function useSchemaForm<Values extends FormikValues, Output>(options: Sche
   function submitForm(): void {
     // The keyboard's return key stays enabled during a request.
     if (formik.isSubmitting) return;
+    // The keyboard can cover the field that shows an error.
+    Keyboard.dismiss();
     void formik.submitForm();
   }
 

@@ -1,5 +1,6 @@
 import { DAILY_REQUEST_LIMIT } from '@third-exit/core/api';
 import { ApiError, type ApiErrorCode, hasErrorCode } from '../services/api/apiError';
+import { formatCount } from './format';
 
 export const ERROR_MESSAGES: Record<ApiErrorCode, string> = {
   network_unavailable: "Can't connect. Check your Wi-Fi or mobile data, then try again.",
@@ -39,7 +40,11 @@ export const ERROR_MESSAGES: Record<ApiErrorCode, string> = {
 /** Returns the user's words for any thrown value. */
 export function getErrorMessage(error: unknown): string {
   if (!(error instanceof ApiError)) return ERROR_MESSAGES.internal_error;
-  const { place, waypointIndex } = error.details;
+  const { place, waypointIndex, retryAfterS } = error.details;
+  if (error.code === 'rate_limited' && retryAfterS) return `Too many tries. Try again in ${formatDelay(retryAfterS)}.`;
+  if (error.code === 'login_locked' && retryAfterS) {
+    return `Too many tries. Sign-in is locked for ${formatDelay(retryAfterS)}.`;
+  }
   if (error.code === 'waypoint_unreachable' && waypointIndex !== undefined) {
     return `Waypoint ${waypointIndex + 1} can't be reached on roads open to learners. Move it or remove it.`;
   }
@@ -55,4 +60,12 @@ export function getPracticeErrorMessage(error: unknown): string {
   if (hasErrorCode(error, 'timeout', 'internal_error')) return ERROR_MESSAGES.route_not_built;
   const message = getErrorMessage(error);
   return hasErrorCode(error, 'unknown_place', 'outside_map') ? `${message} ${ERROR_MESSAGES.route_not_built}` : message;
+}
+
+/** Returns "15 minutes", "3 hours" or "5 days". It rounds up, so that a retry after that time succeeds. */
+function formatDelay(delayS: number): string {
+  const minuteCount = Math.ceil(delayS / 60);
+  if (minuteCount < 60) return formatCount(minuteCount, 'minute');
+  const hourCount = Math.ceil(minuteCount / 60);
+  return hourCount <= 24 ? formatCount(hourCount, 'hour') : formatCount(Math.ceil(hourCount / 24), 'day');
 }

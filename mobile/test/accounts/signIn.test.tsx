@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
+import { Keyboard } from 'react-native';
 import { createFakeAdapters } from '../support/fakeAdapters';
-import { createSignedOutPhone, ISSUED_TOKEN, renderApp, restartApp } from '../support/renderApp';
+import { createSignedOutPhone, ISSUED_TOKEN, pressButton, renderApp, restartApp } from '../support/renderApp';
 import { createErrorReply } from '../support/stubApi';
 import { submitSignIn, TEST_PASSWORD } from './signInSteps';
 
@@ -60,6 +61,53 @@ it.each([
 
   expect(await screen.findByText(expectedMessage)).toBeVisible();
   expect(screen.getByLabelText('Password')).toHaveDisplayValue(TEST_PASSWORD);
+});
+
+it.each([
+  ['login_locked', 170, 'Too many tries. Sign-in is locked for 3 minutes.'],
+  ['rate_limited', 20, 'Too many tries. Try again in 1 minute.'],
+  ['rate_limited', 3599, 'Too many tries. Try again in 1 hour.'],
+  ['rate_limited', 100_000, 'Too many tries. Try again in 2 days.'],
+])('states the remaining time of %s with a Retry-After of %i s', async (code, retryAfterS, expectedMessage) => {
+  const phone = await createSignedOutPhone();
+  const body = JSON.stringify({ error: { code, message: code } });
+  const headers = { 'Retry-After': String(retryAfterS) };
+  phone.api.setReply('POST /auth/login', new Response(body, { status: 429, headers }));
+  await renderApp(phone);
+
+  await submitSignIn();
+
+  expect(await screen.findByText(expectedMessage)).toBeVisible();
+});
+
+it('sends the same installation id before and after a sign-out', async () => {
+  const phone = await createSignedOutPhone();
+  await renderApp(phone);
+  await submitSignIn();
+  for (const buttonName of ['Settings', 'Sign out', 'Yes, sign out']) await pressButton(buttonName);
+
+  await submitSignIn();
+
+  const [firstId, secondId] = phone.api.getRequests('POST /auth/login').map(({ body }) => body.installationId);
+  expect(firstId).toEqual(expect.any(String));
+  expect(secondId).toBe(firstId);
+});
+
+it("gives a screen reader a field's error with the field", async () => {
+  await renderApp(await createSignedOutPhone());
+
+  await pressButton('Sign in');
+
+  expect(await screen.findByHintText('Enter your password.')).toHaveAccessibleName('Password');
+});
+
+it.each(['Sign in', 'Register', 'Forgot password'])('closes the keyboard on %s with an empty form', async (name) => {
+  await renderApp(await createSignedOutPhone());
+  const dismissKeyboard = jest.spyOn(Keyboard, 'dismiss').mockClear();
+
+  await pressButton(name);
+
+  expect(dismissKeyboard).toHaveBeenCalled();
 });
 
 it('says that sign-in needs a network', async () => {

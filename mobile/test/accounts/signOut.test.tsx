@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { getStoredSession, readStoredSessions } from '../../src/services/sessions/sessionStorage';
 import { getStoredKeys } from '../../src/services/storage/storedValue';
 import { createRoute, createSession, createUser } from '../support/fixtures';
@@ -73,6 +73,28 @@ describe('Sign out', () => {
     expect(screen.queryByText('City loop')).toBeNull();
   });
 
+  it('does not store a response that arrives afterwards', async () => {
+    const phone = await createSignedInPhone();
+    let sendResponse = () => {};
+    phone.api.setReply('GET /companion-links', () => new Promise((resolve) => (sendResponse = () => resolve([]))));
+    await renderApp(phone);
+    await pressButton('Settings');
+    await confirmSignOut();
+
+    await act(async () => sendResponse());
+
+    expect(await getStoredKeys('user')).toEqual([]);
+  });
+
+  it('does not suggest connecting for a session that the server refused', async () => {
+    await launchWithPendingSession(createErrorReply(403, 'forbidden'));
+
+    await pressButton('Settings');
+    await pressButton('Sign out');
+
+    expect(await screen.findByText("You'll lose 1 practice session not uploaded yet.")).toBeVisible();
+  });
+
   it('warns about a session that is not uploaded', async () => {
     await launchWithPendingSession(createErrorReply(503, 'service_unavailable'));
 
@@ -96,6 +118,17 @@ describe('Delete my data', () => {
     expect(phone.credentials.plainToken).toBeNull();
     expect(await getStoredKeys('user')).toEqual([]);
     expect(phone.tileStore.listPackIds()).toEqual([]);
+  });
+
+  it("removes the user's data from the phone when the request gets a 401", async () => {
+    const phone = await openSettingsWithStoredData();
+    phone.api.setReply('POST /deletion-requests', createErrorReply(401, 'unauthenticated'));
+
+    await pressButton('Delete my data');
+    await pressButton('Delete everything');
+
+    expect(await screen.findByText(/couldn't confirm that your data was deleted/)).toBeVisible();
+    expect(await getStoredKeys('user')).toEqual([]);
   });
 
   it('sends nothing when the user cancels', async () => {

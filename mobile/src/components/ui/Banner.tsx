@@ -8,13 +8,15 @@ interface BannerProps {
   message: string;
   tone?: 'info' | 'error';
   icon?: IconName;
+  /** Whether the screen reader speaks the message when it appears. The default is true for an error. */
+  isAnnounced?: boolean;
 }
 
-export function Banner({ message, tone = 'info', icon }: BannerProps) {
+export function Banner({ message, tone = 'info', icon, isAnnounced }: BannerProps) {
   const styles = useStyles();
   const isError = tone === 'error';
   const color = isError ? 'destructive' : 'text';
-  useAnnouncement(isError ? message : undefined);
+  useAnnouncement((isAnnounced ?? isError) ? message : undefined);
 
   return (
     <View accessible role={isError ? 'alert' : undefined} style={[styles.banner, isError && styles.error]}>

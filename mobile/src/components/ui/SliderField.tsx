@@ -25,6 +25,7 @@ export function SliderField({ label, labelVariant = 'captionStrong', valueText, 
       </View>
       <Slider
         accessibilityLabel={label}
+        accessibilityValue={{ text: valueText }}
         minimumTrackTintColor={colors.text}
         maximumTrackTintColor={colors.outline}
         thumbTintColor={colors.text}

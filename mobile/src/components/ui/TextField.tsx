@@ -1,4 +1,4 @@
-import { type ReactNode, type Ref, useState } from 'react';
+import { type ReactNode, type Ref, useId, useState } from 'react';
 import { TextInput, type TextInputProps, View } from 'react-native';
 import { CONTROL_HEIGHT, createStyles, RADIUS, SPACING, TYPOGRAPHY, useTheme } from '../../theme';
 import { AppText, MAX_FONT_SCALE } from './AppText';
@@ -18,17 +18,21 @@ export function TextField({ label, hint, error, trailing, ...inputProps }: TextF
   const styles = useStyles();
   const { colors } = useTheme();
   const [isFocused, setIsFocused] = useState(false);
+  const labelId = useId();
   const message = error ?? hint;
   useAnnouncement(error);
 
   return (
     <View style={styles.field}>
-      <AppText variant="captionStrong" aria-hidden>
+      <AppText variant="captionStrong" nativeID={labelId}>
         {label}
       </AppText>
       <View style={[styles.box, isFocused && styles.focused, error !== undefined && styles.invalid]}>
         <TextInput
           aria-label={label}
+          // TalkBack reads a field's text in place of its aria-label, so Android needs the link to the label.
+          aria-labelledby={labelId}
+          accessibilityHint={message}
           maxFontSizeMultiplier={MAX_FONT_SCALE}
           placeholderTextColor={colors.secondaryText}
           cursorColor={colors.text}

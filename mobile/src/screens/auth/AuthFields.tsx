@@ -4,8 +4,9 @@ import { IconButton, TextField, type TextFieldProps } from '../../components/ui'
 
 type FieldProps = Partial<TextFieldProps>;
 
+/** A password manager pairs the password with a `username` field, and not with a `tel` field. */
 export function PhoneField(fieldProps: FieldProps) {
-  return <TextField label="Mobile number" keyboardType="phone-pad" autoComplete="tel" {...fieldProps} />;
+  return <TextField label="Mobile number" keyboardType="phone-pad" autoComplete="username" {...fieldProps} />;
 }
 
 export function PasswordField(fieldProps: FieldProps) {

@@ -12,14 +12,14 @@ import { useCompleteSignIn } from './useCompleteSignIn';
 
 export function CreateAccountScreen({ navigation, route }: SignedOutScreenProps<'CreateAccount'>) {
   const { phone } = route.params;
-  const { anonymousApi } = useAuth();
+  const auth = useAuth();
   const passwordInputRef = useRef<TextInput>(null);
   const { completeSignIn, confirmationSheet } = useCompleteSignIn();
   const form = useSchemaForm({
     schema: registerBodySchema,
     initialValues: { phone, code: '', displayName: '', password: '' },
     errorFields: { invalid_sms_code: 'code' },
-    onSubmit: async (body) => completeSignIn(await anonymousApi.registerUser(body)),
+    onSubmit: async (body) => completeSignIn(await auth.registerUser(body)),
   });
 
   return (

@@ -37,7 +37,7 @@ export function PhoneStep({ purpose, initialPhone, onCodeSent, ...screenProps }:
       }
     >
       <OfflineBanner consequence="Connect to get a code." />
-      <PhoneField {...form.getTextFieldProps('phone')} autoFocus onSubmitEditing={form.submitForm} />
+      <PhoneField {...form.getTextFieldProps('phone')} onSubmitEditing={form.submitForm} />
     </ScrollScreen>
   );
 }

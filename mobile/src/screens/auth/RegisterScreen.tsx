@@ -5,7 +5,7 @@ export function RegisterScreen({ navigation, route }: SignedOutScreenProps<'Regi
   return (
     <PhoneStep
       title="Register"
-      subtitle="You'll sign in with your mobile number. We'll text you a code to check that it's yours."
+      subtitle="We'll text you a code to check your number."
       purpose="register"
       initialPhone={route.params.phone}
       onCodeSent={(phone) => navigation.navigate('CreateAccount', { phone })}

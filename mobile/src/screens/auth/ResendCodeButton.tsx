@@ -8,7 +8,9 @@ export function ResendCodeButton(body: SmsCodeBody) {
   const resend = useMutation({ mutationFn: () => anonymousApi.sendSmsCode(body) });
   return (
     <Column>
-      {resend.isSuccess && <Banner icon="chatbubble-outline" message="We sent a new code. Use the latest one." />}
+      {resend.isSuccess && (
+        <Banner isAnnounced icon="chatbubble-outline" message="We sent a new code. Use the latest one." />
+      )}
       <ErrorBanner error={resend.error} />
       <Button label="Send a new code" variant="link" isLoading={resend.isPending} onPress={resend.mutate} />
     </Column>

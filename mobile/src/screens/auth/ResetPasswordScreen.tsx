@@ -11,7 +11,7 @@ import { useCompleteSignIn } from './useCompleteSignIn';
 
 export function ResetPasswordScreen({ navigation, route }: SignedOutScreenProps<'ResetPassword'>) {
   const { phone } = route.params;
-  const { anonymousApi } = useAuth();
+  const auth = useAuth();
   const { completeSignIn, confirmationSheet } = useCompleteSignIn();
   const [savedPassword, setSavedPassword] = useState<string | null>(null);
   const form = useSchemaForm({
@@ -20,9 +20,9 @@ export function ResetPasswordScreen({ navigation, route }: SignedOutScreenProps<
     errorFields: { invalid_sms_code: 'code' },
     async onSubmit(body) {
       // A code works once, so a retry after a failed login must not repeat the reset.
-      if (body.password !== savedPassword) await anonymousApi.resetPassword(body);
+      if (body.password !== savedPassword) await auth.anonymousApi.resetPassword(body);
       setSavedPassword(body.password);
-      const response = await anonymousApi.logIn({ phone, password: body.password });
+      const response = await auth.logIn({ phone, password: body.password });
       await completeSignIn({ ...response, isStoredTokenRevoked: true });
     },
   });

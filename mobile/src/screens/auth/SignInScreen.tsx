@@ -1,7 +1,7 @@
 import { useMutation } from '@tanstack/react-query';
 import { loginBodySchema } from '@third-exit/core/api';
 import { useRef } from 'react';
-import { StyleSheet, type TextInput } from 'react-native';
+import { Keyboard, StyleSheet, type TextInput } from 'react-native';
 import { HeroScreen } from '../../components/brand/HeroScreen';
 import { Banner, Button, Column, ErrorBanner, OfflineBanner, PageTitle } from '../../components/ui';
 import { useAuth, useAuthState } from '../../context/AuthContext';
@@ -19,6 +19,7 @@ const SIGNED_OUT_MESSAGES: Record<SignedOutReason, string> = {
   tokenRejected: ERROR_MESSAGES.unauthenticated,
   biometricsChanged: 'One-touch sign-in needs your password this time.',
   dataDeleted: 'Your account is closed, and your data is being deleted.',
+  deletionUnconfirmed: "We couldn't confirm that your data was deleted. If you can still sign in, delete it again.",
 };
 
 export function SignInScreen({ navigation }: SignedOutScreenProps<'SignIn'>) {
@@ -30,18 +31,22 @@ export function SignInScreen({ navigation }: SignedOutScreenProps<'SignIn'>) {
   const form = useSchemaForm({
     schema: loginBodySchema,
     initialValues: { phone: '', password: '' },
-    onSubmit: async (body) => completeSignIn(await auth.anonymousApi.logIn(body)),
+    onSubmit: async (body) => completeSignIn(await auth.logIn(body)),
   });
-  const { phone } = form.values;
+
+  function openPhoneStep(screenName: 'Register' | 'ForgotPassword') {
+    // KeyboardAvoidingView ignores a keyboard that is already open when it mounts.
+    Keyboard.dismiss();
+    navigation.navigate(screenName, { phone: form.values.phone });
+  }
 
   return (
     <HeroScreen>
       <PageTitle title="Ready to practise?" subtitle="Local routes, with spoken prompts." />
-      {signedOutState?.reason && <Banner message={SIGNED_OUT_MESSAGES[signedOutState.reason]} />}
+      {signedOutState?.reason && <Banner isAnnounced message={SIGNED_OUT_MESSAGES[signedOutState.reason]} />}
       <OfflineBanner consequence="Connect to use your password." />
       <PhoneField
         {...form.getTextFieldProps('phone')}
-        textContentType="username"
         returnKeyType="next"
         submitBehavior="submit"
         onSubmitEditing={() => passwordInputRef.current?.focus()}
@@ -51,12 +56,8 @@ export function SignInScreen({ navigation }: SignedOutScreenProps<'SignIn'>) {
       <Column gap={SPACING.small} style={styles.actions}>
         <Button label="Sign in" isLoading={form.isSubmitting} onPress={form.submitForm} />
         {signedOutState?.canUnlock && <UnlockButton />}
-        <Button label="Register" variant="secondary" onPress={() => navigation.navigate('Register', { phone })} />
-        <Button
-          label="Forgot password"
-          variant="link"
-          onPress={() => navigation.navigate('ForgotPassword', { phone })}
-        />
+        <Button label="Register" variant="secondary" onPress={() => openPhoneStep('Register')} />
+        <Button label="Forgot password" variant="link" onPress={() => openPhoneStep('ForgotPassword')} />
       </Column>
       {confirmationSheet}
     </HeroScreen>

@@ -1,6 +1,6 @@
 import { useMutation } from '@tanstack/react-query';
 import { AppText, ConfirmSheet } from '../../components/ui';
-import { useApi, useAuth, useCurrentUser } from '../../context/AuthContext';
+import { useAuth, useCurrentUser } from '../../context/AuthContext';
 import { usePendingSessions } from '../../hooks/usePendingSessions';
 import { formatCount } from '../../utils/format';
 
@@ -8,7 +8,7 @@ export function DeleteDataSheet({ isVisible, onCancel }: { isVisible: boolean; o
   const auth = useAuth();
   const { role } = useCurrentUser();
   const pendingCount = usePendingSessions().length;
-  const deletion = useMutation({ mutationFn: useApi().requestDeletion, onSuccess: () => auth.signOut('dataDeleted') });
+  const deletion = useMutation({ mutationFn: () => auth.deleteAccount() });
 
   function cancelDeletion() {
     // A request that has been sent cannot be recalled, so the sheet stays until it ends.

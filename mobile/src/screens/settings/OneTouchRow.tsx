@@ -30,7 +30,9 @@ export function OneTouchRow() {
         isDisabled={change.isPending || (!method && !isOneTouchEnabled)}
         onChange={change.mutate}
       />
-      {change.data === false && <Banner message="We couldn't confirm it was you, so one-touch sign-in is still off." />}
+      {change.data === false && (
+        <Banner isAnnounced message="We couldn't confirm it was you, so one-touch sign-in is still off." />
+      )}
       <ErrorBanner error={change.error} />
     </>
   );

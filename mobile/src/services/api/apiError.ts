@@ -2,7 +2,11 @@ import type { ErrorCode, ErrorResponse } from '@third-exit/core/api';
 
 /** The server's codes, and those for a request that got no valid response. */
 export type ApiErrorCode = ErrorCode | 'network_unavailable' | 'timeout' | 'invalid_response';
-export type ApiErrorDetails = Omit<ErrorResponse['error'], 'code' | 'message'>;
+
+interface ApiErrorDetails extends Omit<ErrorResponse['error'], 'code' | 'message'> {
+  /** The response's Retry-After header. */
+  retryAfterS?: number;
+}
 
 export class ApiError extends Error {
   override readonly name = 'ApiError';

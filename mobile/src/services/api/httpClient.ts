@@ -36,7 +36,7 @@ export function createHttpClient({ apiUrl, fetch, token, onUnauthorized }: HttpC
         body: body && JSON.stringify(body),
         signal: controller.signal,
       });
-      return { isOk: response.ok, status: response.status, text: await response.text() };
+      return { response, text: await response.text() };
     } catch {
       throw controller.signal.aborted
         ? new ApiError('timeout', `${method} request exceeded the timeout of ${REQUEST_TIMEOUT_MS} ms`)
@@ -47,11 +47,12 @@ export function createHttpClient({ apiUrl, fetch, token, onUnauthorized }: HttpC
   }
 
   async function requestText(method: HttpMethod, path: string, body?: object): Promise<string> {
-    const { isOk, status, text } = await fetchWithTimeout(method, path, body);
-    if (isOk) return text;
-    if (status === 401) onUnauthorized?.();
+    const { response, text } = await fetchWithTimeout(method, path, body);
+    if (response.ok) return text;
+    if (response.status === 401) onUnauthorized?.();
     const { code, message, ...details } = parseBody(text, errorResponseSchema).error;
-    throw new ApiError(code, message, details);
+    const retryAfterS = Number(response.headers.get('Retry-After')) || undefined;
+    throw new ApiError(code, message, { ...details, retryAfterS });
   }
 
   return {

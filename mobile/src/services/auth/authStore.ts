@@ -1,10 +1,13 @@
-import type { AuthResponse, User } from '@third-exit/core/api';
+import type { AuthResponse, LoginBody, RegisterBody, User } from '@third-exit/core/api';
 import type { PlatformAdapters } from '../../platform/adapters';
+import { reportUnexpectedError } from '../../utils/reportUnexpectedError';
 import { type ApiClient, createApiClient } from '../api/apiClient';
+import { hasErrorCode } from '../api/apiError';
 import { clearStorageScope } from '../storage/storedValue';
 import { type Account, storedAccount } from './accountStorage';
+import { getInstallationId } from './installationId';
 
-export type SignedOutReason = 'tokenRejected' | 'biometricsChanged' | 'dataDeleted';
+export type SignedOutReason = 'tokenRejected' | 'biometricsChanged' | 'dataDeleted' | 'deletionUnconfirmed';
 
 export interface SignedOutState {
   status: 'signedOut';
@@ -58,7 +61,15 @@ export class AuthStore {
     }
   }
 
-  /** Stores a new sign-in. */
+  async logIn(body: LoginBody): Promise<AuthResponse> {
+    return this.anonymousApi.logIn({ ...body, installationId: await getInstallationId() });
+  }
+
+  async registerUser(body: RegisterBody): Promise<AuthResponse> {
+    return this.anonymousApi.registerUser({ ...body, installationId: await getInstallationId() });
+  }
+
+  /** Stores the result of `logIn` or `registerUser`, and opens the signed-in screens. */
   async signIn({ token, user, isStoredTokenRevoked = false }: SignInDetails): Promise<void> {
     const { credentials } = this.adapters;
     const previousAccount = await storedAccount.read();
@@ -97,8 +108,27 @@ export class AuthStore {
     await this.adapters.credentials.clear().catch(this.adapters.crashReporter.recordError);
   }
 
-  /** Removes all of the user's data from the phone. */
-  async signOut(reason?: SignedOutReason): Promise<void> {
+  /** Works offline, so it does not wait for the server to revoke the token. */
+  async signOut(): Promise<void> {
+    if (this.state.status !== 'signedIn') return;
+    this.state.api.logOut().catch((error) => reportUnexpectedError(this.adapters.crashReporter, error));
+    await this.removeAccountFromPhone();
+  }
+
+  /** Rejects, and changes nothing on the phone, when the request can be repeated. */
+  async deleteAccount(): Promise<void> {
+    if (this.state.status !== 'signedIn') return;
+    try {
+      await this.state.api.requestDeletion();
+    } catch (error) {
+      if (!hasErrorCode(error, 'unauthenticated')) throw error;
+      // Either the token expired, or an earlier request deleted the account and its response was lost.
+      return this.removeAccountFromPhone('deletionUnconfirmed');
+    }
+    await this.removeAccountFromPhone('dataDeleted');
+  }
+
+  private async removeAccountFromPhone(reason?: SignedOutReason): Promise<void> {
     // The signed-in screens unmount first, which stops their downloads and writes.
     this.setState({ status: 'loading' });
     await this.clearUserData().catch(this.adapters.crashReporter.recordError);
