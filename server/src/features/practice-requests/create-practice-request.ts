@@ -8,11 +8,11 @@ import {
 } from '@third-exit/core/api';
 import { interpretPracticeRequest } from '@third-exit/core/practice';
 import type { Pool } from 'pg';
-import { runTransaction } from '../../database/query';
+import { executeStatement, runTransaction } from '../../database/query';
 import type { AppDependencies } from '../../dependencies';
 import { ApiError } from '../../http/api-error';
 import type { Geocoder } from '../../places/geocoder';
-import type { BuiltRoute } from '../../routing/route-builder';
+import type { BuiltRoute, LoopRequest } from '../../routing/route-builder';
 import { getVisibleRoute } from '../routes/route-queries';
 import { writeRoute } from '../routes/route-writes';
 import { lockCaller } from '../users/user-queries';
@@ -35,9 +35,13 @@ export async function createPracticeRequest(
 ): Promise<PracticeRequest> {
   const { pool, geocoder } = dependencies;
   const { parsed, start, notices } = planPracticeRequest(geocoder, user, body);
-  const request = await reserveRequest(pool, { userId: user.id, text: body.text ?? '', parsed });
+  const [request, previousGeometries] = await Promise.all([
+    reserveRequest(pool, { userId: user.id, text: body.text ?? '', parsed }),
+    listRecentGeometries(pool, user.id),
+  ]);
   try {
-    const route = await buildLoop(dependencies, request, start, body.seed ?? randomInt(2 ** 31));
+    const seed = body.seed ?? randomInt(2 ** 31);
+    const route = await buildLoop(dependencies, request, start, { seed, previousGeometries });
     return await storeResult(pool, request, start, route, [...notices, ...listResultNotices(route, parsed, start)]);
   } catch (error) {
     // Only a completed search counts towards the daily limit.
@@ -67,6 +71,8 @@ function reserveRequest(
   fields: Pick<PracticeRequest, 'userId' | 'text' | 'parsed'>,
 ): Promise<PracticeRequestRow> {
   return runTransaction(pool, async (transaction) => {
+    // The commit need not wait for the disk: the commit that stores the result also flushes this one.
+    await executeStatement(transaction, 'SET LOCAL synchronous_commit = off');
     await lockCaller(transaction, fields.userId);
     const { requestCount, remainingS } = await getDailyUsage(transaction, fields.userId);
     if (requestCount >= DAILY_REQUEST_LIMIT) {
@@ -81,7 +87,7 @@ async function buildLoop(
   { pool, routeBuilder }: AppDependencies,
   request: PracticeRequestRow,
   start: LoopStart,
-  seed: number,
+  variation: Pick<LoopRequest, 'seed' | 'previousGeometries'>,
 ): Promise<BuiltRoute> {
   const { place, skill, distanceKm, avoid } = request.parsed;
   const result = await routeBuilder.buildLoop({
@@ -89,8 +95,7 @@ async function buildLoop(
     distanceM: Math.round(distanceKm * 1000),
     skill,
     avoid,
-    seed,
-    previousGeometries: await listRecentGeometries(pool, request.userId),
+    ...variation,
   });
   if (result.status === 'built') return result.route;
   if (result.status === 'outside_map') {
