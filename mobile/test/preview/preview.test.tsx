@@ -1,6 +1,6 @@
 import { act, screen } from '@testing-library/react-native';
 import { getDistanceM, offsetCoordinate } from '@third-exit/core/geo';
-import { Linking, Platform } from 'react-native';
+import { Dimensions, Linking, Platform } from 'react-native';
 import { getMapProps } from '../support/fakes/FakeMapView';
 import { CORK, createRoute, createUser } from '../support/fixtures';
 import { openPreview } from '../support/openPreview';
@@ -16,7 +16,12 @@ async function renderPreview({ route = createRoute(), user = createUser(), hasLo
   return { phone, route, user };
 }
 
-beforeEach(() => jest.useFakeTimers());
+const setFontScale = (fontScale) => Dimensions.set({ window: { ...Dimensions.get('window'), fontScale } });
+
+beforeEach(() => {
+  jest.useFakeTimers();
+  setFontScale(1);
+});
 
 describe('the overview', () => {
   it.each(['4.0 km', '9 minutes', '4 points', '1 roundabout', '1 set of lights', '2 right turns'])(
@@ -100,7 +105,17 @@ describe('selecting a point', () => {
     expect(Math.max(...distancesM)).toBeCloseTo(50, -1);
   });
 
-  it('speaks the prompt on request', async () => {
+  it('puts no button text over the map at 200% text size', async () => {
+    setFontScale(2);
+    await renderPreview();
+
+    await pressButton('Point 1 on the map');
+
+    expect(screen.queryByText('Hear prompt')).toBeNull();
+  });
+
+  it.each([1, 2])('speaks the prompt on request at font scale %d', async (fontScale) => {
+    setFontScale(fontScale);
     const { phone } = await renderPreview();
     await pressButton('Point 1 on the map');
 

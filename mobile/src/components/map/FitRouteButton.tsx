@@ -6,7 +6,7 @@ export function FitRouteButton({ onPress }: { onPress: () => void }) {
   const styles = useStyles();
   return (
     <PressableScale aria-label="Show whole route" onPress={() => onPress()} style={styles.button}>
-      <AppText variant="captionStrong" numberOfLines={1} adjustsFontSizeToFit maxFontSizeMultiplier={1.4}>
+      <AppText variant="captionStrong" numberOfLines={1} maxFontSizeMultiplier={1.2}>
         Whole route
       </AppText>
     </PressableScale>

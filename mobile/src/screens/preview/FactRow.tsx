@@ -1,5 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { AppText, Icon, PressableScale, type IconName } from '../../components/ui';
+import { useHasLargeText } from '../../hooks/useHasLargeText';
 import { MIN_TOUCH_SIZE, SPACING, type ColorName } from '../../theme';
 
 interface FactRowProps {
@@ -9,29 +10,33 @@ interface FactRowProps {
   link?: { label: string; onPress: () => void };
 }
 
-/** A secondary fact about the route, with an optional link. */
+/** A secondary fact about the route, with an optional link. At a large text size, the link is under the text. */
 export function FactRow({ icon, text, color = 'secondaryText', link }: FactRowProps) {
+  const isInline = !useHasLargeText();
   return (
     <View style={styles.row}>
       <Icon name={icon} size={18} color={color} />
-      <AppText variant="caption" color={color} style={styles.text}>
-        {text}
-      </AppText>
-      {link && (
-        <PressableScale onPress={link.onPress} style={styles.link}>
-          <AppText variant="captionStrong" style={styles.linkLabel}>
-            {link.label}
-          </AppText>
-        </PressableScale>
-      )}
+      <View style={[styles.fill, isInline && styles.row]}>
+        <AppText variant="caption" color={color} style={isInline && styles.fill}>
+          {text}
+        </AppText>
+        {link && (
+          <PressableScale onPress={link.onPress} style={[styles.link, isInline && styles.inlineLink]}>
+            <AppText variant="captionStrong" style={styles.linkLabel}>
+              {link.label}
+            </AppText>
+          </PressableScale>
+        )}
+      </View>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.small },
-  text: { flex: 1 },
+  fill: { flex: 1 },
+  link: { minHeight: MIN_TOUCH_SIZE, justifyContent: 'center' },
   // The negative margin keeps a row with a link as compact as the others.
-  link: { maxWidth: '45%', minHeight: MIN_TOUCH_SIZE, justifyContent: 'center', marginVertical: -SPACING.gap },
+  inlineLink: { maxWidth: '45%', marginVertical: -SPACING.gap },
   linkLabel: { textDecorationLine: 'underline' },
 });

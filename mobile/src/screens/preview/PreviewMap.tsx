@@ -1,26 +1,24 @@
 import type { Route } from '@third-exit/core/api';
-import { START_SEQ } from '@third-exit/core/map';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { FitRouteButton } from '../../components/map/FitRouteButton';
 import { MapCredit } from '../../components/map/MapCredit';
 import { MapHeader, useMapHeaderHeight } from '../../components/map/MapHeader';
-import { AppText, BottomBar, Button, IconButton } from '../../components/ui';
+import { IconButton } from '../../components/ui';
+import { useHasLargeText } from '../../hooks/useHasLargeText';
 import { useAdapters } from '../../platform/adapters';
 import { MIN_TOUCH_SIZE, SPACING } from '../../theme';
-import { formatDistanceAndDuration } from '../../utils/format';
+import { FullScreenBar } from './FullScreenBar';
 import { StepControls } from './StepControls';
-import { StepSummary } from './StepSummary';
 import type { StepSelection } from './useStepSelection';
 
 const MAP_HEIGHT_FRACTION = 0.48;
 /** Large text needs more of the screen for the panel. */
 const LARGE_TEXT_MAP_HEIGHT_FRACTION = 0.38;
-const LARGE_FONT_SCALE = 1.4;
 
 export function useCollapsedMapHeight(): number {
-  const { height, fontScale } = useWindowDimensions();
-  return Math.round(height * (fontScale > LARGE_FONT_SCALE ? LARGE_TEXT_MAP_HEIGHT_FRACTION : MAP_HEIGHT_FRACTION));
+  const heightFraction = useHasLargeText() ? LARGE_TEXT_MAP_HEIGHT_FRACTION : MAP_HEIGHT_FRACTION;
+  return Math.round(useWindowDimensions().height * heightFraction);
 }
 
 interface PreviewMapProps {
@@ -79,27 +77,7 @@ export function PreviewMap({
         </View>
       </View>
 
-      {isExpanded && (
-        <BottomBar>
-          <View style={styles.summary}>
-            {selectedStep ? (
-              <StepSummary step={selectedStep} isSelected />
-            ) : (
-              <>
-                <AppText variant="section" numberOfLines={2}>
-                  {route.title}
-                </AppText>
-                <AppText color="secondaryText">{formatDistanceAndDuration(route)}</AppText>
-              </>
-            )}
-          </View>
-          {selectedStep ? (
-            <StepControls step={selectedStep} isFloating={false} onSelect={onSelectStep} />
-          ) : (
-            <Button label="Go through it point by point" onPress={() => onSelectStep(START_SEQ)} />
-          )}
-        </BottomBar>
-      )}
+      {isExpanded && <FullScreenBar route={route} selectedStep={selectedStep} onSelectStep={onSelectStep} />}
     </View>
   );
 }
@@ -109,6 +87,4 @@ const styles = StyleSheet.create({
   map: { flex: 1, justifyContent: 'space-between' },
   mapFooter: { gap: SPACING.tiny, padding: SPACING.tiny, pointerEvents: 'box-none' },
   credit: { alignSelf: 'flex-end' },
-  // Fits a two-line instruction, so the controls stay still from step to step.
-  summary: { minHeight: 66, justifyContent: 'center' },
 });

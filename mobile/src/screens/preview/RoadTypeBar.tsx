@@ -27,10 +27,12 @@ export function RoadTypeBar({ distanceByRoadTypeM }: Pick<RouteFacts, 'distanceB
       {roadTypes.map((roadType) => (
         <View key={roadType} accessible style={styles.legendRow}>
           <View style={[styles.swatch, { backgroundColor: ROAD_TYPE_COLORS[roadType] }]} />
-          <AppText style={styles.label}>{ROAD_TYPE_LABELS[roadType]}</AppText>
-          <AppText color="secondaryText" style={styles.distance}>
-            {formatDistance(distanceByRoadTypeM[roadType])}
-          </AppText>
+          <View style={styles.legendText}>
+            <AppText>{ROAD_TYPE_LABELS[roadType]}</AppText>
+            <AppText color="secondaryText" style={styles.distance}>
+              {formatDistance(distanceByRoadTypeM[roadType])}
+            </AppText>
+          </View>
         </View>
       ))}
     </Column>
@@ -49,6 +51,12 @@ const styles = StyleSheet.create({
   segment: { minWidth: 4 },
   legendRow: { flexDirection: 'row', alignItems: 'center', gap: SPACING.gap },
   swatch: { width: 10, height: 10, borderRadius: RADIUS.round },
-  label: { flex: 1 },
+  legendText: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    columnGap: SPACING.gap,
+  },
   distance: { fontVariant: ['tabular-nums'] },
 });

@@ -1,5 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { Button, IconButton } from '../../components/ui';
+import { useHasLargeText } from '../../hooks/useHasLargeText';
 import { useSpeakText } from '../../hooks/useSpeakText';
 import { MIN_TOUCH_SIZE, RADIUS, SHADOWS, SPACING, useTheme } from '../../theme';
 import type { Step } from './useStepSelection';
@@ -13,12 +14,31 @@ interface StepControlsProps {
 /** Moves to the previous or next step, and speaks the selected one. */
 export function StepControls({ step: { seq, point }, isFloating, onSelect }: StepControlsProps) {
   const speakText = useSpeakText();
+  const hasLargeText = useHasLargeText();
   const { isDark } = useTheme();
   const variant = isFloating ? 'floating' : 'filled';
   // The map is light in both appearances, so a button over it is always dark.
   const buttonProps = isFloating
     ? ({ variant: isDark ? 'secondary' : 'primary', style: styles.floatingButton } as const)
     : { style: styles.wideButton };
+
+  // At a large text size, a labelled button would cover the junction.
+  function renderMainControl() {
+    if (!point) {
+      return !hasLargeText && <Button label="Go to first point" onPress={() => onSelect(seq + 1)} {...buttonProps} />;
+    }
+    const speakProps = {
+      label: 'Hear prompt',
+      icon: 'volume-high',
+      onPress: () => speakText(point.promptText),
+    } as const;
+    return hasLargeText ? (
+      <IconButton {...speakProps} variant={variant} />
+    ) : (
+      <Button {...speakProps} {...buttonProps} />
+    );
+  }
+
   return (
     <View style={styles.controls}>
       <IconButton
@@ -28,11 +48,7 @@ export function StepControls({ step: { seq, point }, isFloating, onSelect }: Ste
         isDisabled={!point}
         onPress={() => onSelect(seq - 1)}
       />
-      {point ? (
-        <Button label="Hear prompt" icon="volume-high" onPress={() => speakText(point.promptText)} {...buttonProps} />
-      ) : (
-        <Button label="Go to first point" onPress={() => onSelect(seq + 1)} {...buttonProps} />
-      )}
+      {renderMainControl()}
       <IconButton
         icon="chevron-forward"
         label="Next point"
