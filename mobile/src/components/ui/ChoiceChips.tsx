@@ -1,8 +1,7 @@
 import { View } from 'react-native';
-import { useAdapters } from '../../platform/adapters';
 import { createStyles, MIN_TOUCH_SIZE, RADIUS, SPACING } from '../../theme';
 import { AppText } from './AppText';
-import { PressableScale } from './PressableScale';
+import { RadioOption } from './RadioOption';
 
 export interface ChoiceOption<Value> {
   value: Value;
@@ -26,29 +25,22 @@ export function ChoiceChips<Value extends string | number>({
   onChange,
 }: ChoiceChipsProps<Value>) {
   const styles = useStyles();
-  const { haptics } = useAdapters();
-
-  function toggleValue(optionValue: Value) {
-    haptics.playSelection();
-    onChange(optionValue === value ? null : optionValue);
-  }
 
   return (
     <View role="radiogroup" aria-label={label} style={styles.group}>
       {options.map((option) => {
         const isSelected = option.value === value;
         return (
-          <PressableScale
+          <RadioOption
             key={option.value}
-            accessibilityRole="radio"
-            aria-checked={isSelected}
-            onPress={() => toggleValue(option.value)}
+            isSelected={isSelected}
+            onSelect={() => onChange(isSelected ? null : option.value)}
             style={[styles.chip, isSelected && styles.selected]}
           >
             <AppText variant="captionStrong" color={isSelected ? 'inverseText' : 'text'}>
               {option.label}
             </AppText>
-          </PressableScale>
+          </RadioOption>
         );
       })}
     </View>

@@ -1,9 +1,8 @@
 import { View } from 'react-native';
-import { useAdapters } from '../../platform/adapters';
 import { createStyles, MIN_TOUCH_SIZE, RADIUS, SHADOWS, SPACING } from '../../theme';
 import { AppText } from './AppText';
 import type { ChoiceOption } from './ChoiceChips';
-import { PressableScale } from './PressableScale';
+import { RadioOption } from './RadioOption';
 
 const TRACK_PADDING = 3;
 
@@ -18,29 +17,22 @@ interface SegmentedControlProps<Value> {
 export function SegmentedControl<Value extends string | number>(props: SegmentedControlProps<Value>) {
   const { label, options, value, onChange } = props;
   const styles = useStyles();
-  const { haptics } = useAdapters();
-
-  function selectValue(optionValue: Value) {
-    haptics.playSelection();
-    onChange(optionValue);
-  }
 
   return (
     <View role="radiogroup" aria-label={label} style={styles.track}>
       {options.map((option) => {
         const isSelected = option.value === value;
         return (
-          <PressableScale
+          <RadioOption
             key={option.value}
-            accessibilityRole="radio"
-            aria-checked={isSelected}
-            onPress={() => selectValue(option.value)}
+            isSelected={isSelected}
+            onSelect={() => onChange(option.value)}
             style={[styles.segment, isSelected && styles.selected]}
           >
             <AppText variant="captionStrong" color={isSelected ? 'text' : 'secondaryText'} isCentered>
               {option.label}
             </AppText>
-          </PressableScale>
+          </RadioOption>
         );
       })}
     </View>

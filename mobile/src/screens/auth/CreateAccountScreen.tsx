@@ -1,13 +1,12 @@
-import { formatPhoneNumber, registerBodySchema } from '@third-exit/core/api';
+import { registerBodySchema } from '@third-exit/core/api';
 import { useRef } from 'react';
 import type { TextInput } from 'react-native';
-import { Button, Column, ErrorBanner, ScrollScreen, TextField } from '../../components/ui';
+import { TextField } from '../../components/ui';
 import { useAuth } from '../../context/AuthContext';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
 import type { SignedOutScreenProps } from '../../navigation/types';
-import { SPACING } from '../../theme';
-import { NewPasswordField, SmsCodeField } from './AuthFields';
-import { ResendCodeButton } from './ResendCodeButton';
+import { NewPasswordField } from './AuthFields';
+import { CodeStep } from './CodeStep';
 import { useCompleteSignIn } from './useCompleteSignIn';
 
 export function CreateAccountScreen({ navigation, route }: SignedOutScreenProps<'CreateAccount'>) {
@@ -23,37 +22,23 @@ export function CreateAccountScreen({ navigation, route }: SignedOutScreenProps<
   });
 
   return (
-    <ScrollScreen
-      title="Check your texts"
-      subtitle={`We sent a code to ${formatPhoneNumber(phone)}.`}
-      onBack={navigation.goBack}
-      footer={
-        <>
-          <ErrorBanner error={form.submitError} />
-          <Button label="Create account" isLoading={form.isSubmitting} onPress={form.submitForm} />
-        </>
-      }
-    >
-      <Column gap={SPACING.inset}>
-        <SmsCodeField {...form.getTextFieldProps('code')} />
-        <TextField
-          label="Your name"
-          hint="Only people you link with can see it."
-          autoComplete="name"
-          autoCapitalize="words"
-          returnKeyType="next"
-          submitBehavior="submit"
-          onSubmitEditing={() => passwordInputRef.current?.focus()}
-          {...form.getTextFieldProps('displayName')}
-        />
-        <NewPasswordField
-          ref={passwordInputRef}
-          {...form.getTextFieldProps('password')}
-          onSubmitEditing={form.submitForm}
-        />
-        <ResendCodeButton phone={phone} purpose="register" />
-      </Column>
+    <CodeStep phone={phone} purpose="register" form={form} submitLabel="Create account" onBack={navigation.goBack}>
+      <TextField
+        label="Your name"
+        hint="Only people you link with can see it."
+        autoComplete="name"
+        autoCapitalize="words"
+        returnKeyType="next"
+        submitBehavior="submit"
+        onSubmitEditing={() => passwordInputRef.current?.focus()}
+        {...form.getTextFieldProps('displayName')}
+      />
+      <NewPasswordField
+        ref={passwordInputRef}
+        {...form.getTextFieldProps('password')}
+        onSubmitEditing={form.submitForm}
+      />
       {confirmationSheet}
-    </ScrollScreen>
+    </CodeStep>
   );
 }

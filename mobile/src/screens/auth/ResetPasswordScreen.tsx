@@ -1,12 +1,10 @@
-import { formatPhoneNumber, resetPasswordBodySchema } from '@third-exit/core/api';
+import { resetPasswordBodySchema } from '@third-exit/core/api';
 import { useState } from 'react';
-import { Button, Column, ErrorBanner, ScrollScreen } from '../../components/ui';
 import { useAuth } from '../../context/AuthContext';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
 import type { SignedOutScreenProps } from '../../navigation/types';
-import { SPACING } from '../../theme';
-import { NewPasswordField, SmsCodeField } from './AuthFields';
-import { ResendCodeButton } from './ResendCodeButton';
+import { NewPasswordField } from './AuthFields';
+import { CodeStep } from './CodeStep';
 import { useCompleteSignIn } from './useCompleteSignIn';
 
 export function ResetPasswordScreen({ navigation, route }: SignedOutScreenProps<'ResetPassword'>) {
@@ -28,27 +26,13 @@ export function ResetPasswordScreen({ navigation, route }: SignedOutScreenProps<
   });
 
   return (
-    <ScrollScreen
-      title="Check your texts"
-      subtitle={`We sent a code to ${formatPhoneNumber(phone)}.`}
-      onBack={navigation.goBack}
-      footer={
-        <>
-          <ErrorBanner error={form.submitError} />
-          <Button label="Save and sign in" isLoading={form.isSubmitting} onPress={form.submitForm} />
-        </>
-      }
-    >
-      <Column gap={SPACING.inset}>
-        <SmsCodeField {...form.getTextFieldProps('code')} />
-        <NewPasswordField
-          label="New password"
-          {...form.getTextFieldProps('password')}
-          onSubmitEditing={form.submitForm}
-        />
-        <ResendCodeButton phone={phone} purpose="reset" />
-      </Column>
+    <CodeStep phone={phone} purpose="reset" form={form} submitLabel="Save and sign in" onBack={navigation.goBack}>
+      <NewPasswordField
+        label="New password"
+        {...form.getTextFieldProps('password')}
+        onSubmitEditing={form.submitForm}
+      />
       {confirmationSheet}
-    </ScrollScreen>
+    </CodeStep>
   );
 }
