@@ -11,7 +11,7 @@ import { growSearchTree, type SearchTree } from './search-tree';
 const MAX_OVERLAP_CHECK_COUNT = 400;
 /** The joins after this many without overlap cannot reach the top of the ranking. */
 const MAX_OVERLAP_FREE_COUNT = 20;
-const MAX_EVALUATION_COUNT = 16;
+const MAX_EVALUATION_COUNT = 8;
 /** Applies while no legal loop is known. */
 const MAX_INITIAL_EVALUATION_COUNT = 60;
 const BAN_COST = 500;

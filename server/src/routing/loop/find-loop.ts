@@ -17,6 +17,7 @@ const MAX_LABEL_COUNT = 60_000;
 const ATTEMPTS_PER_START = 2;
 const MAX_REPAIR_COUNT = 5;
 const PROMISED_LENGTH_TOLERANCE = 0.05;
+const GOOD_DUPLICATION = 0.8;
 const GOOD_REPEATED_RATIO = 0.1;
 /** Driving out to a roundabout and back repeats just under half of the length. More than that is a second lap. */
 const MAX_REPEATED_RATIO = 0.5;
@@ -114,7 +115,11 @@ function meetsRequirements(search: LoopSearch, { lengthM, labels }: Loop): boole
 }
 
 function isGood(search: LoopSearch, loop: Loop): boolean {
-  return meetsRequirements(search, loop) && loop.repeatedLengthM <= loop.lengthM * GOOD_REPEATED_RATIO;
+  return (
+    meetsRequirements(search, loop) &&
+    loop.duplication <= GOOD_DUPLICATION &&
+    loop.repeatedLengthM <= loop.lengthM * GOOD_REPEATED_RATIO
+  );
 }
 
 function isAcceptable(search: LoopSearch, { lengthM, repeatedLengthM }: Loop): boolean {

@@ -6,11 +6,11 @@ import type { LoopSearch } from './loop-search';
 import type { LoopStart } from './loop-starts';
 
 /** The range of the share of a loop that one step replaces. */
-const MIN_SECTION_SHARE = 0.1;
+const MIN_SECTION_SHARE = 0.06;
 const MAX_SECTION_SHARE = 0.6;
 /** Steps of the golden ratio spread any number of sections evenly round the loop. */
 const SECTION_STRIDE = 0.618;
-const MAX_CONSECUTIVE_FAILURE_COUNT = 7;
+const MAX_CONSECUTIVE_FAILURE_COUNT = 10;
 /** The extra budget for a loop that is still improving and has not reached the requested length. */
 const GROWTH_LABEL_COUNT = 60_000;
 

@@ -6,7 +6,7 @@ export const REPEATED_ROAD_PENALTY_RATE = 8;
 /** The feature amount of one point, which makes amount per metre of loop equal to points per kilometre. */
 export const POINT_FEATURE_AMOUNT = 1000;
 /** The score that a point adds when it cannot be announced in time. It outweighs length, skill and repetition. */
-const UNANNOUNCEABLE_POINT_SCORE = 3;
+const UNANNOUNCEABLE_POINT_SCORE = 5;
 
 /** Predicted points this close together are parts of one junction, such as the two halves of a divided road. */
 const MAX_JUNCTION_EXTENT_M = 20;

@@ -12,12 +12,13 @@ export const MAX_LENGTH_ERROR = 0.195;
 
 // A score is a penalty per metre of loop. The lowest score wins.
 const SCORE_PER_LENGTH_ERROR = 1;
-const OUT_OF_TOLERANCE_SCORE = 1.6;
+const OUT_OF_TOLERANCE_SCORE = 2.5;
 const SCORE_PER_EXCESS_LENGTH_ERROR = 6;
 const ROUNDNESS_WEIGHT = 0.4;
-const DUPLICATE_SCORE = 1.5;
+/** A copy of a previous loop is worse than a wrong length. Its reverse, or a partial copy, is not. */
+const DUPLICATE_SCORE = 4.5;
 /** The score of a start grows faster than its cost: moving 100 m matters little, and moving 1 km outweighs the length. */
-const START_COST_SCALE = 1000;
+const START_COST_SCALE = 750;
 
 export type LoopTotals = Pick<LinkLabel, 'lengthM' | 'penalty' | 'featureAmount' | 'sweptAreaM2'>;
 
@@ -29,6 +30,8 @@ export interface Loop {
   transitions: Transition[];
   lengthM: number;
   repeatedLengthM: number;
+  /** The result of `getDuplication`. */
+  duplication: number;
   score: number;
 }
 
@@ -78,8 +81,8 @@ export function evaluateLoop(search: LoopSearch, ends: LoopEnds, transitions: Tr
     search.previousLoops,
   );
   const score =
-    getScore(search, ends, label) + getShapePenalty(labels) / search.targetLengthM + duplication * DUPLICATE_SCORE;
-  return { ends, labels, transitions, lengthM: label.lengthM, repeatedLengthM, score };
+    getScore(search, ends, label) + getShapePenalty(labels) / search.targetLengthM + duplication ** 2 * DUPLICATE_SCORE;
+  return { ends, labels, transitions, lengthM: label.lengthM, repeatedLengthM, duplication, score };
 }
 
 export function getLoopPath({ graph }: LoopSearch, { ends: { start }, labels }: Loop): EdgePath {

@@ -10,7 +10,7 @@ import { SearchArea } from './search-area';
 import type { SearchScope } from './search-scope';
 
 const BASE_LABEL_BUDGET = 5000;
-const LABEL_BUDGET_PER_M = 0.15;
+const LABEL_BUDGET_PER_M = 0.2;
 
 /** The state of one request's search. */
 export interface LoopSearch {

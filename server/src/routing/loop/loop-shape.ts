@@ -4,8 +4,8 @@ import { getPlaneDistanceM } from './search-area';
 
 const SELF_CROSSING_PENALTY = 250;
 /** Exceeds what the turns of a tiny detour earn under any skill. */
-const TINY_DETOUR_PENALTY = 2000;
-/** A tiny detour, such as three sides of a small block, joins two points that are much closer in a straight line. */
+const TINY_DETOUR_PENALTY = 3500;
+/** A tiny detour, such as three sides of a block, joins two points that are much closer in a straight line. */
 const MAX_DETOUR_LENGTH_M = 600;
 const MAX_DETOUR_DIRECTNESS = 0.45;
 
@@ -37,13 +37,13 @@ function countTinyDetours(labels: readonly LinkLabel[]): number {
   let detourCount = 0;
   /** The labels that end at the recent points. */
   let approaches: LinkLabel[] = [];
-  for (const { link, parent, transition } of labels) {
+  for (const { parent, transition } of labels) {
     if (!parent || !transition?.isPoint) continue;
     approaches = [...approaches.filter(({ lengthM }) => parent.lengthM - lengthM <= MAX_DETOUR_LENGTH_M), parent];
     const isDetour = approaches.slice(0, -1).some((first) => getDirectness(first, parent) < MAX_DETOUR_DIRECTNESS);
-    if (isDetour) detourCount += 1;
-    // Turning back is the purpose of a roundabout.
-    if (isDetour || link.isRoundabout) approaches = [];
+    if (!isDetour) continue;
+    detourCount += 1;
+    approaches = [];
   }
   return detourCount;
 }

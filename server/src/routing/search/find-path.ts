@@ -16,7 +16,7 @@ const MAX_EXTRA_COST = 3000;
 /** A waypoint up to this far inside a dead end moves to the road that passes the dead end. */
 const MAX_DEAD_END_DEPTH_M = 1000;
 /** Bounds the time and memory of one request, whatever the size of the graph. */
-const MAX_LABEL_COUNT = 400_000;
+const MAX_LABEL_COUNT = 300_000;
 
 type PathResult = { status: 'found'; path: EdgePath } | Exclude<RouteBuildResult, { status: 'built' }>;
 
