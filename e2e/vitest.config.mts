@@ -6,7 +6,6 @@ export default defineConfig({
     globalSetup: 'setup/global-setup.ts',
     // The tests share one server and run one at a time. Each has its own browser context.
     maxWorkers: 1,
-    isolate: false,
     testTimeout: 180_000,
     hookTimeout: 120_000,
     expect: { poll: { timeout: 60_000 } },

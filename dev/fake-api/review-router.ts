@@ -1,4 +1,5 @@
 import {
+  approveBodySchema,
   draftBodySchema,
   rejectBodySchema,
   routePreviewBodySchema,
@@ -94,6 +95,10 @@ export function createReviewRouter({ store, geocoder, routeBuilder }: FakeDepend
   });
 
   router.post('/routes/:id/approve', (request, response) => {
+    const { geometry } = approveBodySchema.parse(request.body);
+    if (geometry !== undefined && geometry !== store.routes.get(parseIdParameter(request))?.geometry) {
+      throw new ApiError('invalid_route_status', 'geometry differs from that of the stored route');
+    }
     const route = transitionRoute(request, applyApproval);
     store.approverIdsByRouteId.get(route.id)!.push(store.getCaller(request).id);
     route.approvalCount += 1;

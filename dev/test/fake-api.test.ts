@@ -101,6 +101,14 @@ describe.each(implementations)('$name', (api) => {
     expect(getOutcome(await author.post(`/routes/${id}/approve`))).toBe('403 self_review');
   });
 
+  it('refuses an approval of a different geometry', async () => {
+    const { id } = await api.createRouteInReview();
+
+    const response = await reviewers[0].post(`/routes/${id}/approve`, { geometry: 'outdated' });
+
+    expect(getOutcome(response)).toBe('409 invalid_route_status');
+  });
+
   it('queues a route only for the reviewers who can decide on it', async () => {
     const { id } = await api.createRouteInReview();
     await reviewers[0].post(`/routes/${id}/approve`);

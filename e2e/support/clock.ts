@@ -1,9 +1,9 @@
 import type { Page } from 'playwright-core';
 import { readTranscript } from './dev-panel';
 
-/** A tick fires each due timer once, which gives one location fix and one simulation step at any simulation speed. */
-const TICK_DURATION_MS = 1000;
-const MAX_TICK_COUNT = 600;
+/** A tick fires each due timer only once, so it must not be longer than a simulation step at 4x. */
+const TICK_DURATION_MS = 250;
+const MAX_TICK_COUNT = 2000;
 /** The time of a pause must still be in the future when the page receives it. */
 const PAUSE_MARGIN_MS = 60_000;
 
@@ -16,13 +16,15 @@ export async function pauseClock(page: Page): Promise<void> {
 }
 
 export async function advanceClock(page: Page, durationS: number): Promise<void> {
-  for (let elapsedS = 0; elapsedS < durationS; elapsedS += 1) await page.clock.fastForward(TICK_DURATION_MS);
+  for (let elapsedMs = 0; elapsedMs < durationS * 1000; elapsedMs += TICK_DURATION_MS) {
+    await page.clock.fastForward(TICK_DURATION_MS);
+  }
 }
 
 export async function advanceClockUntil(page: Page, isSatisfied: () => Promise<boolean>): Promise<void> {
   for (let tickCount = 0; !(await isSatisfied()); tickCount += 1) {
     if (tickCount === MAX_TICK_COUNT) throw new Error(`isSatisfied is still false after ${tickCount} ticks`);
-    await advanceClock(page, 1);
+    await page.clock.fastForward(TICK_DURATION_MS);
   }
 }
 
