@@ -17,7 +17,7 @@ const SCORE_PER_EXCESS_LENGTH_ERROR = 6;
 const ROUNDNESS_WEIGHT = 0.4;
 /** A copy of a previous loop is worse than a wrong length. Its reverse, or a partial copy, is not. */
 const DUPLICATE_SCORE = 4.5;
-/** The score of a start grows faster than its cost: moving 100 m matters little, and moving 1 km outweighs the length. */
+/** The score of a start grows faster than its cost: moving 100 m matters little, and 1 km outweighs the length. */
 const START_COST_SCALE = 750;
 
 export type LoopTotals = Pick<LinkLabel, 'lengthM' | 'penalty' | 'featureAmount' | 'sweptAreaM2'>;
