@@ -2,9 +2,12 @@ import type { DraftBody, Skill } from '@third-exit/core/api';
 import { getDistanceM, type Coordinate } from '@third-exit/core/geo';
 import type { MapPlace } from '@third-exit/server/map-data/map-data';
 import { BUNDLED_TOWNS, type TownRecord } from '@third-exit/server/places/bundled-towns';
-import type { NamedPlace } from '@third-exit/server/places/geocoder';
 import { sortByDistance } from '@third-exit/server/places/sort-by-distance';
 import type { RouteBuilder } from '@third-exit/server/routing/route-builder';
+
+interface SeedStart extends Coordinate {
+  name: string;
+}
 
 interface RouteTemplate {
   skill: Skill | null;
@@ -56,11 +59,11 @@ export async function planSeedRoutes(
 }
 
 /** Returns the town centre, then named places around it: settlements before localities, and nearest first. */
-function selectStarts(town: TownRecord, places: readonly MapPlace[]): NamedPlace[] {
+function selectStarts(town: TownRecord, places: readonly MapPlace[]): SeedStart[] {
   const settlements = [...BUNDLED_TOWNS, ...places.filter(({ kind }) => kind === 'settlement')];
   const localities = places.filter(({ kind }) => kind === 'locality');
   // A title reads better without a qualifier such as "(sample)".
-  const starts: NamedPlace[] = [{ ...town, name: town.name.replace(/ \(.*\)$/, '') }];
+  const starts: SeedStart[] = [{ ...town, name: town.name.replace(/ \(.*\)$/, '') }];
   for (const place of [...sortByDistance(settlements, town), ...sortByDistance(localities, town)]) {
     const isSeparate = starts.every((start) => getDistanceM(start, place) >= MIN_START_SPACING_M);
     if (isSeparate && getDistanceM(town, place) <= MAX_START_DISTANCE_M) starts.push(place);
@@ -72,8 +75,8 @@ function selectStarts(town: TownRecord, places: readonly MapPlace[]): NamedPlace
 async function buildCandidate(
   routeBuilder: RouteBuilder,
   { skill, distanceKm }: RouteTemplate,
-  start: NamedPlace,
-): Promise<{ start: NamedPlace; waypoints: Coordinate[]; skillRank: number } | null> {
+  start: SeedStart,
+): Promise<{ start: SeedStart; waypoints: Coordinate[]; skillRank: number } | null> {
   const distanceM = distanceKm * 1000;
   const loop = await routeBuilder.buildLoop({ start, distanceM, skill, avoid: ['tolls'], seed: 1 });
   if (loop.status !== 'built') return null;
