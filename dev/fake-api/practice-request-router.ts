@@ -1,7 +1,7 @@
 import { randomInt, randomUUID } from 'node:crypto';
 import { practiceRequestBodySchema, type PracticeRequest } from '@third-exit/core/api';
-import { planPracticeRequest } from '@third-exit/server/features/practice-requests/create-practice-request';
-import { formatRouteTitle, listResultNotices } from '@third-exit/server/features/practice-requests/describe-result';
+import { buildPracticeRoute } from '@third-exit/server/features/practice-requests/build-practice-route';
+import { planPracticeRequest } from '@third-exit/server/features/practice-requests/plan-practice-request';
 import { formatUser } from '@third-exit/server/features/users/user-service';
 import { ApiError } from '@third-exit/server/http/api-error';
 import { parseIdParameter } from '@third-exit/server/http/path-parameters';
@@ -27,19 +27,12 @@ export function createPracticeRequestRouter({ store, geocoder, routeBuilder }: F
   router.post('/practice-requests', async (request, response) => {
     const user = formatUser(geocoder, store.getCaller(request));
     const body = practiceRequestBodySchema.parse(request.body);
-    const { parsed, start, notices } = planPracticeRequest(geocoder, user, body);
-    const { place, skill, distanceKm, avoid } = parsed;
+    const plan = planPracticeRequest(geocoder, user, body);
     const seed = body.seed ?? randomInt(2 ** 31);
-    const distanceM = Math.round(distanceKm * 1000);
-    const result = await routeBuilder.buildLoop({ start: start.coordinate, distanceM, skill, avoid, seed });
-    if (result.status !== 'built') {
-      throw new ApiError(result.status, 'The loop search found no route', start.isUserPosition ? {} : { place });
-    }
-
-    const title = formatRouteTitle(result.route, skill, start);
+    const { route: builtRoute, title, parsed, notices } = await buildPracticeRoute(routeBuilder, plan, { seed });
     const route = store.writeRoute(
-      { ownerId: user.id, visibility: 'private', townId: start.townId, title, avoid },
-      result.route,
+      { ownerId: user.id, visibility: 'private', townId: plan.start.townId, title, avoid: parsed.avoid },
+      builtRoute,
     );
     const practiceRequest: PracticeRequest = {
       id: randomUUID(),
@@ -49,7 +42,7 @@ export function createPracticeRequestRouter({ store, geocoder, routeBuilder }: F
       state: 'ready',
       resultRouteId: route.id,
       route,
-      notices: [...notices, ...listResultNotices(result.route, parsed, start)],
+      notices,
     };
     store.practiceRequests.set(practiceRequest.id, practiceRequest);
     response.json(practiceRequest);

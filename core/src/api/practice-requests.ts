@@ -38,6 +38,8 @@ export const practiceRequestSchema = z.object({
     place: z.string(),
     skill: skillSchema.nullable(),
     distanceKm: z.number(),
+    /** Present when the text gives a duration, from which `distanceKm` is derived. */
+    durationMin: z.number().optional(),
     avoid: z.array(avoidOptionSchema),
   }),
   resultRouteId: idSchema.nullable(),

@@ -16,7 +16,7 @@ import type { Quantity } from './quantities';
 import type { Mention, Stance } from './stances';
 import type { Topic } from './vocabulary';
 
-/** Mean speeds at a learner's pace, which convert a requested duration to a distance. */
+/** Mean speeds at a learner's pace, which give the first estimate of the distance for a duration. */
 const TOWN_SPEED_KMH = 25;
 const OPEN_ROAD_SPEED_KMH = 36;
 
@@ -25,6 +25,8 @@ export interface InterpretedRequest {
   place: string | null;
   skill: Skill | null;
   distanceKm: number;
+  /** Present when `distanceKm` is an estimate for this duration. A clamped distance is not. */
+  durationMin?: number;
   /** Always includes motorways. */
   avoid: AvoidOption[];
   notices: Notice[];
@@ -40,7 +42,10 @@ export function interpretPracticeRequest(body: PracticeRequestBody, isKnownPlace
   const place = body.start ? null : (body.place ?? startPlace?.text ?? null);
   const skill = body.skill ?? findRequestedSkill(mentions);
   const requestedDistanceKm = body.distanceKm ?? convertToDistanceKm(quantity, skill);
-  const distanceKm = Math.min(Math.max(requestedDistanceKm, MIN_DISTANCE_KM), MAX_DISTANCE_KM);
+  const distanceKm = clampDistanceKm(requestedDistanceKm);
+  const isClamped = distanceKm !== requestedDistanceKm;
+  const usesDuration = body.distanceKm === undefined && !isClamped && quantity !== null && 'durationMin' in quantity;
+  const durationMin = usesDuration ? Math.round(quantity.durationMin) : undefined;
   const excludedTopics = listTopics(mentions, 'excluded');
   const avoid = AVOID_OPTIONS.filter(
     (option) => option === 'motorways' || body.avoid?.includes(option) || excludedTopics.includes(option),
@@ -51,13 +56,17 @@ export function interpretPracticeRequest(body: PracticeRequestBody, isKnownPlace
     (mention) => mention !== startPlace && (startsInUserTown || mention.evidence !== 'unlikely'),
   );
   const notices = [
-    distanceKm === requestedDistanceKm ? null : createClampNotice(distanceKm),
+    isClamped ? createClampNotice(distanceKm) : null,
     hasUnnamedPlace && startsInUserTown ? UNNAMED_PLACE_NOTICE : null,
     ...mentions.map((mention) => createTopicNotice(mention, skill)),
     ...listPlaceNotices(unusedPlaces),
   ].filter((notice) => notice !== null);
   const distinctNotices = [...new Map(notices.map((notice) => [notice.message, notice])).values()];
-  return { place, skill, distanceKm, avoid, notices: distinctNotices };
+  return { place, skill, distanceKm, durationMin, avoid, notices: distinctNotices };
+}
+
+export function clampDistanceKm(distanceKm: number): number {
+  return Math.min(Math.max(distanceKm, MIN_DISTANCE_KM), MAX_DISTANCE_KM);
 }
 
 /** An unknown place that the text states first is chosen over a later known one, so that the request fails on it. */

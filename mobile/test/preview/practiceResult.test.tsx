@@ -6,14 +6,14 @@ import { createRoute, createUser } from '../support/fixtures';
 import { createSignedInPhone, flushPromises, pressButton, renderApp } from '../support/renderApp';
 import { createErrorReply } from '../support/stubApi';
 
-async function requestPractice() {
+async function requestPractice(parsedFields = {}) {
   const user = createUser();
   const route = createRoute({ visibility: 'private', status: 'draft', ownerId: user.id, approvalCount: 0 });
   const request = {
     id: randomUUID(),
     userId: user.id,
     text: 'roundabouts near Douglas 80k no tolls',
-    parsed: { place: 'Douglas', skill: 'roundabouts', distanceKm: 40, avoid: ['motorways', 'tolls'] },
+    parsed: { place: 'Douglas', skill: 'roundabouts', distanceKm: 40, avoid: ['motorways', 'tolls'], ...parsedFields },
     resultRouteId: route.id,
     state: 'ready',
     route,
@@ -37,6 +37,12 @@ beforeEach(() => jest.useFakeTimers());
 it('shows what was understood', async () => {
   await requestPractice();
   expect(screen.getByText('Roundabouts, Douglas, about 40 km, no motorways, no tolls')).toBeOnTheScreen();
+});
+
+it('shows a requested duration instead of the distance', async () => {
+  await requestPractice({ durationMin: 30 });
+
+  expect(screen.getByText('Roundabouts, Douglas, about 30 min, no motorways, no tolls')).toBeOnTheScreen();
 });
 
 it('shows the notices', async () => {

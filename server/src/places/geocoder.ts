@@ -13,6 +13,9 @@ const MAP_COVERAGE_RADIUS_M = 1500;
 
 export interface NamedPlace extends Coordinate {
   name: string;
+}
+
+interface PlaceMatch extends NamedPlace {
   /** True for a road that is named after the requested area, and for a minor place with a similar spelling. */
   isApproximate: boolean;
 }
@@ -24,7 +27,7 @@ export interface Geocoder {
   /** Returns the nearest towns first, however far away they are. */
   findNearestTowns(coordinate: Coordinate): Town[];
   /** Returns the place called `text` that is nearest to `near`, or to the map's centre when `near` is null. */
-  findPlace(text: string, near: Coordinate | null): NamedPlace | null;
+  findPlace(text: string, near: Coordinate | null): PlaceMatch | null;
 }
 
 export function createGeocoder(

@@ -3,11 +3,11 @@ import { AVOID_LABELS, SKILL_LABELS } from '@third-exit/core/practice';
 import { AppText, Banner, Column } from '../../components/ui';
 
 /** Returns "Roundabouts, Douglas, about 8 km, no motorways, no tolls". */
-function formatRequest({ place, skill, distanceKm, avoid }: PracticeRequest['parsed']): string {
+function formatRequest({ place, skill, distanceKm, durationMin, avoid }: PracticeRequest['parsed']): string {
   return [
     skill ? SKILL_LABELS[skill] : 'General practice',
     place,
-    `about ${Number(distanceKm.toFixed(1))} km`,
+    durationMin ? `about ${durationMin} min` : `about ${Number(distanceKm.toFixed(1))} km`,
     ...avoid.map((option) => `no ${AVOID_LABELS[option].toLowerCase()}`),
   ].join(', ');
 }

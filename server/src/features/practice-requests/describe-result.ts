@@ -5,6 +5,7 @@ import type { BuiltRoute } from '../../routing/route-builder';
 import type { LoopStart } from './resolve-start';
 
 const DISTANCE_TOLERANCE_RATIO = 0.1;
+const DURATION_TOLERANCE_RATIO = 0.2;
 const POSITION_TOLERANCE_M = 200;
 const PLACE_TOLERANCE_M = 1_500;
 
@@ -16,11 +17,8 @@ export function formatRouteTitle(route: BuiltRoute, skill: Skill | null, { areaN
 }
 
 /** Returns a notice, in the user's words, for each way in which the route differs from the request. */
-export function listResultNotices(
-  route: BuiltRoute,
-  { skill, distanceKm }: PracticeRequest['parsed'],
-  start: LoopStart,
-): Notice[] {
+export function listResultNotices(route: BuiltRoute, parsed: PracticeRequest['parsed'], start: LoopStart): Notice[] {
+  const { skill } = parsed;
   const notices: Notice[] = [];
   if (start.approximatedArea !== undefined) {
     const message = `The closest match we found for “${start.approximatedArea}” is ${start.place}.`;
@@ -32,9 +30,9 @@ export function listResultNotices(
     notices.push({ code: 'skill_unavailable', message });
   }
 
-  const requestedDistanceM = distanceKm * 1000;
-  if (Math.abs(route.distanceM - requestedDistanceM) > requestedDistanceM * DISTANCE_TOLERANCE_RATIO) {
-    const message = `The closest we could get to ${formatKilometres(requestedDistanceM)} on these roads is ${formatKilometres(route.distanceM)}.`;
+  const difference = describeLengthDifference(route, parsed);
+  if (difference) {
+    const message = `The closest we could get to ${difference.requested} on these roads is ${difference.actual}.`;
     notices.push({ code: 'distance_differs', message });
   }
 
@@ -45,6 +43,21 @@ export function listResultNotices(
     notices.push({ code: 'start_moved', message });
   }
   return notices;
+}
+
+/** Returns both lengths in the unit of the request, or null when they are within the tolerance. */
+function describeLengthDifference(
+  route: BuiltRoute,
+  { distanceKm, durationMin }: PracticeRequest['parsed'],
+): { requested: string; actual: string } | null {
+  if (durationMin !== undefined) {
+    const routeDurationMin = route.durationS / 60;
+    if (Math.abs(routeDurationMin - durationMin) <= durationMin * DURATION_TOLERANCE_RATIO) return null;
+    return { requested: `${durationMin} min`, actual: `${routeDurationMin} min` };
+  }
+  const distanceM = distanceKm * 1000;
+  if (Math.abs(route.distanceM - distanceM) <= distanceM * DISTANCE_TOLERANCE_RATIO) return null;
+  return { requested: formatKilometres(distanceM), actual: formatKilometres(route.distanceM) };
 }
 
 function formatKilometres(distanceM: number): string {

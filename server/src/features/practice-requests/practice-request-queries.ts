@@ -1,4 +1,4 @@
-import type { Notice, PracticeRequest } from '@third-exit/core/api';
+import type { PracticeRequest } from '@third-exit/core/api';
 import type { Pool, PoolClient } from 'pg';
 import {
   executeStatement,
@@ -59,13 +59,18 @@ export async function listRecentGeometries(database: Queryable, userId: string):
 export function markRequestReady(
   database: Queryable,
   requestId: string,
-  { routeId, geometry, notices }: { routeId: string; geometry: string; notices: Notice[] },
+  {
+    routeId,
+    geometry,
+    parsed,
+    notices,
+  }: Pick<PracticeRequest, 'parsed' | 'notices'> & { routeId: string; geometry: string },
 ): Promise<PracticeRequestRow> {
   return queryRow(
     database,
-    `UPDATE practice_requests SET state = 'ready', result_route_id = $2, result_geometry = $3, notices = $4
+    `UPDATE practice_requests SET state = 'ready', result_route_id = $2, result_geometry = $3, parsed = $4, notices = $5
      WHERE id = $1 RETURNING ${REQUEST_COLUMNS}`,
-    [requestId, routeId, geometry, JSON.stringify(notices)],
+    [requestId, routeId, geometry, JSON.stringify(parsed), JSON.stringify(notices)],
   );
 }
 

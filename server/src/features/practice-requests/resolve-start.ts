@@ -1,7 +1,7 @@
 import type { Town } from '@third-exit/core/api';
 import { getDistanceM, type Coordinate } from '@third-exit/core/geo';
 import { ApiError } from '../../http/api-error';
-import type { Geocoder } from '../../places/geocoder';
+import type { Geocoder, NamedPlace } from '../../places/geocoder';
 
 const MAX_NEARBY_TOWN_DISTANCE_M = 10_000;
 
@@ -13,7 +13,7 @@ export interface LoopStart {
   /** The name for the route's title. It is null for a position that is far from every town. */
   areaName: string | null;
   townId: string;
-  /** The area that the user named, when the map lacks it and `place` is a road that is named after it. */
+  /** The name that the user typed, when `place` only approximates it. */
   approximatedArea?: string;
 }
 
@@ -40,7 +40,7 @@ export function resolveStart(geocoder: Geocoder, { position, place, userTown }: 
   return createNamedStart(userTown, userTown.id);
 }
 
-function createNamedStart({ name, lat, lon }: Coordinate & { name: string }, townId: string): LoopStart {
+function createNamedStart({ name, lat, lon }: NamedPlace, townId: string): LoopStart {
   return { coordinate: { lat, lon }, isUserPosition: false, place: name, areaName: name, townId };
 }
 
