@@ -44,6 +44,7 @@ export async function startServer(options: ServerOptions): Promise<RunningServer
     closeActions.push(() => tileService.close());
     const geocoder = createGeocoder(towns, mapData);
     const dependencies = { ...settings, pool, routeBuilder, geocoder, tileRouter: tileService.router };
+    await routeBuilder.warmUp();
 
     const httpServer = await startHttpServer(createApp(dependencies), port);
     closeActions.push(httpServer.close, startMaintenance(dependencies).stop);

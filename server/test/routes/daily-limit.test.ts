@@ -60,6 +60,16 @@ describe('the daily limit on practice requests', () => {
     expect(await sendRequests(user, 10)).toEqual({ '200': 10 });
   });
 
+  it('runs no search for a user who has reached it', async () => {
+    const user = await createUser(app);
+    await sendRequests(user, 10);
+    const buildLoop = vi.spyOn(app.routeBuilder, 'buildLoop');
+
+    await sendRequests(user, 1);
+
+    expect(buildLoop).not.toHaveBeenCalled();
+  });
+
   it('counts a search that finds no loop', async () => {
     const user = await createUser(app);
     vi.spyOn(app.routeBuilder, 'buildLoop').mockResolvedValueOnce({ status: 'route_not_built' });

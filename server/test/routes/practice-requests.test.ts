@@ -35,6 +35,14 @@ describe('POST /practice-requests', () => {
     });
   });
 
+  it('returns the route as it is stored', async () => {
+    const user = await createUser(app);
+
+    const { route } = (await user.post('/practice-requests', {})).body;
+
+    expect(route).toEqual((await user.get(`/routes/${route.id}`)).body);
+  });
+
   it('passes structured fields to the loop search', async () => {
     const buildLoop = vi.spyOn(app.routeBuilder, 'buildLoop');
 

@@ -1,10 +1,9 @@
 import { randomInt, randomUUID } from 'node:crypto';
 import { DAILY_REQUEST_LIMIT, type PracticeRequest, type PracticeRequestBody, type User } from '@third-exit/core/api';
 import type { Pool } from 'pg';
-import { executeStatement, runTransaction } from '../../database/query';
+import { runTransaction, type Queryable } from '../../database/query';
 import type { AppDependencies } from '../../dependencies';
 import { ApiError } from '../../http/api-error';
-import { getVisibleRoute } from '../routes/route-queries';
 import { writeRoute } from '../routes/route-writes';
 import { lockCaller } from '../users/user-queries';
 import { buildPracticeRoute, type PracticeResult } from './build-practice-route';
@@ -25,14 +24,19 @@ export async function createPracticeRequest(
   body: PracticeRequestBody,
 ): Promise<PracticeRequest> {
   const plan = planPracticeRequest(geocoder, user, body);
-  const [request, previousGeometries] = await Promise.all([
-    reserveRequest(pool, { userId: user.id, text: body.text ?? '', parsed: plan.parsed }),
+  const [previousGeometries] = await Promise.all([
     listRecentGeometries(pool, user.id),
+    assertUnderDailyLimit(pool, user.id),
   ]);
+
+  // The worker searches while PostgreSQL commits the reservation. A refused reservation discards the result.
+  const search = buildPracticeRoute(routeBuilder, plan, { seed: body.seed ?? randomInt(2 ** 31), previousGeometries });
+  const reservation = reserveRequest(pool, { userId: user.id, text: body.text ?? '', parsed: plan.parsed });
+  await Promise.allSettled([search, reservation]);
+
+  const request = await reservation;
   try {
-    const seed = body.seed ?? randomInt(2 ** 31);
-    const result = await buildPracticeRoute(routeBuilder, plan, { seed, previousGeometries });
-    return await storeResult(pool, request, plan.start.townId, result);
+    return await storeResult(pool, request, plan.start.townId, await search);
   } catch (error) {
     // Only a completed search counts towards the daily limit.
     const isSearchCompleted = error instanceof ApiError && error.code === 'route_not_built';
@@ -42,20 +46,21 @@ export async function createPracticeRequest(
   }
 }
 
-/** Inserts the request before the search runs, so that concurrent requests cannot exceed the daily limit. */
+async function assertUnderDailyLimit(database: Queryable, userId: string): Promise<void> {
+  const { requestCount, remainingS } = await getDailyUsage(database, userId);
+  if (requestCount < DAILY_REQUEST_LIMIT) return;
+  const message = `The limit is ${DAILY_REQUEST_LIMIT} practice requests per day`;
+  throw new ApiError('daily_limit_reached', message, { retryAfterS: remainingS });
+}
+
+/** Counts and inserts under a lock on the user, so that concurrent requests cannot exceed the daily limit. */
 function reserveRequest(
   pool: Pool,
   fields: Pick<PracticeRequest, 'userId' | 'text' | 'parsed'>,
 ): Promise<PracticeRequestRow> {
   return runTransaction(pool, async (transaction) => {
-    // The commit need not wait for the disk: the commit that stores the result also flushes this one.
-    await executeStatement(transaction, 'SET LOCAL synchronous_commit = off');
     await lockCaller(transaction, fields.userId);
-    const { requestCount, remainingS } = await getDailyUsage(transaction, fields.userId);
-    if (requestCount >= DAILY_REQUEST_LIMIT) {
-      const message = `The limit is ${DAILY_REQUEST_LIMIT} practice requests per day`;
-      throw new ApiError('daily_limit_reached', message, { retryAfterS: remainingS });
-    }
+    await assertUnderDailyLimit(transaction, fields.userId);
     return insertPendingRequest(transaction, fields);
   });
 }
@@ -68,7 +73,7 @@ function storeResult(
 ): Promise<PracticeRequest> {
   const routeId = randomUUID();
   return runTransaction(pool, async (transaction) => {
-    await writeRoute(transaction, {
+    const route = await writeRoute(transaction, {
       id: routeId,
       ownerId: userId,
       visibility: 'private',
@@ -83,6 +88,6 @@ function storeResult(
       parsed,
       notices,
     });
-    return { ...request, route: await getVisibleRoute(transaction, userId, routeId) };
+    return { ...request, route };
   });
 }

@@ -6,7 +6,6 @@ import { runTransaction } from '../../database/query';
 import type { AppDependencies } from '../../dependencies';
 import { ApiError } from '../../http/api-error';
 import type { BuiltRoute, RouteBuilder } from '../../routing/route-builder';
-import { getVisibleRoute } from '../routes/route-queries';
 import { deleteRoute, writeRoute } from '../routes/route-writes';
 import { requireTown } from '../towns/require-town';
 import { deleteReviews } from './review-queries';
@@ -24,11 +23,9 @@ export async function createDraft(
 ): Promise<Route> {
   requireTown(geocoder, body.townId);
   const builtRoute = await buildRoute(routeBuilder, body);
-  const id = randomUUID();
-  return runTransaction(pool, async (transaction) => {
-    await writeRoute(transaction, { ...body, id, ownerId, visibility: 'public', builtRoute });
-    return getVisibleRoute(transaction, ownerId, id);
-  });
+  return runTransaction(pool, (transaction) =>
+    writeRoute(transaction, { ...body, id: randomUUID(), ownerId, visibility: 'public', builtRoute }),
+  );
 }
 
 export async function editDraft(
@@ -42,8 +39,7 @@ export async function editDraft(
   return runTransaction(pool, async (transaction) => {
     await transitionRoute(transaction, callerId, routeId, (state) => applyEdit(state, callerId));
     await deleteReviews(transaction, routeId);
-    await writeRoute(transaction, { ...body, id: routeId, ownerId: callerId, visibility: 'public', builtRoute });
-    return getVisibleRoute(transaction, callerId, routeId);
+    return writeRoute(transaction, { ...body, id: routeId, ownerId: callerId, visibility: 'public', builtRoute });
   });
 }
 
