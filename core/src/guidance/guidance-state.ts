@@ -21,6 +21,9 @@ export interface MessageLog {
   /** Device time of the opening, or null before it. */
   openedAtMs: number | null;
   isAwayFromRouteAnnounced: boolean;
+  isWrongWayAnnounced: boolean;
+  /** Whether the car has been seen elsewhere, so that its arrival at the start is to be announced. */
+  isArrivalPending: boolean;
   isOffRouteAnnounced: boolean;
   isGpsLossAnnounced: boolean;
   isFinishAnnounced: boolean;
@@ -58,6 +61,8 @@ export function createInitialState(route: GuidanceRoute, settings: GuidanceSetti
     messages: {
       openedAtMs: null,
       isAwayFromRouteAnnounced: false,
+      isWrongWayAnnounced: false,
+      isArrivalPending: false,
       isOffRouteAnnounced: false,
       isGpsLossAnnounced: false,
       isFinishAnnounced: false,

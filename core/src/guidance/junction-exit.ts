@@ -1,5 +1,5 @@
 import type { Manoeuvre } from '../api';
-import { getHeadingErrorDeg, getLateralMarginM, isNearRoute, type Track } from './track';
+import { getHeadingErrorDeg, getLateralMarginM, type Track } from './track';
 
 /** Below this speed, a change of offset may be the drift of a car that is waiting at the line. */
 export const MIN_DRIVING_SPEED_MPS = 4;
@@ -21,7 +21,7 @@ export function hasMovedOff(track: Track, startOffsetM: number): boolean {
 /** Returns whether the car has left the junction at `point` by the route's exit. */
 export function hasClearedExit(track: Track, point: Manoeuvre, followingPoint: Manoeuvre): boolean {
   const headingErrorDeg = getHeadingErrorDeg(track.fix, track.projection) ?? 0;
-  if (headingErrorDeg > MAX_EXIT_HEADING_ERROR_DEG || !isNearRoute(track)) return false;
+  if (headingErrorDeg > MAX_EXIT_HEADING_ERROR_DEG) return false;
   const availableM = (followingPoint.offsetM - point.exitOffsetM) * MAX_MARGIN_GAP_FRACTION;
   const marginM = Math.max(track.errorM, Math.min(availableM, track.errorM * MAX_MARGIN_FACTOR));
   return isBeyondOffset(track, point.exitOffsetM, marginM);

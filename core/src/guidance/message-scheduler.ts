@@ -1,3 +1,4 @@
+import { getDistanceM } from '../geo';
 import type { CarEstimate } from './car-estimate';
 import { getMinPromptGapM } from './close-points';
 import { getFixAgeS } from './fix-history';
@@ -6,7 +7,9 @@ import { findProjections, OFF_ROUTE_DISTANCE_M } from './guidance-route';
 import type { GuidanceState, MessageLog } from './guidance-state';
 import { MESSAGES, SHORT_OPENING, type MessageType } from './messages';
 import { isPromptImminent } from './prompt-scheduler';
+import { START_ZONE_LENGTH_M } from './route-joining';
 import { estimateUtteranceDurationS } from './speech-duration';
+import { isDrivingWrongWay } from './wrong-way';
 
 export interface ScheduledMessage {
   /** Empty when the log changes without speech. */
@@ -41,7 +44,9 @@ export function scheduleMessage(state: GuidanceState, car: CarEstimate | null, n
     return car && isPromptImminent(state, car, durationS) ? { ...scheduled, utterances: [] } : scheduled;
   }
 
-  if (messages.openedAtMs === null) return announce('opening', { openedAtMs: nowMs }, getOpeningText(state));
+  if (messages.openedAtMs === null) {
+    return announce('opening', { openedAtMs: nowMs }, hasRoomAtStart(state) ? MESSAGES.opening : SHORT_OPENING);
+  }
   if (hasArrived(state, car)) return announce('finished', { isFinishAnnounced: true });
   if (isGpsLost(state, messages.openedAtMs, nowMs)) {
     return messages.isGpsLossAnnounced ? null : announce('gps_lost', { isGpsLossAnnounced: true });
@@ -52,6 +57,17 @@ export function scheduleMessage(state: GuidanceState, car: CarEstimate | null, n
   if (!messages.isAwayFromRouteAnnounced && isAwayFromRoute(state)) {
     return announce('away_from_route', { isAwayFromRouteAnnounced: true });
   }
+  if (!messages.isWrongWayAnnounced && progress.status === 'joining' && isDrivingWrongWay(progress.wrongWayRun)) {
+    return announce('wrong_way', { isWrongWayAnnounced: true });
+  }
+  if (!messages.isArrivalPending && isAwayFromStart(state)) {
+    return { utterances: [], messages: { ...messages, isArrivalPending: true } };
+  }
+  if (car && messages.isArrivalPending) {
+    const scheduled = announce('at_start', { isArrivalPending: false });
+    const isDue = car.offsetM <= START_ZONE_LENGTH_M && hasRoomAtStart(state);
+    return isDue ? scheduled : { ...scheduled, utterances: [] };
+  }
   if (car && messages.isOffRouteAnnounced) {
     return announceRecovery('back_on_route', { isOffRouteAnnounced: false, isGpsLossAnnounced: false });
   }
@@ -59,9 +75,10 @@ export function scheduleMessage(state: GuidanceState, car: CarEstimate | null, n
   return car && isGpsRestored ? announceRecovery('gps_restored', { isGpsLossAnnounced: false }) : null;
 }
 
-function getOpeningText({ route }: GuidanceState): string {
+/** Returns whether a message at the start leaves time for the first point's prompt. */
+function hasRoomAtStart({ route }: GuidanceState): boolean {
   const { offsetM, approachSpeedLimitKmh } = route.points[0]!;
-  return offsetM < getMinPromptGapM(approachSpeedLimitKmh) + OPENING_TRAVEL_M ? SHORT_OPENING : MESSAGES.opening;
+  return offsetM >= getMinPromptGapM(approachSpeedLimitKmh) + OPENING_TRAVEL_M;
 }
 
 /** The finish counts as passed from 25 m, which can be before the last junction. A moving car gets through it first. */
@@ -78,6 +95,11 @@ function isGpsLost({ history, progress }: GuidanceState, openedAtMs: number, now
   const timeoutS =
     Math.abs(speedMps) <= MAX_STATIONARY_SPEED_MPS ? STATIONARY_GPS_LOSS_DURATION_S : GPS_LOSS_DURATION_S;
   return getFixAgeS(history, latestFix.timestampMs, nowMs) >= timeoutS;
+}
+
+function isAwayFromStart({ route, history, progress }: GuidanceState): boolean {
+  if (progress.status !== 'joining' || !history.latestFix) return false;
+  return getDistanceM(history.latestFix, route.path.coordinates[0]!) > OFF_ROUTE_DISTANCE_M;
 }
 
 function isAwayFromRoute({ route, history, progress }: GuidanceState): boolean {

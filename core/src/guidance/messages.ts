@@ -3,6 +3,8 @@ export const MESSAGES = {
   opening: "Ready. Move off when it's safe.",
   reminder: 'Mirrors, signal, position.',
   away_from_route: "Make your way to the start. Prompts begin once you're on the route.",
+  wrong_way: 'This route runs the other way. Continue safely; prompts are paused.',
+  at_start: "You're at the start of the route.",
   off_route: "You've left the route. Continue safely; the app will rejoin when you can.",
   back_on_route: "You're back on the route.",
   gps_lost: 'No GPS signal. Continue safely; prompts are paused.',

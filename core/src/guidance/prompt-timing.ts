@@ -61,17 +61,18 @@ export function chooseFirstPrompt(approach: Approach, isReminderEnabled: boolean
   if (text === null) return null;
 
   const getDurationS = (promptText: string) => estimateUtteranceDurationS(promptText, speechRate);
-  const availableS = getTimeForFirstPromptS(approach);
   const needsReminder = isReminderEnabled && point.kind !== 'finish';
-  const maxDurationS =
-    availableS - (needsReminder ? estimateSpeechDurationS(MESSAGES.reminder, speechRate) : MIN_PAUSE_BEFORE_REPEAT_S);
+  const reservedS = needsReminder ? estimateSpeechDurationS(MESSAGES.reminder, speechRate) : MIN_PAUSE_BEFORE_REPEAT_S;
+  const distanceM = point.offsetM - car.offsetM;
+  const timeToPointS = getTimeToMarkS(approach, car.errorM);
+  const timeToRepeatS = point.kind === 'finish' ? timeToPointS : getTimeToRepeatS(approach);
+  const maxDurationS = (distanceM < MIN_REPEAT_PRECEDENCE_DISTANCE_M ? timeToPointS : timeToRepeatS) - reservedS;
   if (approach.unclearedPoint || getDurationS(text) > maxDurationS) return { text, reminderMaxDelayS: null };
 
-  const isDistanceUseful =
-    point.offsetM - car.offsetM >= MIN_SPOKEN_DISTANCE_M && car.errorM <= MAX_SPOKEN_DISTANCE_ERROR_M;
+  const isDistanceUseful = distanceM >= MIN_SPOKEN_DISTANCE_M && car.errorM <= MAX_SPOKEN_DISTANCE_ERROR_M;
   const distanceTexts = isDistanceUseful ? listDistancePrompts(approach) : [];
   return {
-    text: distanceTexts.find((distanceText) => getDurationS(distanceText) <= maxDurationS) ?? text,
+    text: distanceTexts.find((distanceText) => getDurationS(distanceText) + reservedS <= timeToRepeatS) ?? text,
     reminderMaxDelayS: needsReminder ? maxDurationS + FIX_INTERVAL_S : null,
   };
 }
@@ -114,12 +115,8 @@ function endsBeforePoint({ car, point, speechRate }: Approach, text: string): bo
   return car.offsetM + travelM + car.errorM / 2 <= point.offsetM;
 }
 
-/** Returns the time until the fix at which the repeat is due, or else until the car may reach the point. */
-function getTimeForFirstPromptS(approach: Approach): number {
-  const { car, point } = approach;
-  if (point.kind === 'finish' || point.offsetM - car.offsetM < MIN_REPEAT_PRECEDENCE_DISTANCE_M) {
-    return getTimeToMarkS(approach, car.errorM);
-  }
+/** Returns the time until the first fix beyond the repeat's mark. */
+function getTimeToRepeatS(approach: Approach): number {
   const earliestArrivalS = getTimeToMarkS(approach, REPEAT_DISTANCE_M) * (1 - SPEED_ERROR_FRACTION);
   return Math.ceil(earliestArrivalS / FIX_INTERVAL_S) * FIX_INTERVAL_S;
 }

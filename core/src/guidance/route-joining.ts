@@ -17,12 +17,15 @@ const MIN_STRETCH_LENGTH_M = 35;
 const MAX_STRETCH_DETOUR_RATIO = 2;
 const MAX_STRETCH_ANGLE_DEG = 25;
 const MAX_HEADING_ERROR_DEG = 45;
-const START_ZONE_LENGTH_M = 50;
+export const START_ZONE_LENGTH_M = 50;
 /** Projections that are closer than this along the route belong to one pass. */
 const MIN_PASS_SEPARATION_M = 60;
 const MAX_LOOP_GAP_M = 100;
 const MIN_LAST_LEG_LENGTH_M = 300;
 const MAX_LAST_LEG_FRACTION = 0.4;
+// A loop can finish once the car has followed either this fraction or this length of it.
+const MIN_FINISH_FRACTION = 0.25;
+const MIN_FINISH_LENGTH_M = 2000;
 
 /** Returns a track if the car is at the start of the route and is not known to face another way. */
 export function matchStart(route: GuidanceRoute, history: FixHistory, fix: LocationFix): Track | null {
@@ -43,8 +46,14 @@ export function findFollowedStretches(route: GuidanceRoute, history: FixHistory,
     .sort((first, second) => first.startOffsetM - second.startOffsetM);
 }
 
-/** Returns the offset from which a loop leads to its own start, or Infinity if the route is not a loop. */
-export function getLastLegOffsetM({ path, points }: GuidanceRoute): number {
+/** Returns whether a car at `offsetM` is on the last leg of a loop, having followed too little of it to finish. */
+export function leadsToStart(route: GuidanceRoute, offsetM: number, followedLengthM: number): boolean {
+  const minLengthM = Math.min(MIN_FINISH_LENGTH_M, route.path.lengthM * MIN_FINISH_FRACTION);
+  return followedLengthM < minLengthM && offsetM >= getLastLegOffsetM(route);
+}
+
+/** Returns the offset at which the last leg of a loop begins, or Infinity if the route is not a loop. */
+function getLastLegOffsetM({ path, points }: GuidanceRoute): number {
   if (getDistanceM(getCoordinateAt(path, 0), getCoordinateAt(path, path.lengthM)) > MAX_LOOP_GAP_M) return Infinity;
   const lastJunctionOffsetM = points[points.length - 2]?.offsetM ?? 0;
   const lengthM = Math.max(path.lengthM - lastJunctionOffsetM, MIN_LAST_LEG_LENGTH_M);

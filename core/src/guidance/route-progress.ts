@@ -3,8 +3,9 @@ import type { LocationFix } from '../motion';
 import type { FixHistory } from './fix-history';
 import { findPointIndex, type GuidanceRoute } from './guidance-route';
 import { hasClearedExit, hasMovedOff, MIN_DRIVING_SPEED_MPS } from './junction-exit';
-import { findFollowedStretches, getLastLegOffsetM, matchStart, type FollowedStretch } from './route-joining';
+import { findFollowedStretches, leadsToStart, matchStart, type FollowedStretch } from './route-joining';
 import { advanceTrack, getHeadingErrorDeg, isNearRoute, type Track } from './track';
+import { isDrivingWrongWay, updateWrongWayRun, type WrongWayRun } from './wrong-way';
 
 const POINT_PASSED_DISTANCE_M = 25;
 const OFF_ROUTE_DURATION_MS = 15_000;
@@ -14,8 +15,10 @@ export interface RouteProgress {
   status: 'joining' | 'starting' | 'on_route' | 'off_route';
   /** Null while the status is `joining` or `off_route`. */
   track: Track | null;
-  /** The offset at which the car first joined the route. */
-  joinOffsetM: number;
+  /** The offset at which the status became `starting`. */
+  startOffsetM: number;
+  /** The length of route that the car has followed, without the parts that it skipped. */
+  followedLengthM: number;
   rejoinCount: number;
   /** The highest offset since the car last joined the route. */
   furthestOffsetM: number;
@@ -26,6 +29,7 @@ export interface RouteProgress {
   passedSeqs: readonly number[];
   /** The current run of fixes that do not follow the route. */
   deviation: { startTimestampMs: number; fixCount: number } | null;
+  wrongWayRun: WrongWayRun | null;
 }
 
 /** Room for reversing or a turnabout. A car that goes further back is leaving the route. */
@@ -39,18 +43,19 @@ const MAX_OUTLIER_FIX_COUNT = 3;
 const JUNCTION_REACHED_DISTANCE_M = 45;
 const EXIT_SEARCH_LENGTH_M = 120;
 const BEND_SEARCH_LENGTH_M = 250;
-const MIN_FINISH_FRACTION = 0.25;
 
 export const INITIAL_PROGRESS: RouteProgress = {
   status: 'joining',
   track: null,
-  joinOffsetM: 0,
+  startOffsetM: 0,
+  followedLengthM: 0,
   rejoinCount: 0,
   furthestOffsetM: 0,
   nextPointIndex: 0,
   nextUnpassedIndex: 0,
   passedSeqs: [],
   deviation: null,
+  wrongWayRun: null,
 };
 
 /** Applies `fix`, which is the latest fix of `history`. */
@@ -60,12 +65,25 @@ export function updateProgress(
   history: FixHistory,
   fix: LocationFix,
 ): RouteProgress {
+  const { status, track, deviation } = progress;
+  const isFollowing = status === 'on_route' && track && !deviation && isFollowingRoute(progress, track);
+  const wrongWayRun = isFollowing ? null : updateWrongWayRun(route, progress.wrongWayRun, history, fix);
+  const nextProgress = matchRoute(route, { ...progress, wrongWayRun }, history, fix);
+  return isApproachingStart(route, nextProgress) ? resetProgress(progress) : nextProgress;
+}
+
+function matchRoute(
+  route: GuidanceRoute,
+  progress: RouteProgress,
+  history: FixHistory,
+  fix: LocationFix,
+): RouteProgress {
   if (!progress.track) return searchForRoute(route, progress, history, fix);
 
   const track = advanceTrack(route, progress.track, fix, progress.deviation?.fixCount ?? 0);
   if (progress.status === 'starting') {
-    if (!track) return INITIAL_PROGRESS;
-    return hasMovedOff(track, progress.joinOffsetM) ? applyTrack(route, progress, track) : { ...progress, track };
+    if (!track) return resetProgress(progress);
+    return hasMovedOff(track, progress.startOffsetM) ? applyTrack(route, progress, track) : { ...progress, track };
   }
 
   const trackAhead = track && isFollowingRoute(progress, track) ? null : findTrackAhead(route, progress, history, fix);
@@ -109,20 +127,29 @@ function searchForRoute(
   history: FixHistory,
   fix: LocationFix,
 ): RouteProgress {
-  const maxOffsetM = canJoinLastLeg(route, progress) ? Infinity : getLastLegOffsetM(route);
-  const stretches = findFollowedStretches(route, history, fix).filter(({ track }) => track.offsetM < maxOffsetM);
+  if (isDrivingWrongWay(progress.wrongWayRun)) return progress;
+  const stretches = findFollowedStretches(route, history, fix).filter(
+    ({ track }) => !leadsToStart(route, track.offsetM, progress.followedLengthM),
+  );
   const upcomingStretch = stretches.find(({ track }) => track.offsetM >= progress.furthestOffsetM - MAX_BACKTRACK_M);
   const stretch = upcomingStretch ?? stretches[stretches.length - 1];
   if (stretch) return joinRoute(route, progress, stretch);
 
   const track = progress.status === 'joining' ? matchStart(route, history, fix) : null;
-  return track ? { ...progress, status: 'starting', track, joinOffsetM: track.offsetM } : progress;
+  return track ? { ...progress, status: 'starting', track, startOffsetM: track.offsetM } : progress;
 }
 
-/** A car on the last leg of a loop is on its way to the start, unless it has driven the loop. */
-function canJoinLastLeg({ path, points }: GuidanceRoute, { status, joinOffsetM, passedSeqs }: RouteProgress): boolean {
-  if (status === 'joining') return false;
-  return joinOffsetM <= path.lengthM * MIN_FINISH_FRACTION || passedSeqs.length >= points.length * MIN_FINISH_FRACTION;
+/** Returns whether a car that joined a loop near its end has been guided through the last junction. */
+function isApproachingStart(route: GuidanceRoute, progress: RouteProgress): boolean {
+  const { track, nextPointIndex, nextUnpassedIndex, followedLengthM } = progress;
+  const isFinishNext = nextPointIndex === route.points.length - 1 || nextUnpassedIndex === route.points.length;
+  if (!track || !isFinishNext) return false;
+  return leadsToStart(route, track.offsetM, followedLengthM + route.path.lengthM - track.offsetM);
+}
+
+/** Returns to `joining`. The points that the car has passed still count. */
+function resetProgress({ passedSeqs, rejoinCount, wrongWayRun }: RouteProgress): RouteProgress {
+  return { ...INITIAL_PROGRESS, passedSeqs, rejoinCount, wrongWayRun };
 }
 
 function joinRoute(
@@ -133,7 +160,6 @@ function joinRoute(
   const isRejoining = progress.status === 'off_route';
   const joinedProgress = {
     ...progress,
-    joinOffsetM: isRejoining ? progress.joinOffsetM : startOffsetM,
     rejoinCount: progress.rejoinCount + (isRejoining ? 1 : 0),
     furthestOffsetM: track.offsetM,
     nextPointIndex: findPointIndex(route, 0, (point) => point.exitOffsetM >= startOffsetM),
@@ -171,6 +197,9 @@ function skipBypassedPoints(route: GuidanceRoute, progress: RouteProgress, track
 }
 
 function applyTrack(route: GuidanceRoute, progress: RouteProgress, track: Track): RouteProgress {
+  // From further away the match may be another road, such as the exit of a sharp turn, and progress cannot be undone.
+  if (!isNearRoute(track)) return { ...progress, track, deviation: null };
+
   let { nextUnpassedIndex, passedSeqs } = progress;
   for (; nextUnpassedIndex < route.points.length; nextUnpassedIndex += 1) {
     const { seq, offsetM } = route.points[nextUnpassedIndex]!;
@@ -181,6 +210,7 @@ function applyTrack(route: GuidanceRoute, progress: RouteProgress, track: Track)
     ...progress,
     status: 'on_route',
     track,
+    followedLengthM: progress.followedLengthM + Math.max(0, track.offsetM - progress.furthestOffsetM),
     furthestOffsetM: Math.max(progress.furthestOffsetM, track.offsetM),
     nextPointIndex: findPointIndex(
       route,

@@ -35,6 +35,8 @@ const LATERAL_DEVIATION_M = 10;
 const PREDICTION_DEVIATION_M = 15;
 const PREDICTION_DEVIATION_MPS = 5;
 const HEADING_DEVIATION_DEG = 35;
+/** Limits the cost of an opposite heading, or a car that has turned round would be matched to another road. */
+const MAX_HEADING_COST_DEG = 90;
 
 // Time constants of the filter. A reported speed predicts well, so the positions can be smoothed for longer.
 const REPORTED_SPEED_SMOOTHING_S = 3;
@@ -112,10 +114,11 @@ function matchFix(route: GuidanceRoute, track: Track, fix: LocationFix, interval
   let bestProjection: PathProjection | null = null;
   let bestCost = Infinity;
   for (const projection of projections) {
+    const headingErrorDeg = Math.min(MAX_HEADING_COST_DEG, getHeadingErrorDeg(fix, projection) ?? 0);
     const cost =
       (projection.distanceM / LATERAL_DEVIATION_M) ** 2 +
       ((projection.offsetM - predictedOffsetM) / predictionDeviationM) ** 2 +
-      ((getHeadingErrorDeg(fix, projection) ?? 0) / HEADING_DEVIATION_DEG) ** 2;
+      (headingErrorDeg / HEADING_DEVIATION_DEG) ** 2;
     if (cost < bestCost) {
       bestProjection = projection;
       bestCost = cost;

@@ -13,13 +13,13 @@ describe('before the car joins the route', () => {
   it('does not finish when the car drives to the start along the last leg', () => {
     const { transcript } = runDrive(SQUARE_LOOP, driveThrough([0, -450], [0, 400]));
 
-    expect(transcript).toEqual(['In 150 metres, take the next road on the right.']);
+    expect(transcript).toEqual([MESSAGES.at_start, 'In 150 metres, take the next road on the right.']);
   });
 
   it('asks once for the start, and never says that the car has left the route', () => {
     const { transcript } = runDrive(SQUARE_LOOP, driveThrough([-900, 0], [0, 0], [0, 100]));
 
-    expect(transcript).toEqual([MESSAGES.away_from_route]);
+    expect(transcript).toEqual([MESSAGES.away_from_route, MESSAGES.at_start]);
   });
 
   it('does not join where the car only crosses the route', () => {
@@ -59,14 +59,31 @@ describe('before the car joins the route', () => {
   });
 });
 
-describe('a route that is driven backwards', () => {
-  const { transcript, view } = runDrive(SQUARE_LOOP, driveAlong(SQUARE_LOOP, SQUARE_LOOP.path.lengthM, 0));
+describe('driving to the start through the last junction of the loop', () => {
+  const wayToStart = driveAlong(SQUARE_LOOP, 3200);
 
-  it('gets no prompts', () => {
-    expect(transcript).toEqual([]);
+  it('announces the start instead of the finish', () => {
+    expect(runDrive(SQUARE_LOOP, wayToStart).transcript).toEqual([
+      'In 150 metres, take the next road on the right.',
+      'Turn right.',
+      MESSAGES.at_start,
+    ]);
   });
 
-  it('earns no progress', () => {
-    expect(view.pointsPassed).toBe(0);
+  it('then guides the whole loop', () => {
+    const { listSeqs } = runDrive(SQUARE_LOOP, [...wayToStart, ...driveAlong(SQUARE_LOOP)]);
+
+    expect(listSeqs('first_prompt')).toEqual([4, 1, 2, 3, 4, 5]);
+  });
+});
+
+describe('going round the block to the start after missing the first turn', () => {
+  it('does not finish the loop', () => {
+    const { view } = runDrive(
+      SQUARE_LOOP,
+      driveThrough([0, 0], [0, 700], [-200, 700], [-200, -200], [0, -200], [0, 200]),
+    );
+
+    expect(view).toMatchObject({ status: 'on_route', nextPoint: { seq: 1 } });
   });
 });

@@ -76,6 +76,10 @@ describe('missing a junction', () => {
     expect(runFixes(staggeredRoute, fixes).listSeqs('first_prompt')).toEqual([1]);
   });
 
+  it('does not count a point that the car passes on a street 40 m away', () => {
+    expect(runDrive(route, driveThrough([0, 0], [0, 100], [40, 100], [40, 600])).view.pointsPassed).toBe(0);
+  });
+
   it('does not speak the repeat after the car has turned one road early', () => {
     const { transcript } = runDrive(route, driveThrough([0, 0], [0, 225], [-400, 225]));
 

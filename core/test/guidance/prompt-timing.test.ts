@@ -89,6 +89,18 @@ describe('when time is short', () => {
     expect(listApproachTexts(20)).toEqual(['At the roundabout, turn right, third exit.', 'Right, third exit.']);
   });
 
+  it('drops the distance of a late first prompt to leave time for the repeat', () => {
+    const route = createTestRoute([{ lengthM: 300, ...LEFT }, { lengthM: 150, ...RIGHT }, { lengthM: 400 }]);
+
+    const { utterances } = runDrive(route, driveAlong(route, 0, 450, 13), { isReminderEnabled: true });
+
+    expect(utterances.filter(({ seq }) => seq === 2).map(({ text }) => text)).toEqual([
+      'Take the next road on the right.',
+      MESSAGES.reminder,
+      'Turn right.',
+    ]);
+  });
+
   it('allows for a slower voice', () => {
     expect(listApproachTexts(11)[0]).toMatch(/^In 150 metres/);
     expect(listApproachTexts(11, MIN_SPEECH_RATE)[0]).toMatch(/^At the roundabout/);

@@ -16,7 +16,7 @@ function listTextsAfterOverrun(speechEndS: number) {
 
 describe('speech that outlasts its estimate', () => {
   it('delays the next prompt and words it for the new position', () => {
-    expect(listTextsAfterOverrun(40)[0]).toBe('In 100 metres, take the next road on the right.');
+    expect(listTextsAfterOverrun(38)[0]).toBe('In 120 metres, take the next road on the right.');
   });
 
   it('drops the prompts of a point that is behind by then', () => {

@@ -1,6 +1,14 @@
 import { describe, expect, it } from 'vitest';
 import { MESSAGES } from '../../src/guidance';
-import { addNoise, driveAlong, driveThrough, runDrive, waitAt } from './support/test-drives';
+import {
+  addNoise,
+  createPhoneFixes,
+  driveAlong,
+  driveThrough,
+  runDrive,
+  runFixes,
+  waitAt,
+} from './support/test-drives';
 import { createTestRoute, LEFT, RIGHT, SQUARE_LOOP, THIRD_EXIT } from './support/test-routes';
 
 /** The fourth leg runs west across the first, 300 m north of the start. */
@@ -120,6 +128,17 @@ describe('practising a manoeuvre on the way', () => {
     it('loses no progress', () => {
       expect(view.pointsPassed).toBe(5);
     });
+  });
+
+  it('does not match a turnabout to the exit road of a sharp turn ahead', () => {
+    const route = createTestRoute([
+      { lengthM: 500, ...LEFT, turnAngleDeg: -135 },
+      { lengthM: 100, ...RIGHT },
+      { lengthM: 300 },
+    ]);
+    const positions = [...driveAlong(route, 0, 480), ...waitAt(route, 480, 20), ...driveAlong(route, 480, 400, 5)];
+
+    expect(runFixes(route, createPhoneFixes(positions)).view.offsetM).toBeCloseTo(400, -1);
   });
 
   it('says that the car has left the route when it keeps going the other way', () => {

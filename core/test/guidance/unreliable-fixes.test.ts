@@ -91,9 +91,9 @@ describe('delivery of fixes', () => {
   });
 
   it('words a prompt for the newest fix of a batch', () => {
-    const texts = deliverFixes(FIXES.slice(0, 41), (timestampMs) => (timestampMs > 30_000 ? 40_000 : timestampMs));
+    const texts = deliverFixes(FIXES.slice(0, 39), (timestampMs) => (timestampMs > 30_000 ? 38_000 : timestampMs));
 
-    expect(texts).toEqual(['In 100 metres, take the next road on the right.']);
+    expect(texts).toEqual(['In 120 metres, take the next road on the right.']);
   });
 
   it('ignores duplicates', () => {

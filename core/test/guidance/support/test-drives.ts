@@ -1,4 +1,12 @@
-import { createPath, getCoordinateAt, offsetCoordinate, type Coordinate, type Path } from '../../../src/geo';
+import {
+  createPath,
+  getBearingDeg,
+  getCoordinateAt,
+  getDistanceM,
+  offsetCoordinate,
+  type Coordinate,
+  type Path,
+} from '../../../src/geo';
 import {
   createGuidanceState,
   getGuidanceView,
@@ -55,6 +63,18 @@ export function createFix(position: Coordinate, timeS: number, fields: Partial<L
 /** Returns a position-only fix for each second. A null is a second without a fix. */
 export function createFixes(positions: (Coordinate | null)[]): LocationFix[] {
   return positions.flatMap((position, timeS) => (position ? createFix(position, timeS) : []));
+}
+
+/** Returns a fix for each second, with the speed, heading and accuracy that a phone reports. */
+export function createPhoneFixes(positions: Coordinate[]): LocationFix[] {
+  return positions.map((position, timeS) => {
+    const previousPosition = positions[timeS - 1] ?? position;
+    return createFix(position, timeS, {
+      speedMps: getDistanceM(previousPosition, position),
+      headingDeg: getBearingDeg(previousPosition, position),
+      accuracyM: 5,
+    });
+  });
 }
 
 export function runDrive(
