@@ -7,6 +7,7 @@ import {
 } from '@third-exit/core/guidance';
 import { OperatorError, runEntryPoint } from '@third-exit/server/operator-error';
 import { readFile } from 'node:fs/promises';
+import { estimateAccuracies } from './estimate-accuracies';
 import { parseRoute } from './parse-route';
 import { parseTrace } from './parse-trace';
 
@@ -19,7 +20,8 @@ await runEntryPoint(async () => {
   const fixes = await parseFile(tracePath, parseTrace);
 
   const state = createGuidanceState(route, { speechRate: DEFAULT_SPEECH_RATE, isReminderEnabled: true });
-  for (const event of replayFixes(state, fixes).events) console.log(formatEvent(event, fixes[0]!.timestampMs));
+  const { events } = replayFixes(state, estimateAccuracies(state.route.path, fixes));
+  for (const event of events) console.log(formatEvent(event, fixes[0]!.timestampMs));
 });
 
 async function parseFile<Result>(filePath: string, parseText: (text: string) => Result): Promise<Result> {

@@ -1,10 +1,12 @@
+import { DEFAULT_ACCURACY_M } from '@third-exit/core/motion';
 import { spawnSync } from 'node:child_process';
 import { mkdtempSync, rmSync, writeFileSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { afterAll, describe, expect, it } from 'vitest';
-import { driveAlong } from '../../core/test/guidance/support/test-drives';
+import { addNoise, createFixes, driveAlong } from '../../core/test/guidance/support/test-drives';
 import { createTestRoute, LEFT, RIGHT, THIRD_EXIT } from '../../core/test/guidance/support/test-routes';
+import { estimateAccuracies } from '../replay/estimate-accuracies';
 import { parseRoute } from '../replay/parse-route';
 import { parseTrace } from '../replay/parse-trace';
 
@@ -116,5 +118,19 @@ describe('parseTrace', () => {
     ['a file without track points', formatGpx(), /no <trkpt>/],
   ])('names the cause for %s', (_name, gpx, expectedMessage) => {
     expect(() => parseTrace(gpx)).toThrow(expectedMessage);
+  });
+});
+
+describe('estimateAccuracies', () => {
+  function listAccuraciesM(positions) {
+    return estimateAccuracies(ROUTE.path, createFixes(positions)).map(({ accuracyM }) => accuracyM);
+  }
+
+  it('treats a trace on the line of the route as accurate', () => {
+    expect(Math.max(...listAccuraciesM(driveAlong(ROUTE)))).toBeLessThan(1);
+  });
+
+  it('gives every fix of a noisy trace the default accuracy', () => {
+    expect(new Set(listAccuraciesM(addNoise(driveAlong(ROUTE), 8, 1)))).toEqual(new Set([DEFAULT_ACCURACY_M]));
   });
 });

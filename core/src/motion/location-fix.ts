@@ -9,7 +9,7 @@ export interface LocationFix extends Coordinate {
   accuracyM: number | null;
 }
 
-const DEFAULT_ACCURACY_M = 12;
+export const DEFAULT_ACCURACY_M = 12;
 /** A smaller reported accuracy is not trusted. */
 const MIN_ACCURACY_M = 5;
 /** A timestamp this much older than the latest means that the clock was set back, not that fixes were reordered. */
