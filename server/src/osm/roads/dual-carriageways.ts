@@ -1,7 +1,14 @@
 import { createPath, getBearingAtDeg, getCoordinateAt, getTurnAngleDeg, projectOntoPath } from '@third-exit/core/geo';
-import { EdgeFlag, getArmEdges, getReverseEdge, RoadClass, type RoadGraph } from '../../routing/graph/road-graph';
+import {
+  EdgeFlag,
+  getAbsoluteTurnDeg,
+  getArmEdges,
+  getReverseEdge,
+  RoadClass,
+  type RoadGraph,
+} from '../../routing/graph/road-graph';
 import type { RoadGraphArrays } from '../../routing/graph/road-graph-arrays';
-import { getAbsoluteTurnDeg, isSameRoad } from './edge-comparison';
+import { isSameRoad } from './road-identity';
 
 const MAX_MAIN_ROAD_SEPARATION_M = 60;
 /** Farther apart than this, two minor or differently named roads have buildings, a green or a river between them. */

@@ -1,5 +1,6 @@
 import {
   EdgeFlag,
+  getAbsoluteTurnDeg,
   getArmEdges,
   getReverseEdge,
   RoadClass,
@@ -8,7 +9,6 @@ import {
 } from '../../routing/graph/road-graph';
 import type { RoadGraphArrays } from '../../routing/graph/road-graph-arrays';
 import type { NodeFeature } from '../tags/node-tags';
-import { getAbsoluteTurnDeg } from './edge-comparison';
 
 /** A sign or signal within this distance of a junction controls the entry to that junction. */
 const MAX_STOP_LINE_DISTANCE_M = 40;

@@ -1,6 +1,12 @@
 import { createPath, getBearingDeg, getCoordinateAt, getTurnAngleDeg } from '@third-exit/core/geo';
-import { EdgeFlag, getArmEdges, getReverseEdge, type RoadGraph } from '../../routing/graph/road-graph';
-import { getAbsoluteTurnDeg, isSameRoad } from '../roads/edge-comparison';
+import {
+  EdgeFlag,
+  getAbsoluteTurnDeg,
+  getArmEdges,
+  getReverseEdge,
+  type RoadGraph,
+} from '../../routing/graph/road-graph';
+import { isSameRoad } from '../roads/road-identity';
 import type { BannedSequence } from './pack-bans';
 
 /** On any roads, this change of bearing within this distance is a U-turn. */

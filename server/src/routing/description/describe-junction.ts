@@ -16,21 +16,24 @@ export function describeJunction(trace: RouteTrace, leg: Leg, junction: Junction
   if (!needsInstruction(junction, control)) return null;
   const direction = getJunctionDirection(junction);
   const landmarks = listLandmarks(junction, control, direction);
-  const movement = { direction, exitNumber: null, turnAngleDeg: Math.round(junction.exit.angleDeg) };
+  const turnAngleDeg = Math.round(junction.exit.angleDeg);
   if (direction !== 'left' && direction !== 'right') {
-    return { ...movement, kind: 'junction', landmark: landmarks[0] ?? 'none', sideRoadOffsetsM: [] };
+    const landmark = landmarks[0] ?? 'none';
+    return { kind: 'junction', direction, landmark, exitNumber: null, turnAngleDeg, sideRoadOffsetsM: [] };
   }
 
   const isSecondTurn = hasNearerTurn(trace, junction);
   const sideRoads = leg.silentJunctions.filter((passed) => getPassedArms(passed, direction).length > 0);
   if (isSecondTurn) sideRoads.push(junction);
   return {
-    ...movement,
     kind: `turn_${direction}`,
+    direction,
     landmark:
       isSecondTurn && landmarks.includes('side_road')
         ? 'side_road'
         : findUniqueLandmark(trace, leg, junction, landmarks),
+    exitNumber: null,
+    turnAngleDeg,
     sideRoadOffsetsM: sideRoads.map((sideRoad) => getEntryOffsetM(trace, sideRoad)),
   };
 }

@@ -1,6 +1,7 @@
 import type { Direction } from '@third-exit/core/api';
 import { getBearingDeg, getBounds, getTurnAngleDeg, type Coordinate } from '@third-exit/core/geo';
 import { EdgeFlag, getArmEdges, getReverseEdge, type RoadGraph } from '../graph/road-graph';
+import { getTotalLengthM } from '../search/edge-path';
 import { MAX_AHEAD_ANGLE_DEG, MAX_BEND_ANGLE_DEG, MAX_IN_LINE_ANGLE_DEG } from './junction-arms';
 import type { JunctionSpan, PassageInstruction } from './passage';
 import { getArmBearingDeg, getCoordinateAlongRoad, getStreetEdges, isDuplicateEdge } from './road-sections';
@@ -102,8 +103,4 @@ function correctSide(graph: RoadGraph, ring: Ring, drivenRingEdges: readonly num
   if (Math.abs(angleDeg) <= MAX_RELIABLE_ANGLE_DEG) return angleDeg;
   if (drivenFraction < 0.5) return -Math.abs(angleDeg);
   return angleDeg > 0 ? angleDeg : 180;
-}
-
-function getTotalLengthM(graph: RoadGraph, edges: readonly number[]): number {
-  return edges.reduce((totalM, edge) => totalM + graph.getLengthM(edge), 0);
 }

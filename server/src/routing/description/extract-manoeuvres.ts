@@ -44,9 +44,11 @@ function createManoeuvre(
   const offsetM = getEntryOffsetM(trace, span);
   const exitEdge = edges[span.exitIndex] ?? edges[span.approachIndex]!;
   const junctionSideRoadCount = instruction.sideRoadOffsetsM.includes(offsetM) ? 1 : 0;
+  const { lat, lon } = getCoordinateAt(trace.path, offsetM);
   return {
     seq,
-    ...getCoordinateAt(trace.path, offsetM),
+    lat,
+    lon,
     ...instruction,
     promptText: formatInstruction(instruction, junctionSideRoadCount),
     offsetM,

@@ -33,7 +33,8 @@ export function findJunctionPassage(
   const previousNodes = previous?.type === 'junction' ? previous.nodes : new Set<number>();
   const extent = findJunctionExtent(graph, approachEdge, edges[approachIndex + 1]!, previousNodes);
   const merged = createPassage(trace, approachIndex, extent);
-  const hidesDecision = hasContraryTurn(trace, merged) || passesTurnOnSameSide(trace, merged);
+  const hidesDecision =
+    extent.nodes.size > 1 && (hasContraryTurn(trace, merged) || passesTurnOnSameSide(trace, merged));
   const passage = hidesDecision ? createPassage(trace, approachIndex, createNodeExtent(entryNode)) : merged;
   if (passage.otherArms.length === 0 || isCarriagewaySplit(passage)) return null;
 
@@ -53,11 +54,12 @@ function createPassage(
   const exitEdge = edges[exitIndex]!;
   const isDriven = (edge: number) =>
     isDuplicateEdge(graph, edge, exitEdge) || isDuplicateEdge(graph, edge, getReverseEdge(approachEdge));
-  const otherEdges = [...nodes]
-    .flatMap((node) => getVisibleEdges(graph, node))
-    .filter((edge) => !isInternal(edge) && !isDriven(edge));
-  const arms = createJunctionArms(graph, approachEdge, exitEdge, otherEdges);
-  return { type: 'junction', approachIndex, exitIndex, nodes, usesSlipLane: false, ...arms };
+  const otherEdges: number[] = [];
+  for (const node of nodes) {
+    otherEdges.push(...getVisibleEdges(graph, node).filter((edge) => !isInternal(edge) && !isDriven(edge)));
+  }
+  const { approach, exit, otherArms } = createJunctionArms(graph, approachEdge, exitEdge, otherEdges);
+  return { type: 'junction', approachIndex, exitIndex, nodes, usesSlipLane: false, approach, exit, otherArms };
 }
 
 /** Returns true when the driver chooses a sharp turn inside the junction that its overall direction does not convey. */

@@ -1,5 +1,5 @@
 import { getTurnAngleDeg } from '@third-exit/core/geo';
-import { EdgeFlag, getReverseEdge, RoadClass, type RoadGraph } from '../graph/road-graph';
+import { EdgeFlag, getEdgeTurnAngleDeg, getReverseEdge, RoadClass, type RoadGraph } from '../graph/road-graph';
 import { getArmBearingDeg } from './road-sections';
 
 /** An arm within this angle of the approach direction is in line with it. */
@@ -49,7 +49,7 @@ export function createJunctionArms(
   const createArm = (edge: number): Arm => ({
     edge,
     angleDeg: getTurnAngleDeg(approachBearingDeg, getArmBearingDeg(graph, edge)),
-    vertexAngleDeg: getTurnAngleDeg(graph.getEndBearingDeg(approachEdge), graph.getStartBearingDeg(edge)),
+    vertexAngleDeg: getEdgeTurnAngleDeg(graph, approachEdge, edge),
     roadClass: graph.getRoadClass(edge),
     rank: getRank(graph.getRoadClass(edge)),
     name: graph.getRoadName(edge),

@@ -1,12 +1,18 @@
 import { getBearingDeg, getDistanceM, getTurnAngleDeg } from '@third-exit/core/geo';
-import { EdgeFlag, getNodeCoordinate, getReverseEdge, getRoadIndex, type RoadGraph } from '../graph/road-graph';
+import {
+  EdgeFlag,
+  getAbsoluteTurnDeg,
+  getNodeCoordinate,
+  getReverseEdge,
+  getRoadIndex,
+  type RoadGraph,
+} from '../graph/road-graph';
 import { endsAtSignalisedJunction } from './junction-control';
 import {
   findRoadSection,
   getArmBearingDeg,
   getOnwardStreetEdges,
   getStreetEdges,
-  getVertexTurnDeg,
   type RoadSection,
 } from './road-sections';
 
@@ -73,7 +79,7 @@ export function findJunctionExtent(
  * junction: a gap in a median, and the stagger of a crossroads at which the route turns.
  */
 function leadsToFarSide(graph: RoadGraph, section: RoadSection, approachEdge: number, nextEdge: number): boolean {
-  const isTurn = (edge: number) => getVertexTurnDeg(graph, approachEdge, edge) >= MIN_CROSSING_ANGLE_DEG;
+  const isTurn = (edge: number) => getAbsoluteTurnDeg(graph, approachEdge, edge) >= MIN_CROSSING_ANGLE_DEG;
   return (
     (section.lengthM <= MAX_STAGGER_M && isTurn(section.edges[0]!) && isTurn(nextEdge)) || crossesMedian(graph, section)
   );

@@ -7,6 +7,7 @@ import {
 } from '@third-exit/core/geo';
 import {
   EdgeFlag,
+  getAbsoluteTurnDeg,
   getNodeCoordinate,
   getReverseEdge,
   NO_EDGE,
@@ -21,6 +22,9 @@ const BEARING_LENGTH_M = 20;
 const MAX_CONTINUATION_ANGLE_DEG = 50;
 /** Two-way roads cannot diverge at a smaller angle than this, although a slip road can. */
 const MAX_DUPLICATE_ANGLE_DEG = 3;
+
+/** The results of `getArmBearingDeg` for each graph, indexed by edge. An element is 0 until it is computed. */
+const armBearingCaches = new WeakMap<RoadGraph, Float64Array>();
 
 /** The consecutive edges between two street junctions. */
 export interface RoadSection {
@@ -107,8 +111,13 @@ export function getLegalOnwardEdges(graph: RoadGraph, edge: number): number[] {
 
 /** Returns the direction in which the road of `edge` leaves its start node, as a driver sees it. */
 export function getArmBearingDeg(graph: RoadGraph, edge: number): number {
-  const start = getNodeCoordinate(graph, graph.getStartNode(edge));
-  return getBearingDeg(start, getCoordinateAlongRoad(graph, edge, BEARING_LENGTH_M));
+  if (!armBearingCaches.has(graph)) armBearingCaches.set(graph, new Float64Array(graph.edgeCount));
+  const bearingsDeg = armBearingCaches.get(graph)!;
+  bearingsDeg[edge] ||= getBearingDeg(
+    getNodeCoordinate(graph, graph.getStartNode(edge)),
+    getCoordinateAlongRoad(graph, edge, BEARING_LENGTH_M),
+  );
+  return bearingsDeg[edge];
 }
 
 /** Returns the position `distanceM` along the road of `firstEdge`, or the end of the road when that is nearer. */
@@ -137,7 +146,9 @@ export function findContinuationEdge(graph: RoadGraph, edge: number): number | u
     (toEdge) => toEdge !== getReverseEdge(edge) && isStreet(graph, toEdge) === isStreet(graph, edge),
   );
   if (onwardEdges.length === 1) return onwardEdges[0];
-  const aheadEdges = onwardEdges.filter((toEdge) => getVertexTurnDeg(graph, edge, toEdge) < MAX_CONTINUATION_ANGLE_DEG);
+  const aheadEdges = onwardEdges.filter(
+    (toEdge) => getAbsoluteTurnDeg(graph, edge, toEdge) < MAX_CONTINUATION_ANGLE_DEG,
+  );
   return findStraightestEdge(graph, edge, aheadEdges);
 }
 
@@ -147,10 +158,6 @@ export function findStraightestEdge(
   toEdges: readonly number[],
 ): number | undefined {
   return toEdges.toSorted(
-    (first, second) => getVertexTurnDeg(graph, fromEdge, first) - getVertexTurnDeg(graph, fromEdge, second),
+    (first, second) => getAbsoluteTurnDeg(graph, fromEdge, first) - getAbsoluteTurnDeg(graph, fromEdge, second),
   )[0];
-}
-
-export function getVertexTurnDeg(graph: RoadGraph, fromEdge: number, toEdge: number): number {
-  return Math.abs(getTurnAngleDeg(graph.getEndBearingDeg(fromEdge), graph.getStartBearingDeg(toEdge)));
 }

@@ -20,6 +20,7 @@ class ArrayRoadGraph implements RoadGraph {
   readonly nodeCount: number;
   readonly edgeCount: number;
   private readonly spatialIndex: Flatbush;
+  private readonly decodedStrings = new Map<number, string>();
 
   constructor(private readonly arrays: RoadGraphArrays) {
     this.nodeCount = arrays.nodeLats.length;
@@ -146,7 +147,12 @@ class ArrayRoadGraph implements RoadGraph {
   }
 
   private getString(stringId: number): string | null {
-    const { stringBytes, stringOffsets } = this.arrays;
-    return textDecoder.decode(stringBytes.subarray(stringOffsets[stringId], stringOffsets[stringId + 1])) || null;
+    let text = this.decodedStrings.get(stringId);
+    if (text === undefined) {
+      const { stringBytes, stringOffsets } = this.arrays;
+      text = textDecoder.decode(stringBytes.subarray(stringOffsets[stringId], stringOffsets[stringId + 1]));
+      this.decodedStrings.set(stringId, text);
+    }
+    return text || null;
   }
 }

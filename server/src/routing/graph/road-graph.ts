@@ -1,4 +1,4 @@
-import type { Bounds, Coordinate } from '@third-exit/core/geo';
+import { getTurnAngleDeg, type Bounds, type Coordinate } from '@third-exit/core/geo';
 
 /** Ordered from the most to the least important. A `*_link` way has its parent's class and `EdgeFlag.Link`. */
 export enum RoadClass {
@@ -118,4 +118,14 @@ export function getArmEdges(graph: RoadGraph, node: number): number[] {
   for (let armIndex = 0; armIndex < graph.getArmCount(node); armIndex += 1)
     edges.push(graph.getArmEdge(node, armIndex));
   return edges;
+}
+
+/** Returns the turn from the end of `fromEdge` to the start of `toEdge`: negative to the left, positive to the right. */
+export function getEdgeTurnAngleDeg(graph: RoadGraph, fromEdge: number, toEdge: number): number {
+  return getTurnAngleDeg(graph.getEndBearingDeg(fromEdge), graph.getStartBearingDeg(toEdge));
+}
+
+/** Returns the angle, in [0, 180], between the end of `fromEdge` and the start of `toEdge`. */
+export function getAbsoluteTurnDeg(graph: RoadGraph, fromEdge: number, toEdge: number): number {
+  return Math.abs(getEdgeTurnAngleDeg(graph, fromEdge, toEdge));
 }

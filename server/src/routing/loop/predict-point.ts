@@ -1,6 +1,13 @@
 import { MAX_STOP_LINE_DISTANCE_M } from '../description/junction-control';
-import { EdgeFlag, getReverseEdge, RoadClass, TrafficControl, type RoadGraph } from '../graph/road-graph';
-import { getEdgeTurnAngleDeg, MIN_TURN_ANGLE_DEG } from '../search/edge-search';
+import {
+  EdgeFlag,
+  getEdgeTurnAngleDeg,
+  getReverseEdge,
+  RoadClass,
+  TrafficControl,
+  type RoadGraph,
+} from '../graph/road-graph';
+import { MIN_TURN_ANGLE_DEG } from '../search/edge-search';
 
 const MIN_SHARP_TURN_ANGLE_DEG = 130;
 const ANNOUNCED_CONTROLS = [TrafficControl.TrafficLights, TrafficControl.StopSign, TrafficControl.YieldSign];

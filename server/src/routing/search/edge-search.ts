@@ -1,7 +1,6 @@
-import { getTurnAngleDeg } from '@third-exit/core/geo';
 import FlatQueue from 'flatqueue';
 import { isUntaggedEntry } from '../description/roundabout-arms';
-import { EdgeFlag, getArmEdges, NO_EDGE, RoadClass, type RoadGraph } from '../graph/road-graph';
+import { EdgeFlag, getAbsoluteTurnDeg, getArmEdges, NO_EDGE, RoadClass, type RoadGraph } from '../graph/road-graph';
 import { getNoEdge, isOnCycle, type EdgeFilter } from './road-rules';
 
 /** Costs are in metres of through road. These two keep a path out of estates that save only a little distance. */
@@ -84,13 +83,9 @@ export function getRoadCost(graph: RoadGraph, edge: number, lengthM: number): nu
   return graph.getRoadClass(edge) >= RoadClass.Residential ? lengthM * RESIDENTIAL_COST_FACTOR : lengthM;
 }
 
-export function getEdgeTurnAngleDeg(graph: RoadGraph, fromEdge: number, toEdge: number): number {
-  return getTurnAngleDeg(graph.getEndBearingDeg(fromEdge), graph.getStartBearingDeg(toEdge));
-}
-
 export function getTurnCost(graph: RoadGraph, fromEdge: number, toEdge: number): number {
   const isJunction = graph.getArmCount(graph.getEndNode(fromEdge)) > 2;
-  return isJunction && Math.abs(getEdgeTurnAngleDeg(graph, fromEdge, toEdge)) >= MIN_TURN_ANGLE_DEG ? TURN_COST : 0;
+  return isJunction && getAbsoluteTurnDeg(graph, fromEdge, toEdge) >= MIN_TURN_ANGLE_DEG ? TURN_COST : 0;
 }
 
 /** Returns `label` and its ancestors, from `label` to the root. */

@@ -1,4 +1,3 @@
-import { getTurnAngleDeg } from '@third-exit/core/geo';
 import type { RoadGraph } from '../../routing/graph/road-graph';
 
 /** Compares the names when both edges have one, then the route numbers, then the classes. */
@@ -8,9 +7,4 @@ export function isSameRoad(graph: RoadGraph, edge: number, otherEdge: number): b
   const [ref, otherRef] = [graph.getRoadRef(edge), graph.getRoadRef(otherEdge)];
   if (ref !== null && otherRef !== null) return ref === otherRef;
   return graph.getRoadClass(edge) === graph.getRoadClass(otherEdge);
-}
-
-/** Returns the angle, in [0, 180], between the end of `fromEdge` and the start of `toEdge`. */
-export function getAbsoluteTurnDeg(graph: RoadGraph, fromEdge: number, toEdge: number): number {
-  return Math.abs(getTurnAngleDeg(graph.getEndBearingDeg(fromEdge), graph.getStartBearingDeg(toEdge)));
 }
