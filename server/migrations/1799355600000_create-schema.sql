@@ -26,7 +26,9 @@ CREATE TABLE users (
 CREATE TABLE auth_tokens (
   token_hash bytea PRIMARY KEY,
   user_id uuid NOT NULL REFERENCES users ON DELETE CASCADE,
-  expires_at timestamptz NOT NULL
+  expires_at timestamptz NOT NULL,
+  -- Equal for the tokens of one user on one phone. The hash covers the user's id, so it links no two accounts.
+  installation_hash bytea
 );
 CREATE INDEX ON auth_tokens (user_id);
 CREATE INDEX ON auth_tokens (expires_at);
@@ -95,6 +97,22 @@ CREATE INDEX ON routes (owner_id);
 CREATE INDEX ON routes (town_id) INCLUDE (id, start_point) WHERE status = 'published';
 CREATE INDEX ON routes USING gist (start_point) WHERE status = 'published';
 CREATE INDEX ON routes (updated_at) WHERE status = 'in_review';
+
+-- One row, whose version changes with any published route. Servers validate their cached route lists against it.
+CREATE TABLE published_routes_version (version integer NOT NULL);
+INSERT INTO published_routes_version VALUES (0);
+
+CREATE FUNCTION increment_published_routes_version() RETURNS trigger LANGUAGE plpgsql AS $$
+BEGIN
+  IF 'published' IN (OLD.status, NEW.status) THEN
+    UPDATE published_routes_version SET version = version + 1;
+  END IF;
+  RETURN NULL;
+END
+$$;
+
+CREATE TRIGGER increment_published_routes_version AFTER INSERT OR UPDATE OR DELETE ON routes
+FOR EACH ROW EXECUTE FUNCTION increment_published_routes_version();
 
 CREATE TABLE route_points (
   id uuid PRIMARY KEY DEFAULT gen_random_uuid(),
