@@ -1,3 +1,4 @@
+import { createChangeNotifier } from '@third-exit/mobile/src/utils/createChangeNotifier';
 import { useSyncExternalStore } from 'react';
 
 export interface ObservableValue<Value> {
@@ -7,18 +8,15 @@ export interface ObservableValue<Value> {
 }
 
 export function createObservableValue<Value>(initialValue: Value): ObservableValue<Value> {
-  const listeners = new Set<() => void>();
+  const { subscribe, notifyListeners } = createChangeNotifier();
   let currentValue = initialValue;
   return {
     getValue: () => currentValue,
     setValue(value) {
       currentValue = value;
-      listeners.forEach((listener) => listener());
+      notifyListeners();
     },
-    subscribe(listener) {
-      listeners.add(listener);
-      return () => listeners.delete(listener);
-    },
+    subscribe,
   };
 }
 

@@ -1,5 +1,6 @@
 import type { AuthResponse, LoginBody, RegisterBody, User } from '@third-exit/core/api';
 import type { PlatformAdapters } from '../../platform/adapters';
+import { createChangeNotifier } from '../../utils/createChangeNotifier';
 import { reportUnexpectedError } from '../../utils/reportUnexpectedError';
 import { type ApiClient, createApiClient } from '../api/apiClient';
 import { hasErrorCode } from '../api/apiError';
@@ -9,7 +10,7 @@ import { getInstallationId } from './installationId';
 
 export type SignedOutReason = 'tokenRejected' | 'biometricsChanged' | 'dataDeleted' | 'deletionUnconfirmed';
 
-export interface SignedOutState {
+interface SignedOutState {
   status: 'signedOut';
   reason?: SignedOutReason;
   /** True while a token is stored behind biometrics. */
@@ -38,7 +39,7 @@ export class AuthStore {
   /** A client with no token, for the `/auth` endpoints. */
   readonly anonymousApi: ApiClient;
   private state: AuthState = { status: 'loading' };
-  private readonly listeners = new Set<() => void>();
+  private readonly notifier = createChangeNotifier();
 
   constructor(private readonly adapters: AuthAdapters) {
     this.anonymousApi = createApiClient({ apiUrl: adapters.apiUrl, fetch: adapters.fetch });
@@ -46,10 +47,7 @@ export class AuthStore {
 
   readonly getState = (): AuthState => this.state;
 
-  readonly subscribe = (listener: () => void): (() => void) => {
-    this.listeners.add(listener);
-    return () => this.listeners.delete(listener);
-  };
+  readonly subscribe = this.notifier.subscribe;
 
   /** Restores the previous sign-in, with one biometric prompt if one-touch sign-in is on. It needs no network. */
   async restoreAccount(): Promise<void> {
@@ -186,6 +184,6 @@ export class AuthStore {
 
   private setState(state: AuthState): void {
     this.state = state;
-    this.listeners.forEach((listener) => listener());
+    this.notifier.notifyListeners();
   }
 }

@@ -11,6 +11,7 @@ import {
   skipToNextPrompt,
   stepSimulation,
 } from '@third-exit/core/guidance';
+import { createChangeNotifier } from '../../utils/createChangeNotifier';
 import type { SpeechQueue } from '../speech/speechQueue';
 import { speakEvents } from './speakEvents';
 
@@ -40,7 +41,7 @@ export function createSimulationPlayer(
   settings: GuidanceSettings,
   speechQueue: SpeechQueue,
 ): SimulationPlayer {
-  const listeners = new Set<() => void>();
+  const { subscribe, notifyListeners } = createChangeNotifier();
   let simulation = createSimulation(route, settings);
   let snapshot: SimulationSnapshot = {
     view: getGuidanceView(simulation.guidance),
@@ -52,7 +53,7 @@ export function createSimulationPlayer(
 
   function updateSnapshot(changes: Partial<SimulationSnapshot>): void {
     snapshot = { ...snapshot, ...changes };
-    listeners.forEach((listener) => listener());
+    notifyListeners();
   }
 
   function runStep(): void {
@@ -90,9 +91,6 @@ export function createSimulationPlayer(
     restart: () => playFrom(restartSimulation(simulation)),
     setSpeed: (speed) => updateSnapshot({ speed }),
     getSnapshot: () => snapshot,
-    subscribe(listener) {
-      listeners.add(listener);
-      return () => listeners.delete(listener);
-    },
+    subscribe,
   };
 }

@@ -9,6 +9,7 @@ import {
 import { AppState, type AppStateStatus } from 'react-native';
 import type { CrashReporter } from '../../platform/crashReporter';
 import type { LocationAccess, LocationAdapter } from '../../platform/location';
+import { createChangeNotifier } from '../../utils/createChangeNotifier';
 
 const EVALUATION_INTERVAL_MS = 1000;
 
@@ -43,7 +44,7 @@ export function canReadPosition(access: LocationAccess): boolean {
 }
 
 export function createMotionMonitor(location: LocationAdapter, crashReporter: CrashReporter): MotionMonitor {
-  const listeners = new Set<() => void>();
+  const { subscribe, notifyListeners } = createChangeNotifier();
   let snapshot: MotionSnapshot = { access: 'undetermined', status: 'parked', position: null };
   let motionState = createMotionState(Date.now());
   let stopWatching: (() => void) | undefined;
@@ -57,7 +58,7 @@ export function createMotionMonitor(location: LocationAdapter, crashReporter: Cr
     const isLocationOn = access === 'granted';
     const status = getMotionStatus(motionState, { nowMs: Date.now(), isLocationOn, isDriveActive });
     snapshot = { access, position, status };
-    listeners.forEach((listener) => listener());
+    notifyListeners();
   }
 
   function handleFix(fix: LocationFix): void {
@@ -108,10 +109,7 @@ export function createMotionMonitor(location: LocationAdapter, crashReporter: Cr
       };
     },
     getSnapshot: () => snapshot,
-    subscribe(listener) {
-      listeners.add(listener);
-      return () => listeners.delete(listener);
-    },
+    subscribe,
     async requestAccess() {
       // On Android a request pauses the activity, in which state the location service of a drive cannot start.
       if (snapshot.access !== 'granted') await location.requestAccess().then(setAccess, crashReporter.recordError);

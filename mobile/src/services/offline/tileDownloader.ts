@@ -1,6 +1,7 @@
 import type { Route } from '@third-exit/core/api';
 import { getTileKey, type StyledTile } from '@third-exit/core/map';
 import type { PlatformAdapters } from '../../platform/adapters';
+import { createChangeNotifier } from '../../utils/createChangeNotifier';
 import { getOfflineTiles } from '../../utils/routeGeometry';
 import { fetchTile } from './fetchTile';
 import { getPackId, getTileUrl, listRoutePackIds } from './tilePacks';
@@ -36,11 +37,11 @@ export type TileDownloader = ReturnType<typeof createTileDownloader>;
 export function createTileDownloader({ apiUrl, fetch, tileStore, onSettled }: TileDownloaderOptions) {
   let downloads: Download[] = [];
   let activeWorkerCount = 0;
-  const listeners = new Set<() => void>();
+  const { subscribe, notifyListeners } = createChangeNotifier();
 
   function setState(download: Download, state: DownloadStatus['state']): void {
     download.status = { state, fraction: download.storedCount / download.tileCount };
-    listeners.forEach((listener) => listener());
+    notifyListeners();
   }
 
   function isActive(download: Download): boolean {
@@ -112,9 +113,6 @@ export function createTileDownloader({ apiUrl, fetch, tileStore, onSettled }: Ti
     getStatus(routeId: string): DownloadStatus | null {
       return downloads.find(({ route }) => route.id === routeId)?.status ?? null;
     },
-    subscribe(listener: () => void): () => void {
-      listeners.add(listener);
-      return () => listeners.delete(listener);
-    },
+    subscribe,
   };
 }

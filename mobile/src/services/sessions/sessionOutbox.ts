@@ -1,4 +1,5 @@
 import type { CrashReporter } from '../../platform/crashReporter';
+import { createChangeNotifier } from '../../utils/createChangeNotifier';
 import { reportUnexpectedError } from '../../utils/reportUnexpectedError';
 import type { ApiClient } from '../api/apiClient';
 import { hasErrorCode } from '../api/apiError';
@@ -37,7 +38,7 @@ export interface SessionOutbox {
 }
 
 export function createSessionOutbox({ userId, api, crashReporter, onUploaded }: SessionOutboxOptions): SessionOutbox {
-  const listeners = new Set<() => void>();
+  const { subscribe, notifyListeners } = createChangeNotifier();
   const recordedSessionIds = new Set<string>();
   let pendingSessions: OutboxEntry[] = [];
   let hasLoadedStorage = false;
@@ -45,7 +46,7 @@ export function createSessionOutbox({ userId, api, crashReporter, onUploaded }: 
 
   function setPendingSessions(sessions: OutboxEntry[]): void {
     pendingSessions = sessions.sort((first, second) => Date.parse(second.startedAt) - Date.parse(first.startedAt));
-    listeners.forEach((listener) => listener());
+    notifyListeners();
   }
 
   function getOtherSessions(sessionId: string): OutboxEntry[] {
@@ -105,9 +106,6 @@ export function createSessionOutbox({ userId, api, crashReporter, onUploaded }: 
       setPendingSessions(getOtherSessions(sessionId));
     },
     getPendingSessions: () => pendingSessions,
-    subscribe(listener) {
-      listeners.add(listener);
-      return () => listeners.delete(listener);
-    },
+    subscribe,
   };
 }
