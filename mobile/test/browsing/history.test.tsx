@@ -60,6 +60,14 @@ it('lists a session once, with its latest progress, while its upload is pending'
   expect(screen.getByRole('button', { name: /City loop/ })).toHaveTextContent(/100%.*Not uploaded yet/);
 });
 
+it('returns to Home from an empty history', async () => {
+  await openHistory([]);
+
+  await pressButton('Browse routes');
+
+  expect(await screen.findByRole('button', { name: 'Ask for a practice' })).toBeVisible();
+});
+
 it('lists a session whose route was removed, with nothing to open', async () => {
   await openHistory([createSession(learner, { routeId: null })]);
 

@@ -57,6 +57,15 @@ describe('waypoints', () => {
     expect(await screen.findByText('3.0 km · 6 min')).toBeOnTheScreen();
   });
 
+  it('offers the whole route only after the first waypoint', async () => {
+    await startDraft();
+    expect(screen.queryByRole('button', { name: 'Show whole route' })).toBeNull();
+
+    await tapMap(FIRST);
+
+    expect(screen.getByRole('button', { name: 'Show whole route' })).toBeOnTheScreen();
+  });
+
   it('moves the selected waypoint to the next tap', async () => {
     await startDraft(FIRST, SECOND);
     await pressButton('Waypoint 1');

@@ -3,8 +3,9 @@ import { StatusBar } from 'expo-status-bar';
 import type { PropsWithChildren } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { MAP_COLORS, MIN_TOUCH_SIZE, SPACING } from '../../theme';
+import { MIN_TOUCH_SIZE, SPACING } from '../../theme';
 import { IconButton } from '../ui';
+import { StatusBarScrim } from './StatusBarScrim';
 
 /** Returns the distance from the top of the screen to the bottom of a `MapHeader`. */
 export function useMapHeaderHeight(): number {
@@ -14,12 +15,11 @@ export function useMapHeaderHeight(): number {
 /** A Back button and further controls, floating over a map that reaches the top of the screen. */
 export function MapHeader({ onBack, children }: PropsWithChildren<{ onBack: () => void }>) {
   const isFocused = useIsFocused();
-  const statusBarHeight = useSafeAreaInsets().top;
   return (
     <View style={[styles.header, { height: useMapHeaderHeight() }]}>
       {/* The preview map is light in both appearances. */}
       {isFocused && <StatusBar style="dark" />}
-      <View style={[styles.statusBarScrim, { height: statusBarHeight }]} />
+      <StatusBarScrim />
       <IconButton icon="arrow-back" label="Back" variant="floating" onPress={onBack} style={styles.back} />
       {children}
     </View>
@@ -33,16 +33,6 @@ const styles = StyleSheet.create({
     gap: SPACING.small,
     paddingHorizontal: SPACING.inset,
     pointerEvents: 'box-none',
-  },
-  // Map labels would otherwise collide with the clock and the status icons.
-  statusBarScrim: {
-    position: 'absolute',
-    top: 0,
-    left: 0,
-    right: 0,
-    backgroundColor: MAP_COLORS.preview.land,
-    opacity: 0.85,
-    pointerEvents: 'none',
   },
   back: { marginRight: 'auto' },
 });

@@ -1,7 +1,7 @@
 import type { PropsWithChildren, ReactNode } from 'react';
 import { KeyboardAvoidingView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { createStyles, SPACING } from '../../theme';
+import { createStyles, MIN_TOUCH_SIZE, SPACING } from '../../theme';
 import { BottomBar } from './BottomBar';
 import { IconButton } from './IconButton';
 
@@ -41,10 +41,11 @@ export function Screen({ onBack, headerActions, footer, children }: ScreenFrameP
 const useStyles = createStyles(({ colors }) => ({
   screen: { flex: 1, backgroundColor: colors.page },
   header: {
+    minHeight: MIN_TOUCH_SIZE + 2 * SPACING.small,
     flexDirection: 'row',
     alignItems: 'center',
     paddingHorizontal: SPACING.gutter,
-    paddingVertical: SPACING.small,
+    paddingVertical: SPACING.tiny,
   },
   headerActions: { flex: 1, flexDirection: 'row', justifyContent: 'flex-end', gap: SPACING.small },
   content: { flex: 1 },

@@ -45,7 +45,11 @@ function SheetPanel({ title, onClose, children }: Omit<SheetProps, 'isVisible'>)
   }, [offsetY]);
 
   return (
-    <KeyboardAvoidingView behavior="padding" style={[styles.scrim, { paddingTop: insets.top + SPACING.gutter }]}>
+    <KeyboardAvoidingView
+      behavior="padding"
+      keyboardVerticalOffset={-insets.bottom}
+      style={[styles.scrim, { paddingTop: insets.top + SPACING.gutter }]}
+    >
       <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
       <Animated.View onAccessibilityEscape={onClose} style={[styles.panel, entryStyle]}>
         <View style={styles.header}>

@@ -44,6 +44,7 @@ export function HistoryScreen({ navigation }: ScreenProps<'History'>) {
             icon="time-outline"
             title="No practice yet"
             message="Drive or simulate a route, and it will show up here."
+            action={<Button label="Browse routes" variant="secondary" onPress={() => navigation.popTo('Home')} />}
           />
         }
         errorTitle="Couldn't load history"

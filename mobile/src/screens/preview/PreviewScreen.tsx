@@ -1,10 +1,10 @@
 import { StyleSheet, View } from 'react-native';
 import { MapHeader } from '../../components/map/MapHeader';
-import { Button, Column, EmptyState, ErrorState, ScrollScreen, Skeleton } from '../../components/ui';
+import { BottomBar, Button, Column, EmptyState, ErrorState, ScrollScreen, Skeleton } from '../../components/ui';
 import { useRouteDetail } from '../../hooks/queries/useRouteDetail';
 import type { ScreenProps } from '../../navigation/types';
 import { hasErrorCode } from '../../services/api/apiError';
-import { MAP_COLORS, SPACING } from '../../theme';
+import { CONTROL_HEIGHT, MAP_COLORS, RADIUS, SPACING } from '../../theme';
 import { useCollapsedMapHeight } from './PreviewMap';
 import { RoutePreview } from './RoutePreview';
 
@@ -37,7 +37,7 @@ export function PreviewScreen({ navigation, route: { params } }: ScreenProps<'Pr
 
 function PreviewSkeleton({ onBack }: { onBack: () => void }) {
   return (
-    <View>
+    <View style={styles.screen}>
       <View style={[styles.map, { height: useCollapsedMapHeight() }]}>
         <MapHeader onBack={onBack} />
       </View>
@@ -48,11 +48,15 @@ function PreviewSkeleton({ onBack }: { onBack: () => void }) {
         <Skeleton width="60%" height={14} />
         <Skeleton width="50%" height={14} />
       </Column>
+      <BottomBar>
+        <Skeleton height={CONTROL_HEIGHT} radius={RADIUS.control} />
+      </BottomBar>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
+  screen: { flex: 1 },
   map: { backgroundColor: MAP_COLORS.preview.land },
-  panel: { padding: SPACING.gutter },
+  panel: { flex: 1, overflow: 'hidden', padding: SPACING.gutter },
 });

@@ -56,8 +56,8 @@ export function RoutePreview({ route, practiceRequest, onBack }: RoutePreviewPro
           ListHeaderComponent={<RouteOverview route={route} practiceRequest={practiceRequest} />}
           ListFooterComponent={
             <AppText variant="caption" color="secondaryText" style={styles.footnote}>
-              Road signs, the law, Garda directions and your accompanying driver always come before the app. Map data ©
-              OpenStreetMap contributors.
+              Road signs, the law, Garda directions and your supervising driver always come before the app.
+              {'\n'}Map data © OpenStreetMap contributors.
             </AppText>
           }
         />

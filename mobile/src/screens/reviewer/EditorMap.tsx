@@ -77,6 +77,7 @@ export function EditorMap({ state, dispatch, geometry, townCentre, error, header
         onMapPress={(coordinate) => dispatch({ type: 'tap_map', coordinate })}
       />
       <MapHeader onBack={onBack}>
+        {waypoints.length > 0 && <FitRouteButton onPress={() => setFocus(createFocus())} />}
         <IconButton
           icon="arrow-undo-outline"
           label="Undo"
@@ -84,7 +85,6 @@ export function EditorMap({ state, dispatch, geometry, townCentre, error, header
           isDisabled={undoStack.length === 0}
           onPress={() => dispatch({ type: 'undo' })}
         />
-        <FitRouteButton onPress={() => setFocus(createFocus())} />
         {headerAction}
       </MapHeader>
       <View style={styles.hint}>{error ? <ErrorBanner error={error} /> : <Banner message={getHint(state)} />}</View>

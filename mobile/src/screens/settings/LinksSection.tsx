@@ -1,5 +1,6 @@
 import type { CompanionLink } from '@third-exit/core/api';
 import { useState } from 'react';
+import { StyleSheet } from 'react-native';
 import { LinkCodeCard } from '../../components/account/LinkCodeCard';
 import { LinkCodeField, useLinkCodeForm } from '../../components/account/LinkCodeField';
 import {
@@ -18,6 +19,7 @@ import { useCurrentUser } from '../../context/AuthContext';
 import { useDeleteCompanionLink } from '../../hooks/mutations/useCompanionLinkMutations';
 import { useCompanionLinks } from '../../hooks/queries/useCompanionLinks';
 import { useUserSync } from '../../hooks/queries/useUserSync';
+import { SPACING } from '../../theme';
 
 export function LinksSection() {
   const { role, linkCode } = useCurrentUser();
@@ -48,7 +50,7 @@ function LinkList({ emptyMessage }: { emptyMessage?: string }) {
   const { data: links, error, refetch } = useCompanionLinks();
   if (links?.length === 0)
     return (
-      <AppText variant="caption" color="secondaryText">
+      <AppText variant="caption" color="secondaryText" style={styles.emptyMessage}>
         {emptyMessage}
       </AppText>
     );
@@ -115,3 +117,5 @@ function AddLearnerButton() {
     </>
   );
 }
+
+const styles = StyleSheet.create({ emptyMessage: { marginBottom: SPACING.small } });
