@@ -1,14 +1,19 @@
+import { StatusBar } from 'expo-status-bar';
 import { ScrollView, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Svg, { Path, Rect } from 'react-native-svg';
+import { useHasLargeText } from '../../hooks/useHasLargeText';
 import { createStyles, SPACING, useTheme } from '../../theme';
-import { AppText } from '../ui';
+import { AppText, useAnnouncement } from '../ui';
 
+const TITLE = 'Pull over to change this.';
 const SIGN_SIZE = 168;
 
 export function PullOver() {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const hasLargeText = useHasLargeText();
+  useAnnouncement(TITLE);
 
   return (
     <ScrollView
@@ -19,9 +24,16 @@ export function PullOver() {
         { paddingTop: insets.top + SPACING.gutter, paddingBottom: insets.bottom + 2 * SPACING.section },
       ]}
     >
+      {/* The covered screen may have fixed the style to suit its map. */}
+      <StatusBar style="auto" />
       <PullInSign />
-      <AppText variant="pageTitle" role="heading" isCentered style={styles.title}>
-        Pull over to change this.
+      <AppText
+        variant="pageTitle"
+        role="heading"
+        isCentered
+        style={[styles.title, !hasLargeText && styles.narrowTitle]}
+      >
+        {TITLE}
       </AppText>
       <AppText color="secondaryText" isCentered style={styles.message}>
         Your screen comes back once you have been parked for 10 seconds.
@@ -52,6 +64,7 @@ function PullInSign() {
 const useStyles = createStyles(({ colors }) => ({
   screen: { backgroundColor: colors.page },
   content: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', paddingHorizontal: SPACING.gutter },
-  title: { maxWidth: 240, marginTop: SPACING.section },
+  title: { marginTop: SPACING.section },
+  narrowTitle: { maxWidth: 240 },
   message: { maxWidth: 280, marginTop: SPACING.gap },
 }));

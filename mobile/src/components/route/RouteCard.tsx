@@ -55,7 +55,7 @@ export function RouteCard({ route, onPress, note, accessory }: RouteCardProps) {
 
 export function RouteCardSkeleton() {
   return (
-    <View>
+    <View accessible role="progressbar" aria-label="Loading">
       <Skeleton height={THUMBNAIL_HEIGHT_PT} radius={RADIUS.card} />
       <Column gap={SPACING.small} style={styles.text}>
         <Skeleton width="70%" height={18} />

@@ -2,6 +2,7 @@ import { useIsOnline } from '../../hooks/useIsOnline';
 import { getErrorMessage } from '../../utils/errorMessages';
 import { Button } from './Button';
 import { EmptyState } from './EmptyState';
+import { useAnnouncement } from './useAnnouncement';
 
 interface ErrorStateProps {
   /** What failed, such as "Couldn't load your history". */
@@ -13,6 +14,7 @@ interface ErrorStateProps {
 /** Replaces content that failed to load. */
 export function ErrorState({ title, error, onRetry }: ErrorStateProps) {
   const isOnline = useIsOnline();
+  useAnnouncement(title);
   return (
     <EmptyState
       icon={isOnline ? 'alert' : 'cloud-offline-outline'}

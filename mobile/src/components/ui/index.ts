@@ -31,4 +31,5 @@ export * from './SliderField';
 export * from './Spinner';
 export * from './SwitchRow';
 export * from './TextField';
+export * from './useAnnouncement';
 export * from './useContentPadding';
