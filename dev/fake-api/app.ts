@@ -1,6 +1,5 @@
 import { createTownRouter } from '@third-exit/server/features/towns/town-router';
-import { ApiError } from '@third-exit/server/http/api-error';
-import { createErrorHandler } from '@third-exit/server/http/error-handler';
+import { createErrorHandler, rejectUnknownEndpoint } from '@third-exit/server/http/error-handler';
 import cors from 'cors';
 import express, { type Express } from 'express';
 import { createAuthRouter } from './auth-router';
@@ -35,8 +34,4 @@ export function createFakeApp(dependencies: FakeDependencies): Express {
   app.use(rejectUnknownEndpoint);
   app.use(createErrorHandler(dependencies.logger));
   return app;
-}
-
-function rejectUnknownEndpoint(): never {
-  throw new ApiError('not_found', 'The fake API has no endpoint for the method and path');
 }

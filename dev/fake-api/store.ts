@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import {
-  AVOID_OPTIONS,
+  resolveAvoidOptions,
   type CompanionLink,
   type PracticeRequest,
   type Route,
@@ -83,7 +83,7 @@ export class Store {
       ...fields,
       ...builtRoute,
       id,
-      avoid: AVOID_OPTIONS.filter((option) => option === 'motorways' || fields.avoid.includes(option)),
+      avoid: resolveAvoidOptions(fields.avoid),
       points: builtRoute.points.map((point) => ({ ...point, id: randomUUID(), routeId: id })),
       status: 'draft',
       approvalCount: 0,

@@ -1,3 +1,4 @@
+import { convertDegToRad, convertRadToDeg } from '@third-exit/core/math';
 import type { RandomSource } from '@third-exit/core/random';
 
 /** Metres east and north of the town centre. */
@@ -11,7 +12,7 @@ export function getPlaneDistanceM(from: Point, to: Point): number {
 
 /** Returns the heading clockwise from north, in [0, 360). */
 export function getHeadingDeg(from: Point, to: Point): number {
-  return ((Math.atan2(to[0] - from[0], to[1] - from[1]) * 180) / Math.PI + 360) % 360;
+  return (convertRadToDeg(Math.atan2(to[0] - from[0], to[1] - from[1])) + 360) % 360;
 }
 
 export function getHeadingAtDeg(line: readonly Point[], index: number): number {
@@ -19,7 +20,7 @@ export function getHeadingAtDeg(line: readonly Point[], index: number): number {
 }
 
 export function movePoint([eastM, northM]: Point, headingDeg: number, distanceM: number): Point {
-  const headingRad = (headingDeg * Math.PI) / 180;
+  const headingRad = convertDegToRad(headingDeg);
   return [eastM + distanceM * Math.sin(headingRad), northM + distanceM * Math.cos(headingRad)];
 }
 

@@ -13,8 +13,7 @@ import { createSavedRouteRouter } from './features/saved-routes/saved-route-rout
 import { createSessionRouter } from './features/sessions/session-router';
 import { createTownRouter } from './features/towns/town-router';
 import { createUserRouter } from './features/users/user-router';
-import { ApiError } from './http/api-error';
-import { createErrorHandler } from './http/error-handler';
+import { createErrorHandler, rejectUnknownEndpoint } from './http/error-handler';
 import { createRateLimiter } from './http/rate-limits';
 import { createRequestLogger } from './http/request-logger';
 
@@ -63,8 +62,4 @@ export function createApp(dependencies: AppDependencies): Express {
   app.use(rejectUnknownEndpoint);
   app.use(createErrorHandler(logger));
   return app;
-}
-
-function rejectUnknownEndpoint(): never {
-  throw new ApiError('not_found', 'No endpoint matches the method and path');
 }

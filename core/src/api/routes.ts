@@ -23,6 +23,11 @@ export const AVOID_OPTIONS = ['motorways', 'tolls', 'dual_carriageways'] as cons
 export const avoidOptionSchema = z.enum(AVOID_OPTIONS);
 export type AvoidOption = z.infer<typeof avoidOptionSchema>;
 
+/** Returns the avoid options among `requested` in a fixed order, and always motorways, which learners may not use. */
+export function resolveAvoidOptions(requested: readonly string[] = []): AvoidOption[] {
+  return AVOID_OPTIONS.filter((option) => option === 'motorways' || requested.includes(option));
+}
+
 export const ROAD_TYPES = ['residential', 'town', 'main', 'country', 'dual_carriageway'] as const;
 export type RoadType = (typeof ROAD_TYPES)[number];
 

@@ -1,3 +1,4 @@
+import { clampValue } from '../math';
 import { getBearingDeg, getDistanceM, getNearestFraction, interpolateCoordinate, type Coordinate } from './coordinate';
 
 /** A polyline with the distance from its start to each vertex. */
@@ -44,7 +45,7 @@ export function findSegmentIndex(path: Path, offsetM: number): number {
 export function getCoordinateAt(path: Path, offsetM: number): Coordinate {
   const { from, to, startOffsetM, lengthM } = getSegment(path, findSegmentIndex(path, offsetM));
   const fraction = lengthM === 0 ? 0 : (offsetM - startOffsetM) / lengthM;
-  return interpolateCoordinate(from, to, Math.min(1, Math.max(0, fraction)));
+  return interpolateCoordinate(from, to, clampValue(fraction, 0, 1));
 }
 
 export function getBearingAtDeg(path: Path, offsetM: number): number {

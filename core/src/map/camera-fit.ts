@@ -1,7 +1,8 @@
 import { projectToWorld, type Coordinate, type WorldPoint } from '../geo';
+import { clampValue } from '../math';
 import { getCameraShiftPt, MIN_CAMERA_ZOOM, type Camera } from './camera';
 import { getVertexAt, type Line } from './line';
-import { clampValue, getBoundingRect, getPlaneSizePt, getPointDistance, scalePoint, type Rect } from './plane';
+import { getBoundingRect, getPlaneSizePt, getPointDistance, scalePoint, type Rect } from './plane';
 
 export const FOLLOW_ZOOM = 16.75;
 const DEFAULT_MAX_FIT_ZOOM = 17;

@@ -1,7 +1,8 @@
 // Every function here is a worklet, because gestures and animations call it on the UI thread. A worklet captures the
 // functions that it calls when it is defined, so each is declared before its callers.
 import type { WorldPoint } from '../geo';
-import { clampValue, getPlaneSizePt, rotatePoint, type Point } from './plane';
+import { clampValue } from '../math';
+import { getPlaneSizePt, rotatePoint, type Point } from './plane';
 
 export const MIN_CAMERA_ZOOM = 5;
 export const MAX_CAMERA_ZOOM = 19;

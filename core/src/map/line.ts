@@ -1,7 +1,8 @@
 import simplify from 'simplify-js';
 import { createPath, decodePolyline, projectToWorld } from '../geo';
+import { clampValue } from '../math';
 import { interpolatePoint } from './camera';
-import { clampValue, getPlaneSizePt, getPointDistance, type Point } from './plane';
+import { getPlaneSizePt, getPointDistance, type Point } from './plane';
 
 const SIMPLIFY_TOLERANCE_PT = 0.6;
 /** Above this zoom, most vertices are visible, so simplifying costs more than it saves. */

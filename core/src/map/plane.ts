@@ -1,4 +1,5 @@
 import { TILE_SIZE_PT } from '../geo';
+import { convertDegToRad, convertRadToDeg } from '../math';
 
 /**
  * A position in one of three spaces, each with x to the right and y downwards: the world (the Web Mercator unit
@@ -22,16 +23,11 @@ export function getPlaneSizePt(zoom: number): number {
   return TILE_SIZE_PT * 2 ** zoom;
 }
 
-export function clampValue(value: number, min: number, max: number): number {
-  'worklet';
-  return Math.min(max, Math.max(min, value));
-}
-
 /** Rotates `point` clockwise around the origin. */
 export function rotatePoint({ x, y }: Point, angleDeg: number): Point {
   'worklet';
-  const cos = Math.cos((angleDeg * Math.PI) / 180);
-  const sin = Math.sin((angleDeg * Math.PI) / 180);
+  const cos = Math.cos(convertDegToRad(angleDeg));
+  const sin = Math.sin(convertDegToRad(angleDeg));
   return { x: x * cos - y * sin, y: x * sin + y * cos };
 }
 
@@ -53,7 +49,7 @@ export function isNearAny({ x, y }: Point, others: readonly Point[], distance: n
 
 /** Returns the direction clockwise from up. */
 export function getDirectionDeg(from: Point, to: Point): number {
-  return (Math.atan2(to.x - from.x, from.y - to.y) * 180) / Math.PI;
+  return convertRadToDeg(Math.atan2(to.x - from.x, from.y - to.y));
 }
 
 export function getBoundingRect(points: readonly Point[]): Rect {

@@ -1,6 +1,6 @@
 import type { TileStyle } from '../api';
+import { clampValue } from '../math';
 import type { Polyline } from './cells';
-import { clampValue } from './plane';
 
 /** The preview line is thin when zoomed out, so that the streets of a long town route do not merge. */
 const THIN_LINE = { zoom: 12, widthPt: 3 };

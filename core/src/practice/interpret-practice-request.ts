@@ -1,14 +1,15 @@
 import {
-  AVOID_OPTIONS,
   DEFAULT_DISTANCE_KM,
   MAX_DISTANCE_KM,
   MIN_DISTANCE_KM,
+  resolveAvoidOptions,
   SKILLS,
   type AvoidOption,
   type Notice,
   type PracticeRequestBody,
   type Skill,
 } from '../api';
+import { clampValue } from '../math';
 import { createClampNotice, createTopicNotice, listPlaceNotices, UNNAMED_PLACE_NOTICE } from './notices';
 import { parseRequestText } from './parse-request-text';
 import type { PlaceMention, PlacePredicate } from './place-mentions';
@@ -46,10 +47,7 @@ export function interpretPracticeRequest(body: PracticeRequestBody, isKnownPlace
   const isClamped = distanceKm !== requestedDistanceKm;
   const usesDuration = body.distanceKm === undefined && !isClamped && quantity !== null && 'durationMin' in quantity;
   const durationMin = usesDuration ? Math.round(quantity.durationMin) : undefined;
-  const excludedTopics = listTopics(mentions, 'excluded');
-  const avoid = AVOID_OPTIONS.filter(
-    (option) => option === 'motorways' || body.avoid?.includes(option) || excludedTopics.includes(option),
-  );
+  const avoid = resolveAvoidOptions([...(body.avoid ?? []), ...listTopics(mentions, 'excluded')]);
 
   const startsInUserTown = !body.start && place === null;
   const unusedPlaces = places.filter(
@@ -66,7 +64,7 @@ export function interpretPracticeRequest(body: PracticeRequestBody, isKnownPlace
 }
 
 export function clampDistanceKm(distanceKm: number): number {
-  return Math.min(Math.max(distanceKm, MIN_DISTANCE_KM), MAX_DISTANCE_KM);
+  return clampValue(distanceKm, MIN_DISTANCE_KM, MAX_DISTANCE_KM);
 }
 
 /** An unknown place that the text states first is chosen over a later known one, so that the request fails on it. */

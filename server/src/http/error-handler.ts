@@ -7,6 +7,10 @@ import { ApiError } from './api-error';
 
 const MAX_REPORTED_ISSUE_COUNT = 5;
 
+export function rejectUnknownEndpoint(): never {
+  throw new ApiError('not_found', 'No endpoint matches the method and path');
+}
+
 export function createErrorHandler(logger: Logger): ErrorRequestHandler {
   return (error: unknown, _request, response, _next) => {
     const { code, message, details } = convertToApiError(error);

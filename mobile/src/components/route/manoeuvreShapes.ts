@@ -1,5 +1,6 @@
 import type { Manoeuvre } from '@third-exit/core/api';
-import { clampValue, formatPathData, rotatePoint, transformShape, type Point } from '@third-exit/core/map';
+import { formatPathData, rotatePoint, transformShape, type Point } from '@third-exit/core/map';
+import { clampValue } from '@third-exit/core/math';
 
 export const ICON_VIEW_BOX = '-24 -24 48 48';
 const RING_RADIUS = 9.5;

@@ -1,4 +1,10 @@
-import { type AvoidOption, DEFAULT_DISTANCE_KM, practiceRequestBodySchema, type Skill } from '@third-exit/core/api';
+import {
+  DEFAULT_DISTANCE_KM,
+  practiceRequestBodySchema,
+  resolveAvoidOptions,
+  type AvoidOption,
+  type Skill,
+} from '@third-exit/core/api';
 import { z } from 'zod';
 
 export interface PracticeFormValues {
@@ -17,7 +23,7 @@ export const INITIAL_PRACTICE_VALUES: PracticeFormValues = {
   place: '',
   skill: null,
   distanceKm: DEFAULT_DISTANCE_KM,
-  avoid: ['motorways'],
+  avoid: resolveAvoidOptions(),
   isStartingHere: false,
 };
 

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { draftBodySchema, type AvoidOption, type Route, type Town } from '@third-exit/core/api';
+import { draftBodySchema, resolveAvoidOptions, type Route, type Town } from '@third-exit/core/api';
 import { useEffect, useReducer, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AvoidOptions } from '../../components/route/AvoidOptions';
@@ -17,7 +17,6 @@ import { EditorMap } from './EditorMap';
 import { createEditorState, getRouteWaypoints, reduceEditorState } from './waypointEditor';
 
 const detailsSchema = draftBodySchema.pick({ title: true, avoid: true });
-const DEFAULT_AVOID_OPTIONS: AvoidOption[] = ['motorways'];
 
 /** Edits `route`, or a new draft in `town` when there is none. */
 export function DraftEditor({ route, town }: { route?: Route; town: Town }) {
@@ -30,7 +29,7 @@ export function DraftEditor({ route, town }: { route?: Route; town: Town }) {
   const { mutateAsync: saveDraft, data: savedRoute } = useSaveDraft(route?.id);
   const form = useSchemaForm({
     schema: detailsSchema,
-    initialValues: { title: route?.title ?? '', avoid: route?.avoid ?? DEFAULT_AVOID_OPTIONS },
+    initialValues: { title: route?.title ?? '', avoid: resolveAvoidOptions(route?.avoid) },
     onSubmit: (details) =>
       saveDraft({ ...details, waypoints, townId: route?.townId ?? town.id }, { onSuccess: closeSheet }),
   });

@@ -1,12 +1,12 @@
 import { randomUUID } from 'node:crypto';
 import {
-  AVOID_OPTIONS,
+  resolveAvoidOptions,
   type AvoidOption,
   type Manoeuvre,
   type Route,
   type RoutePoint,
-  type RouteSummary,
   type RouteStatus,
+  type RouteSummary,
 } from '@third-exit/core/api';
 import { decodePolyline, encodePolyline, projectToWorld, simplifyCoordinates } from '@third-exit/core/geo';
 import type { PoolClient } from 'pg';
@@ -27,7 +27,7 @@ interface RouteDefinition extends Pick<Route, 'id' | 'townId' | 'title' | 'visib
 export async function writeRoute(transaction: PoolClient, definition: RouteDefinition): Promise<Route> {
   const { id, ownerId, visibility, townId, title, builtRoute } = definition;
   const { skills, distanceM, durationS, geometry, facts, waypoints, points } = builtRoute;
-  const avoid = AVOID_OPTIONS.filter((option) => option === 'motorways' || definition.avoid.includes(option));
+  const avoid = resolveAvoidOptions(definition.avoid);
   const coordinates = decodePolyline(geometry);
   const start = projectToWorld(coordinates[0]!);
   const thumbnailGeometry = encodePolyline(simplifyCoordinates(coordinates, distanceM * THUMBNAIL_TOLERANCE_RATIO));

@@ -1,3 +1,4 @@
+import { clampValue } from '@third-exit/core/math';
 import type { OsmTags } from '../../osm/osm-elements';
 import { readRoadClass } from '../../osm/tags/way-tags';
 import { RoadClass } from '../../routing/graph/road-graph';
@@ -95,7 +96,7 @@ export function readLayer(tags: OsmTags): number {
   if (isTagSet(tags.tunnel) && tags.tunnel !== 'building_passage') return -1;
   // A tramway shares its bridges with the street, and is drawn under that street as elsewhere.
   if (!isTagSet(tags.bridge) || tags.railway === 'tram') return 0;
-  return Math.min(Math.max(Number.parseInt(tags.layer ?? '') || 1, 1), MAX_BRIDGE_LAYER);
+  return clampValue(Number.parseInt(tags.layer ?? '') || 1, 1, MAX_BRIDGE_LAYER);
 }
 
 function isTagSet(value: string | undefined): boolean {
