@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-export const ERROR_CODES = [
+const ERROR_CODES = [
   'invalid_request',
   'payload_too_large',
   'unauthenticated',

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { coordinateSchema, idSchema } from './fields';
 
-export const MAX_PROMPT_TEXT_LENGTH = 120;
+const MAX_PROMPT_TEXT_LENGTH = 120;
 
 /** `back` occurs only at a full roundabout that is left by the arm on which it was entered. */
 export const directionSchema = z.enum(['left', 'right', 'straight', 'keep_left', 'keep_right', 'back']);

@@ -31,7 +31,7 @@ export function resolveAvoidOptions(requested: readonly string[] = []): AvoidOpt
 export const ROAD_TYPES = ['residential', 'town', 'main', 'country', 'dual_carriageway'] as const;
 export type RoadType = (typeof ROAD_TYPES)[number];
 
-export const routeFactsSchema = z.object({
+const routeFactsSchema = z.object({
   distanceByRoadTypeM: z.record(z.enum(ROAD_TYPES), z.int()),
   roundaboutCount: z.int(),
   trafficLightCount: z.int(),
@@ -40,7 +40,7 @@ export const routeFactsSchema = z.object({
 });
 export type RouteFacts = z.infer<typeof routeFactsSchema>;
 
-export const routeStatusSchema = z.enum(['draft', 'in_review', 'published', 'rejected']);
+const routeStatusSchema = z.enum(['draft', 'in_review', 'published', 'rejected']);
 export type RouteStatus = z.infer<typeof routeStatusSchema>;
 
 /** A route in a list. Its geometry is simplified for a thumbnail. */

@@ -4,7 +4,7 @@ import { townIdSchema, townSchema } from './towns';
 
 export const LINK_CODE_LENGTH = 6;
 
-export const roleSchema = z.enum(['learner', 'companion', 'reviewer']);
+const roleSchema = z.enum(['learner', 'companion', 'reviewer']);
 export type Role = z.infer<typeof roleSchema>;
 
 export const displayNameSchema = createTextSchema(60, 'Enter your name.');

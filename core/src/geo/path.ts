@@ -30,7 +30,7 @@ export function createPath(coordinates: readonly Coordinate[]): Path {
 }
 
 /** Returns the index of the segment that contains `offsetM`, clamped to the first and last segments. */
-export function findSegmentIndex(path: Path, offsetM: number): number {
+function findSegmentIndex(path: Path, offsetM: number): number {
   let low = 0;
   let high = path.offsetsM.length - 2;
   while (low < high) {
@@ -51,15 +51,6 @@ export function getCoordinateAt(path: Path, offsetM: number): Coordinate {
 export function getBearingAtDeg(path: Path, offsetM: number): number {
   const { from, to } = getSegment(path, findSegmentIndex(path, offsetM));
   return getBearingDeg(from, to);
-}
-
-/** Returns the part of the path between two offsets, with interpolated ends. */
-export function slicePath(path: Path, startOffsetM: number, endOffsetM: number): Coordinate[] {
-  return [
-    getCoordinateAt(path, startOffsetM),
-    ...path.coordinates.slice(findSegmentIndex(path, startOffsetM) + 1, findSegmentIndex(path, endOffsetM) + 1),
-    getCoordinateAt(path, endOffsetM),
-  ];
 }
 
 export function projectOntoSegment(path: Path, segmentIndex: number, target: Coordinate): PathProjection {

@@ -12,7 +12,6 @@ import {
   projectOntoPath,
   projectToWorld,
   simplifyCoordinates,
-  slicePath,
   unprojectFromWorld,
 } from '../../src/geo';
 
@@ -73,10 +72,6 @@ describe('a path', () => {
 
   it('clamps an offset beyond its end', () => {
     expect(getCoordinateAt(path, 500)).toEqual(END);
-  });
-
-  it('keeps the corner in a slice', () => {
-    expect(createPath(slicePath(path, 50, 150)).offsetsM.map(Math.round)).toEqual([0, 50, 100]);
   });
 
   it('projects a coordinate onto its nearest segment', () => {

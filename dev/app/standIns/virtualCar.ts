@@ -12,7 +12,7 @@ const DETOUR_LENGTH_M = 120;
 const DETOUR_SPEED_MPS = 10;
 const DETOUR_BEARINGS_DEG = Array.from({ length: 12 }, (_, index) => index * 30);
 
-export interface CarControls {
+interface CarControls {
   /** The top speed. The car also keeps to the speed limits and slows for each point. */
   speedKmh: number;
   /** True drives the car away from the route, at any `speedKmh`. False brings it back the same way. */

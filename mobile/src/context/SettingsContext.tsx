@@ -10,9 +10,9 @@ const settingsSchema = z.object({
   speechRate: z.number().min(MIN_SPEECH_RATE).max(MAX_SPEECH_RATE),
   isReminderEnabled: z.boolean(),
 });
-export type Settings = z.infer<typeof settingsSchema>;
+type Settings = z.infer<typeof settingsSchema>;
 
-export const DEFAULT_SETTINGS: Settings = { speechRate: DEFAULT_SPEECH_RATE, isReminderEnabled: true };
+const DEFAULT_SETTINGS: Settings = { speechRate: DEFAULT_SPEECH_RATE, isReminderEnabled: true };
 export const storedSettings = createStoredValue({ scope: 'user', key: 'settings', version: 1, schema: settingsSchema });
 
 interface SettingsContextValue {

@@ -2,7 +2,7 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import type { Route } from '@third-exit/core/api';
 import { flushPromises, pressButton } from './renderApp';
 
-export const MAP_SIZE = { width: 390, height: 400 };
+const MAP_SIZE = { width: 390, height: 400 };
 
 /** Presses the route's card on the visible screen, and waits for Preview. */
 export async function openPreview(route: Route) {

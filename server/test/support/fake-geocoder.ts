@@ -5,7 +5,7 @@ import type { Geocoder } from '../../src/places/geocoder';
 export const CORK: Town = { id: 'cork', name: 'Cork', county: 'Cork', lat: 51.898, lon: -8.471, hasMapData: true };
 export const DOUGLAS: Town = { ...CORK, id: 'douglas', name: 'Douglas', lat: 51.874, lon: -8.435 };
 export const MALLOW: Town = { ...CORK, id: 'mallow', name: 'Mallow', lat: 52.133, lon: -8.633 };
-export const SLIGO: Town = { id: 'sligo', name: 'Sligo', county: 'Sligo', lat: 54.27, lon: -8.469, hasMapData: false };
+const SLIGO: Town = { id: 'sligo', name: 'Sligo', county: 'Sligo', lat: 54.27, lon: -8.469, hasMapData: false };
 export const FAKE_TOWNS = [CORK, DOUGLAS, MALLOW, SLIGO];
 
 export const fakeGeocoder: Geocoder = {

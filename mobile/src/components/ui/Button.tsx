@@ -6,7 +6,7 @@ import { Icon, type IconName } from './Icon';
 import { PressableScale } from './PressableScale';
 import { Spinner } from './Spinner';
 
-export type ButtonVariant = 'primary' | 'accent' | 'destructive' | 'secondary' | 'link';
+type ButtonVariant = 'primary' | 'accent' | 'destructive' | 'secondary' | 'link';
 
 const VARIANTS: Record<ButtonVariant, { fill?: ColorName; content: ColorName; hasHaptic: boolean }> = {
   primary: { fill: 'text', content: 'inverseText', hasHaptic: true },

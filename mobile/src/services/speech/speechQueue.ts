@@ -7,7 +7,7 @@ const AUDIO_CALL_TIMEOUT_MS = 1000;
 const SPEECH_TIMEOUT_FACTOR = 1.5;
 const SPEECH_TIMEOUT_MARGIN_MS = 2500;
 
-export interface SpeechRequest {
+interface SpeechRequest {
   text: string;
   rate: number;
   /** The estimated duration, from which the timeout is derived. */

@@ -15,7 +15,7 @@ const MAX_TEXT_TURN_RAD = 1;
 /** An arrow nearer to the end of its street could be read as belonging to the cross street. */
 const MIN_ARROW_END_DISTANCE_PX = 45;
 
-export interface PlacedGlyph extends Point {
+interface PlacedGlyph extends Point {
   outline: Path2D;
   angleRad: number;
 }

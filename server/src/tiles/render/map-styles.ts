@@ -1,7 +1,7 @@
 import type { TileStyle } from '@third-exit/core/api';
 import type { AreaKind, LineKind, RoadKind } from '../features/tile-feature';
 
-export interface RoadColours {
+interface RoadColours {
   fill: string;
   casing: string;
 }
