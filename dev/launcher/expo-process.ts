@@ -1,9 +1,7 @@
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { createRequire } from 'node:module';
-import { createServer } from 'node:net';
 import { fileURLToPath } from 'node:url';
-import { OperatorError } from '@third-exit/server/operator-error';
 import { waitForShutdownSignal } from '@third-exit/server/shutdown-signal';
 
 interface ExpoOptions {
@@ -23,14 +21,4 @@ export async function runExpo({ projectDirectory, args, environment }: ExpoOptio
   void waitForShutdownSignal().then(() => expoProcess.kill());
   await once(expoProcess, 'exit');
   if (!expoProcess.killed) process.exitCode = expoProcess.exitCode ?? 0;
-}
-
-export async function assertMetroPortIsFree(port: number): Promise<void> {
-  const server = createServer();
-  try {
-    await once(server.listen(port), 'listening');
-  } catch {
-    throw new OperatorError(`Port ${port} is in use. Stop the process that uses it, or set METRO_PORT to a free port.`);
-  }
-  await once(server.close(), 'close');
 }

@@ -1,6 +1,5 @@
+import { startDevServer } from '../server/start-dev-server';
 import { runBrowserPreview } from './browser-preview';
-import { runWithDevServer } from './run-with-dev-server';
+import { runWithApi } from './run-with-api';
 
-await runWithDevServer((server, { EXPO_PUBLIC_API_URL, METRO_PORT }) =>
-  runBrowserPreview({ apiUrl: EXPO_PUBLIC_API_URL ?? server.url, metroPort: METRO_PORT, townName: server.town.name }),
-);
+await runWithApi(startDevServer, runBrowserPreview);

@@ -29,6 +29,7 @@ export async function prepareMap(options: MapOptions): Promise<{ mapData: MapDat
   const { mapDataDirectory, osmExtractPath, onProgress } = options;
   const currentImport = await readCurrentImport(mapDataDirectory);
   if (osmExtractPath === undefined && currentImport && currentImport.sourceId !== SAMPLE_SOURCE_ID) {
+    onProgress?.(`Using the imported map. Delete ${mapDataDirectory} to return to the sample town.`);
     return { mapData: await loadMapData(mapDataDirectory), isSample: false };
   }
 
@@ -36,7 +37,7 @@ export async function prepareMap(options: MapOptions): Promise<{ mapData: MapDat
   const isImported = currentImport?.sourceId === sourceId && currentImport.formatVersion === MAP_FORMAT_VERSION;
   if (!isImported) {
     onProgress?.(`Importing ${osmExtractPath ?? 'the sample town'}`);
-    await importMap({ source, mapDataDirectory });
+    await importMap({ source, mapDataDirectory, onProgress: (message) => onProgress?.(`  ${message}`) });
   }
   const mapData = await loadMapData(mapDataDirectory);
   if (!isImported) await writeFile(path.join(mapData.importDirectory, SOURCE_ID_FILE_NAME), sourceId);

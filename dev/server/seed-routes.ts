@@ -10,12 +10,13 @@ interface SeedOptions {
   town: TownRecord;
   places: readonly MapPlace[];
   reviewerIds: readonly string[];
+  onProgress?: (message: string) => void;
 }
 
 /** Publishes routes through the review flow, and leaves the last one in review. It skips a town that has routes. */
 export async function seedRoutes(
   dependencies: AppDependencies,
-  { town, places, reviewerIds }: SeedOptions,
+  { town, places, reviewerIds, onProgress }: SeedOptions,
 ): Promise<void> {
   const { pool, routeBuilder } = dependencies;
   const existingRoute = await queryOptionalRow(
@@ -25,6 +26,7 @@ export async function seedRoutes(
   );
   if (existingRoute) return;
 
+  onProgress?.(`Building the routes of ${town.name}`);
   const drafts = await planSeedRoutes(routeBuilder, town, places);
   for (const [index, draft] of drafts.entries()) {
     const ownerId = reviewerIds[index % reviewerIds.length]!;

@@ -2,7 +2,13 @@ import { executeStatement, queryRow, runTransaction } from '@third-exit/server/d
 import type { AppDependencies } from '@third-exit/server/dependencies';
 import { hashPassword } from '@third-exit/server/features/auth/hashing';
 import { insertLink } from '@third-exit/server/features/companion-links/companion-link-queries';
-import { insertUser, updateUser, USER_COLUMNS, type UserRow } from '@third-exit/server/features/users/user-queries';
+import {
+  findPasswordHash,
+  insertUser,
+  updateUser,
+  USER_COLUMNS,
+  type UserRow,
+} from '@third-exit/server/features/users/user-queries';
 import { TEST_LOGINS } from './test-logins';
 
 /** Creates the test logins that do not exist, and returns the reviewers' ids. Existing logins keep their data. */
@@ -10,7 +16,8 @@ export function seedUsers({ pool, geocoder }: AppDependencies, townId: string): 
   return runTransaction(pool, async (transaction) => {
     const users = [];
     for (const { phone, password, displayName, role } of TEST_LOGINS) {
-      const newUser = await insertUser(transaction, { phone, displayName, passwordHash: await hashPassword(password) });
+      const passwordHash = (await findPasswordHash(transaction, phone)) ?? (await hashPassword(password));
+      const newUser = await insertUser(transaction, { phone, displayName, passwordHash });
       if (newUser) await executeStatement(transaction, 'UPDATE users SET role = $2 WHERE id = $1', [newUser.id, role]);
       const user = await queryRow<UserRow>(transaction, `SELECT ${USER_COLUMNS} FROM users WHERE phone = $1`, [phone]);
       // A town that was chosen on a different map has no routes on this one.

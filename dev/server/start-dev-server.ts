@@ -34,7 +34,7 @@ export interface DevServer {
 
 /** Starts the production server with a stand-in for the SMS gateway, on a database and map that it prepares. */
 export async function startDevServer(options: DevServerOptions): Promise<DevServer> {
-  const { databaseUrl, port, smsSender = consoleSmsSender, shouldSeedRoutes = true } = options;
+  const { databaseUrl, port, smsSender = consoleSmsSender, shouldSeedRoutes = true, onProgress } = options;
   await prepareDatabase(databaseUrl);
   const { mapData, isSample } = await prepareMap(options);
   const town = selectSeedTown(mapData, isSample);
@@ -53,7 +53,9 @@ export async function startDevServer(options: DevServerOptions): Promise<DevServ
 
   try {
     const reviewerIds = await seedUsers(server.dependencies, town.id);
-    if (shouldSeedRoutes) await seedRoutes(server.dependencies, { town, places: mapData.places, reviewerIds });
+    if (shouldSeedRoutes) {
+      await seedRoutes(server.dependencies, { town, places: mapData.places, reviewerIds, onProgress });
+    }
   } catch (error) {
     await server.close();
     throw error;
