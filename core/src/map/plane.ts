@@ -36,7 +36,7 @@ export function scalePoint({ x, y }: Point, factor: number): Point {
 }
 
 export function getPointDistance(from: Point, to: Point): number {
-  return Math.hypot(to.x - from.x, to.y - from.y);
+  return Math.sqrt((to.x - from.x) ** 2 + (to.y - from.y) ** 2);
 }
 
 export function isNearAny({ x, y }: Point, others: readonly Point[], distance: number): boolean {

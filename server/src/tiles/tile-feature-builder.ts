@@ -1,6 +1,7 @@
+import type { Point } from '@third-exit/core/map';
 import type { ElementLookup, MapLayerBuilder, OsmMember, OsmTags } from '../osm/osm-elements';
 import { readRoadClass } from '../osm/tags/way-tags';
-import { getRingArea, type Point } from './features/geometry';
+import { getRingArea } from './features/geometry';
 import { projectToMapUnits, type AreaKind, type LineKind, type RoadKind } from './features/tile-feature';
 import { assembleRings } from './import/area-rings';
 import { readAreaKind, readLayer, readLineKind } from './import/feature-tags';

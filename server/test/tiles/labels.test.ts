@@ -1,7 +1,8 @@
 import { TILE_SIZE_PX } from '@third-exit/core/geo';
+import { getPointDistance } from '@third-exit/core/map';
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
-import { areBoxesIntersecting, getDistance, padBox } from '../../src/tiles/features/geometry';
+import { areBoxesIntersecting, padBox } from '../../src/tiles/features/geometry';
 import { LABEL_STYLES } from '../../src/tiles/labels/label-styles';
 import { createRing, createScene, getWorldPixel } from './tile-scene';
 
@@ -197,7 +198,7 @@ describe.each([14, 15, 17])('a dense street network at zoom %d', async (zoom) =>
 
   it('has no overlapping glyphs', () => {
     const areOverlapping = (first, second) =>
-      first.glyphs.some((glyph) => second.glyphs.some((other) => getDistance(glyph, other) < first.style.sizePx));
+      first.glyphs.some((glyph) => second.glyphs.some((other) => getPointDistance(glyph, other) < first.style.sizePx));
 
     expect(labels.length).toBeGreaterThan(10);
     expect(

@@ -1,8 +1,9 @@
+import type { Point } from '@third-exit/core/map';
 import Flatbush from 'flatbush';
 import Pbf from 'pbf';
 import type { ArrayLayout } from '../../map-data/array-files';
 import { GrowableArray } from '../../map-data/growable-array';
-import { getBox, scaleBox, type Box, type Point } from './geometry';
+import { getBox, scaleBox, type Box } from './geometry';
 import { FEATURE_KINDS, getUnitsPerPixel, type FeatureKind, type TileFeature } from './tile-feature';
 
 export interface FeatureArrays {

@@ -1,8 +1,4 @@
-/** A planar position: x grows eastwards and y southwards. */
-export interface Point {
-  x: number;
-  y: number;
-}
+import { getPointDistance, type Point } from '@third-exit/core/map';
 
 export type Box = [minX: number, minY: number, maxX: number, maxY: number];
 
@@ -31,16 +27,12 @@ export function areBoxesIntersecting(first: Box, second: Box): boolean {
   return first[0] <= second[2] && second[0] <= first[2] && first[1] <= second[3] && second[1] <= first[3];
 }
 
-export function getDistance(from: Point, to: Point): number {
-  return Math.sqrt((to.x - from.x) ** 2 + (to.y - from.y) ** 2);
-}
-
 export function getLineLength(line: readonly Point[]): number {
-  return line.reduce((length, point, index) => length + getDistance(line[index - 1] ?? point, point), 0);
+  return line.reduce((length, point, index) => length + getPointDistance(line[index - 1] ?? point, point), 0);
 }
 
 export function isRing(line: readonly Point[]): boolean {
-  return line.length >= 4 && getDistance(line[0]!, line.at(-1)!) === 0;
+  return line.length >= 4 && getPointDistance(line[0]!, line.at(-1)!) === 0;
 }
 
 export function getRingArea(ring: readonly Point[]): number {

@@ -1,5 +1,6 @@
 import { projectToWorld, TILE_SIZE_PX, type Coordinate, type TileAddress } from '@third-exit/core/geo';
-import type { Box, Point } from './geometry';
+import type { Point } from '@third-exit/core/map';
+import type { Box } from './geometry';
 
 /** Features are stored in Web Mercator, in whole map units. A unit is about 2 cm in Ireland. */
 export const WORLD_SIZE_UNITS = 2 ** 30;

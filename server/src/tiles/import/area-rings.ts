@@ -1,4 +1,5 @@
-import { getDistance, getLineLength, isInsideRing, isRing, type Point } from '../features/geometry';
+import { getPointDistance, type Point } from '@third-exit/core/map';
+import { getLineLength, isInsideRing, isRing } from '../features/geometry';
 import { joinLines } from './join-lines';
 
 /** Closing a longer gap with a straight line could put a town under a lake. */
@@ -30,13 +31,13 @@ function closeGaps(chains: Point[][]): Point[][] {
     unusedChains.delete(ring);
     let gapLength = 0;
     let next = findNearestChain(ring.at(-1)!, unusedChains);
-    while (next && next.distance < getDistance(ring.at(-1)!, ring[0]!)) {
+    while (next && next.distance < getPointDistance(ring.at(-1)!, ring[0]!)) {
       unusedChains.delete(next.chain);
       ring = ring.concat(next.isReversed ? next.chain.toReversed() : next.chain);
       gapLength += next.distance;
       next = findNearestChain(ring.at(-1)!, unusedChains);
     }
-    gapLength += getDistance(ring.at(-1)!, ring[0]!);
+    gapLength += getPointDistance(ring.at(-1)!, ring[0]!);
     if (gapLength < MAX_GAP_FRACTION * getLineLength(ring)) rings.push([...ring, ring[0]!]);
   }
   return rings;
@@ -44,8 +45,8 @@ function closeGaps(chains: Point[][]): Point[][] {
 
 function findNearestChain(origin: Point, chains: ReadonlySet<Point[]>) {
   const ends = [...chains].flatMap((chain) => [
-    { chain, isReversed: false, distance: getDistance(origin, chain[0]!) },
-    { chain, isReversed: true, distance: getDistance(origin, chain.at(-1)!) },
+    { chain, isReversed: false, distance: getPointDistance(origin, chain[0]!) },
+    { chain, isReversed: true, distance: getPointDistance(origin, chain.at(-1)!) },
   ]);
   return ends.sort((first, second) => first.distance - second.distance)[0];
 }

@@ -1,5 +1,6 @@
+import type { Point } from '@third-exit/core/map';
 import { clipPolygon, type Point as Position } from 'lineclip';
-import { getBox, getLineLength, getRingArea, padBox, type Box, type Point } from '../features/geometry';
+import { getBox, getLineLength, getRingArea, padBox, type Box } from '../features/geometry';
 
 /** A larger area is divided, so that a tile on the coast does not read the whole coastline. */
 const MAX_PIECE_VERTEX_COUNT = 4000;

@@ -1,4 +1,5 @@
-import { isRing, type Point } from '../features/geometry';
+import type { Point } from '@third-exit/core/map';
+import { isRing } from '../features/geometry';
 
 /** Joins lines that share an end point into the longest chains. A chain that closes is a ring and grows no further. */
 export function joinLines(lines: readonly Point[][], { isDirected }: { isDirected: boolean }): Point[][] {

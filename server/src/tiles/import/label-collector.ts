@@ -1,9 +1,10 @@
+import type { Point } from '@third-exit/core/map';
 import polylabel from 'polylabel';
 import type { OsmTags } from '../../osm/osm-elements';
 import { isRoundabout } from '../../osm/tags/way-tags';
 import { BUNDLED_TOWNS } from '../../places/bundled-towns';
 import { FeatureWriter } from '../features/feature-store';
-import { getLineLength, getRingArea, type Point } from '../features/geometry';
+import { getLineLength, getRingArea } from '../features/geometry';
 import { projectToMapUnits, type LabelKind, type LineKind, type RoadKind } from '../features/tile-feature';
 import { readAreaLabelKind, readPointLabelKind, readSymbolKind } from './feature-tags';
 import { joinLines } from './join-lines';

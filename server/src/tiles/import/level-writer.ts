@@ -1,7 +1,8 @@
+import type { Point } from '@third-exit/core/map';
 import simplify from 'simplify-js';
 import { LEVEL_MAX_ZOOMS, writeDetailLevel } from '../features/detail-levels';
 import { FeatureWriter } from '../features/feature-store';
-import { getRingArea, type Point } from '../features/geometry';
+import { getRingArea } from '../features/geometry';
 import {
   getUnitsPerPixel,
   type AreaKind,

@@ -1,4 +1,5 @@
-import { getBox, getDistance, padBox, type Box, type Point } from '../features/geometry';
+import { getPointDistance, type Point } from '@third-exit/core/map';
+import { getBox, padBox, type Box } from '../features/geometry';
 
 /** About 370 m in Ireland. */
 const CELL_SIZE_UNITS = 2 ** 14;
@@ -20,7 +21,7 @@ export class RoadCoverage {
 
   isCovered(point: Point): boolean {
     for (const roadPoint of this.pointsByCell.values()) {
-      if (getDistance(point, roadPoint) <= 2 * CELL_SIZE_UNITS) return true;
+      if (getPointDistance(point, roadPoint) <= 2 * CELL_SIZE_UNITS) return true;
     }
     return false;
   }

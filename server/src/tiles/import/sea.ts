@@ -1,5 +1,6 @@
+import { getPointDistance, type Point } from '@third-exit/core/map';
 import { clipPolyline } from 'lineclip';
-import { getBox, getDistance, getLineLength, isInsideRing, isRing, type Box, type Point } from '../features/geometry';
+import { getBox, getLineLength, isInsideRing, isRing, type Box } from '../features/geometry';
 import { WORLD_SIZE_UNITS } from '../features/tile-feature';
 import { joinLines } from './join-lines';
 
@@ -50,7 +51,9 @@ function projectOntoBorder(source: Point, [minX, minY, maxX, maxY]: Box): { poin
     { point: { x, y: maxY }, position: 3 - fractionX },
     { point: { x: minX, y }, position: 4 - fractionY },
   ];
-  return projections.sort((first, second) => getDistance(source, first.point) - getDistance(source, second.point))[0]!;
+  return projections.sort(
+    (first, second) => getPointDistance(source, first.point) - getPointDistance(source, second.point),
+  )[0]!;
 }
 
 /** The sea is on the right of a shore, so its outline continues clockwise along the border to the next shore. */

@@ -1,5 +1,6 @@
+import { getPointDistance, type Point } from '@third-exit/core/map';
 import type { Path2D } from 'skia-canvas';
-import { getBox, getDistance, getLineLength, padBox, type Box, type Point } from '../features/geometry';
+import { getBox, getLineLength, padBox, type Box } from '../features/geometry';
 import { getUnitsPerPixel, LABEL_KINDS, type LabelKind, type TileFeature } from '../features/tile-feature';
 import { getSymbolOutline, shapeText, type TextRun } from './glyphs';
 import { LABEL_STYLES, type LabelStyle } from './label-styles';
@@ -143,7 +144,7 @@ function placeGlyph(
 function createLineInterpolator(line: readonly Point[]): (offsetPx: number) => Point {
   const offsetsPx = [0];
   for (let index = 1; index < line.length; index += 1)
-    offsetsPx.push(offsetsPx[index - 1]! + getDistance(line[index - 1]!, line[index]!));
+    offsetsPx.push(offsetsPx[index - 1]! + getPointDistance(line[index - 1]!, line[index]!));
   // Successive offsets are close together, so each search continues from the last segment.
   let segmentIndex = 0;
   return (offsetPx) => {
@@ -151,7 +152,7 @@ function createLineInterpolator(line: readonly Point[]): (offsetPx: number) => P
     while (segmentIndex < line.length - 2 && offsetPx > offsetsPx[segmentIndex + 1]!) segmentIndex += 1;
     const from = line[segmentIndex]!;
     const to = line[segmentIndex + 1]!;
-    const fraction = (offsetPx - offsetsPx[segmentIndex]!) / (getDistance(from, to) || 1);
+    const fraction = (offsetPx - offsetsPx[segmentIndex]!) / (getPointDistance(from, to) || 1);
     return { x: from.x + (to.x - from.x) * fraction, y: from.y + (to.y - from.y) * fraction };
   };
 }

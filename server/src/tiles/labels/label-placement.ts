@@ -1,6 +1,7 @@
+import { getPointDistance } from '@third-exit/core/map';
 import { LRUCache } from 'lru-cache';
 import type { FeatureStore } from '../features/feature-store';
-import { areBoxesIntersecting, getBox, getDistance, padBox, scaleBox, type Box } from '../features/geometry';
+import { areBoxesIntersecting, getBox, padBox, scaleBox, type Box } from '../features/geometry';
 import { getUnitsPerPixel, type LabelKind, type TileFeature } from '../features/tile-feature';
 import { listLabelCandidates, type LabelCandidate } from './label-candidates';
 import { LABEL_STYLES } from './label-styles';
@@ -58,7 +59,7 @@ export function createLabelPlacer(store: FeatureStore<LabelKind>, zoom: number):
     if (style.placement === 'point' && style.symbolPath) return [];
     const distancePx = REPEAT_DISTANCES_PX[style.placement];
     return findCandidates(padBox(getBox([[anchor]]), distancePx), text).filter(
-      (other) => other.style.placement === style.placement && getDistance(anchor, other.anchor) < distancePx,
+      (other) => other.style.placement === style.placement && getPointDistance(anchor, other.anchor) < distancePx,
     );
   }
 
@@ -87,5 +88,5 @@ function hasPriorityOver(first: LabelCandidate, second: LabelCandidate): boolean
 
 function areColliding(first: LabelCandidate, second: LabelCandidate): boolean {
   const minDistancePx = first.radiusPx + second.radiusPx;
-  return first.glyphs.some((glyph) => second.glyphs.some((other) => getDistance(glyph, other) < minDistancePx));
+  return first.glyphs.some((glyph) => second.glyphs.some((other) => getPointDistance(glyph, other) < minDistancePx));
 }
