@@ -51,7 +51,7 @@ export interface Token {
 
 export function splitIntoTokens(text: string): Token[] {
   return [...text.matchAll(TOKEN_PATTERN)].map(({ 0: source, index }) => ({
-    word: normaliseToken(source),
+    word: normalizeToken(source),
     startIndex: index,
     endIndex: index + source.length,
     isCapitalised: /^\p{Lu}.*\p{Ll}/u.test(source),
@@ -66,7 +66,7 @@ export function isPunctuation(word: string): boolean {
   return word === ',' || word === '.';
 }
 
-function normaliseToken(source: string): string {
+function normalizeToken(source: string): string {
   const symbolWord = SYMBOL_WORDS.get(source);
   if (symbolWord) return symbolWord;
   if (/^\d/.test(source)) return source.replace(/,(\d{3})$/, '$1').replace(',', '.');

@@ -1,5 +1,5 @@
 import { expect, it } from 'vitest';
-import { summariseText } from './support';
+import { summarizeText } from './support';
 
 it.each([
   ['howya, looking for a handy spin round Glanmire, nothing too mad', { place: 'Glanmire' }],
@@ -123,5 +123,5 @@ it.each([
   ['roundabouts around 10 kilometres around Cobh', { place: 'Cobh', skill: 'roundabouts' }],
   ['round about 10km of junctions', { skill: 'junctions' }],
 ])('reads "%s"', (text, expected) => {
-  expect(summariseText(text)).toEqual(expected);
+  expect(summarizeText(text)).toEqual(expected);
 });

@@ -1,5 +1,5 @@
 import { expect, it } from 'vitest';
-import { summariseText } from './support';
+import { summarizeText } from './support';
 
 it.each([
   ['junctions, about 10 km, avoid motorways', { skill: 'junctions' }],
@@ -24,7 +24,7 @@ it.each([
   ['slow roads', { skill: 'quiet_roads' }],
   ['left/right turns', { skill: 'junctions' }],
 ])('reads the skill in "%s"', (text, expected) => {
-  expect(summariseText(text)).toEqual(expected);
+  expect(summarizeText(text)).toEqual(expected);
 });
 
 it.each([
@@ -57,7 +57,7 @@ it.each([
   ['lesson at 4pm on the 15th', 10],
   ['a short loop x2', 10],
 ])('reads the distance in "%s" as %d km', (text, km) => {
-  expect({ km: 10, ...summariseText(text) }).toEqual({ km });
+  expect({ km: 10, ...summarizeText(text) }).toEqual({ km });
 });
 
 it.each([
@@ -105,7 +105,7 @@ it.each([
   ['junctions, avoid those tolls', { skill: 'junctions', avoid: 'tolls' }],
   ['avoid town, roundabouts in Douglas', { place: 'Douglas', skill: 'roundabouts', noticeCount: 1 }],
 ])('reads the negation in "%s"', (text, expected) => {
-  expect(summariseText(text)).toEqual(expected);
+  expect(summarizeText(text)).toEqual(expected);
 });
 
 it.each([
@@ -140,7 +140,7 @@ it.each([
   ['near Douglas for the missus', { place: 'Douglas' }],
   ['I keep misjudging roundabouts', { skill: 'roundabouts' }],
 ])('reads the place in "%s"', (text, expected) => {
-  expect(summariseText(text)).toEqual(expected);
+  expect(summarizeText(text)).toEqual(expected);
 });
 
 it.each([
@@ -154,5 +154,5 @@ it.each([
   ['Wilton test route', { place: 'Wilton', noticeCount: 1 }],
   ['100km', { km: 40, noticeCount: 1 }],
 ])('reports what it cannot honour in "%s"', (text, expected) => {
-  expect(summariseText(text)).toEqual(expected);
+  expect(summarizeText(text)).toEqual(expected);
 });

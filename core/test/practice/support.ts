@@ -19,7 +19,7 @@ export function interpretText(text, fields = {}) {
 }
 
 /** Returns the values that differ from an empty request's, with the notices reduced to their count. */
-export function summariseText(text) {
+export function summarizeText(text) {
   const { place, skill, distanceKm, avoid, notices } = interpretText(text);
   return {
     ...(place !== null && { place }),

@@ -27,7 +27,7 @@ export interface MapViewProps {
   route?: MapRoute;
   /** In order of precedence where they would overlap. */
   markers?: readonly MapMarker[];
-  /** A part of the route to draw as an arrow in the accent colour. */
+  /** A part of the route to draw as an arrow in the accent color. */
   highlight?: OffsetRange;
   padding?: Padding;
   /** Each new object moves the camera, even when it equals the previous one, so keep it in state. */

@@ -1,7 +1,7 @@
 import type { RoadType } from '@third-exit/core/api';
 import { LIGHT_COLORS } from './colors';
 
-/** Maps keep their colours in both appearances. Each `land` equals the background of that style's tiles. */
+/** Maps keep their colors in both appearances. Each `land` equals the background of that style's tiles. */
 export const MAP_COLORS = {
   preview: {
     land: '#F7F2E8',

@@ -119,7 +119,7 @@ describe('street names', () => {
     const hasText = [
       [-10, 50],
       [10, 50],
-    ].map((position) => scene.listTileColours(position).includes(LABEL_STYLES.street_name.colour));
+    ].map((position) => scene.listTileColors(position).includes(LABEL_STYLES.street_name.color));
 
     expect(hasText).toEqual([true, true]);
   });
@@ -139,7 +139,7 @@ describe('street names', () => {
           ],
         })
       )
-        .listTileColours([10, 50], { style: 'drive' })
+        .listTileColors([10, 50], { style: 'drive' })
         .join();
 
     expect((await renderStreet(STREET)) === (await renderStreet({ highway: 'residential' }))).toBe(true);

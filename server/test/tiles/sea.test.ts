@@ -23,9 +23,9 @@ const NORTHERN_ROADS = [
   ],
 ];
 
-async function getColours(ways, positions, zoom = 14) {
+async function getColors(ways, positions, zoom = 14) {
   const scene = await createScene({ ways });
-  return positions.map((position) => scene.getColourAt(position, { zoom }));
+  return positions.map((position) => scene.getColorAt(position, { zoom }));
 }
 
 it('fills the right-hand side of a coastline', async () => {
@@ -47,7 +47,7 @@ it('fills the right-hand side of a coastline', async () => {
   ];
 
   expect(
-    await getColours(
+    await getColors(
       [...NORTHERN_ROADS, ...coast],
       [
         [500, 100],
@@ -83,7 +83,7 @@ it('extends a coastline that stops short of the edge of the map', async () => {
   ];
 
   expect(
-    await getColours(
+    await getColors(
       [road, otherRoad, coast],
       [
         [2200, 700],
@@ -119,7 +119,7 @@ it('fills an estuary between two shores', async () => {
   ];
 
   expect(
-    await getColours(
+    await getColors(
       [...NORTHERN_ROADS, southernRoad, ...shores],
       [
         [500, 200],
@@ -143,7 +143,7 @@ it('leaves an offshore island unfilled', async () => {
   ];
 
   expect(
-    await getColours(
+    await getColors(
       [...NORTHERN_ROADS, ...coast],
       [
         [500, -130],
@@ -155,7 +155,7 @@ it('leaves an offshore island unfilled', async () => {
 
 it('surrounds a map of a whole island with sea', async () => {
   expect(
-    await getColours(
+    await getColors(
       [...NORTHERN_ROADS, [COASTLINE, createRing(5000)]],
       [
         [500, 500],
@@ -178,12 +178,12 @@ it.each([8, 12, 16])('draws a detailed coastline without seams between its piece
   ];
   const scene = await createScene({ ways: [...ways, [COASTLINE, createRing(5000, 20_000, [-170_000, 0])]] });
 
-  expect(new Set(scene.listTileColours([-50_000, 10], { zoom }))).toEqual(new Set([SEA]));
+  expect(new Set(scene.listTileColors([-50_000, 10], { zoom }))).toEqual(new Set([SEA]));
 });
 
 it('draws no sea when a reversed coastline would submerge the roads', async () => {
   expect(
-    await getColours(
+    await getColors(
       [
         ...NORTHERN_ROADS,
         [
@@ -201,7 +201,7 @@ it('draws no sea when a reversed coastline would submerge the roads', async () =
 
 it('ignores a short fragment of coastline', async () => {
   expect(
-    await getColours(
+    await getColors(
       [
         ...NORTHERN_ROADS,
         [

@@ -25,7 +25,7 @@ describe('roads', () => {
   ])('draws highway=%s as %s', async (highway, kind) => {
     const scene = await createScene({ ways: [[{ highway }, EASTWARD]] });
 
-    expect(scene.getColourAt(CROSSING)).toBe(roads[kind].fill);
+    expect(scene.getColorAt(CROSSING)).toBe(roads[kind].fill);
   });
 
   it('draws the main road over a side street at a junction', async () => {
@@ -36,7 +36,7 @@ describe('roads', () => {
       ],
     });
 
-    expect(scene.getColourAt(CROSSING)).toBe(roads.national.fill);
+    expect(scene.getColorAt(CROSSING)).toBe(roads.national.fill);
   });
 
   it('draws a bridge over a more important road', async () => {
@@ -47,7 +47,7 @@ describe('roads', () => {
       ],
     });
 
-    expect(scene.getColourAt(CROSSING)).toBe(roads.street.fill);
+    expect(scene.getColorAt(CROSSING)).toBe(roads.street.fill);
   });
 
   it('draws the edge of a road whose centre line is in the next tile', async () => {
@@ -63,7 +63,7 @@ describe('roads', () => {
       ],
     });
 
-    expect(scene.getColourAt([1, 100])).toBe(roads.street.fill);
+    expect(scene.getColorAt([1, 100])).toBe(roads.street.fill);
   });
 
   it('draws no line across a node that the extract lacks', async () => {
@@ -71,7 +71,7 @@ describe('roads', () => {
       ways: [[{ highway: 'primary' }, [[0, 100], [50, 100], null, [150, 100], [200, 100]]]],
     });
 
-    expect([scene.getColourAt([25, 100]), scene.getColourAt(CROSSING)]).toEqual([roads.national.fill, land]);
+    expect([scene.getColorAt([25, 100]), scene.getColorAt(CROSSING)]).toEqual([roads.national.fill, land]);
   });
 });
 
@@ -79,7 +79,7 @@ describe('areas', () => {
   it('shows a building only when close', async () => {
     const scene = await createScene({ ways: [[{ building: 'yes' }, createRing(50, 4, CROSSING)]] });
 
-    expect([14, 16].map((zoom) => scene.getColourAt(CROSSING, { zoom }))).toEqual([land, areas.building]);
+    expect([14, 16].map((zoom) => scene.getColorAt(CROSSING, { zoom }))).toEqual([land, areas.building]);
   });
 
   it('draws a pond over the park that contains it', async () => {
@@ -90,7 +90,7 @@ describe('areas', () => {
       ],
     });
 
-    expect([scene.getColourAt([10, 10]), scene.getColourAt(CROSSING)]).toEqual([areas.water, areas.park]);
+    expect([scene.getColorAt([10, 10]), scene.getColorAt(CROSSING)]).toEqual([areas.water, areas.park]);
   });
 
   it('joins multipolygon members in any order and direction', async () => {
@@ -98,7 +98,7 @@ describe('areas', () => {
     const outer = [ring.slice(10), ring.slice(0, 6).reverse(), ring.slice(5, 11)];
     const scene = await createScene({ multipolygons: [{ tags: WATER, outer }] });
 
-    expect(scene.getColourAt([10, 10])).toBe(areas.water);
+    expect(scene.getColorAt([10, 10])).toBe(areas.water);
   });
 
   it('leaves an island in a lake unfilled', async () => {
@@ -106,13 +106,13 @@ describe('areas', () => {
       multipolygons: [{ tags: WATER, outer: [createRing(200)], inner: [createRing(50)] }],
     });
 
-    expect([scene.getColourAt([10, 10]), scene.getColourAt(CROSSING)]).toEqual([land, areas.water]);
+    expect([scene.getColorAt([10, 10]), scene.getColorAt(CROSSING)]).toEqual([land, areas.water]);
   });
 
   it('leaves an island unfilled when the extract lacks its lake', async () => {
     const scene = await createScene({ multipolygons: [{ tags: WATER, inner: [createRing(50)] }] });
 
-    expect(scene.getColourAt([10, 10])).toBe(land);
+    expect(scene.getColorAt([10, 10])).toBe(land);
   });
 
   it('fills a river between two banks that the extract cuts', async () => {
@@ -134,13 +134,13 @@ describe('areas', () => {
       ],
     });
 
-    expect(scene.getColourAt(CROSSING)).toBe(areas.water);
+    expect(scene.getColorAt(CROSSING)).toBe(areas.water);
   });
 
   it('does not fill an outline of which half is missing', async () => {
     const scene = await createScene({ multipolygons: [{ tags: WATER, outer: [createRing(200).slice(0, 9)] }] });
 
-    expect(scene.getColourAt(CROSSING)).toBe(land);
+    expect(scene.getColorAt(CROSSING)).toBe(land);
   });
 });
 

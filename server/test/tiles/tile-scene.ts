@@ -75,21 +75,21 @@ export async function createScene(description) {
   function renderAt(position, { style = 'preview', zoom = 16 } = {}) {
     const { x, y } = getWorldPixel(position, zoom);
     const png = renderTile({ style, z: zoom, x: Math.floor(x / TILE_SIZE_PX), y: Math.floor(y / TILE_SIZE_PX) });
-    const colours = listPixelColours(png);
-    return { colours, colour: colours[Math.floor(y % TILE_SIZE_PX) * TILE_SIZE_PX + Math.floor(x % TILE_SIZE_PX)] };
+    const colors = listPixelColors(png);
+    return { colors, color: colors[Math.floor(y % TILE_SIZE_PX) * TILE_SIZE_PX + Math.floor(x % TILE_SIZE_PX)] };
   }
 
   return {
-    getColourAt: (position, options?) => renderAt(position, options).colour,
-    listTileColours: (position, options?) => renderAt(position, options).colours,
+    getColorAt: (position, options?) => renderAt(position, options).color,
+    listTileColors: (position, options?) => renderAt(position, options).colors,
     /** Uses a new placer for each call, as a different worker or server would. */
     placeLabels: (boxPx, zoom) =>
       createLabelPlacer(new FeatureStore(levels.find(({ maxZoom }) => zoom <= maxZoom).labels), zoom)(boxPx),
   };
 }
 
-export function listPixelColours(png) {
+export function listPixelColors(png) {
   const { data, palette } = decode(png);
-  const hexColours = palette.map((rgb) => `#${Buffer.from(rgb).toString('hex').toUpperCase()}`);
-  return Array.from(data, (paletteIndex) => hexColours[paletteIndex]);
+  const hexColors = palette.map((rgb) => `#${Buffer.from(rgb).toString('hex').toUpperCase()}`);
+  return Array.from(data, (paletteIndex) => hexColors[paletteIndex]);
 }

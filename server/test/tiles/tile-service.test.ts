@@ -10,7 +10,7 @@ import { OperatorError } from '../../src/operator-error';
 import { MAP_STYLES } from '../../src/tiles/render/map-styles';
 import { createTileRouter } from '../../src/tiles/tile-router';
 import { createTileService } from '../../src/tiles/tile-service';
-import { getCoordinate, importScene, listPixelColours, ORIGIN } from './tile-scene';
+import { getCoordinate, importScene, listPixelColors, ORIGIN } from './tile-scene';
 
 const metadata = { version: 'abc123', bounds: getBoundsAround(ORIGIN, 1000) };
 const { x, y } = getTileAt(getCoordinate([100, 100]), 16);
@@ -47,16 +47,16 @@ it('serves a tile as a 512 px PNG', async () => {
   expect(decode(response.body, { checkCrc: true })).toMatchObject({ width: 512, height: 512 });
 });
 
-it.each(['preview', 'drive'])('draws the road in the colour of the %s style', async (style) => {
+it.each(['preview', 'drive'])('draws the road in the color of the %s style', async (style) => {
   const response = await request(app).get(`/${style}/16/${x}/${y}.png`);
 
-  expect(listPixelColours(response.body).includes(MAP_STYLES[style].roads.street.fill)).toBe(true);
+  expect(listPixelColors(response.body).includes(MAP_STYLES[style].roads.street.fill)).toBe(true);
 });
 
 it('serves a blank tile outside the coverage', async () => {
   const response = await request(app).get('/preview/12/3000/2000.png');
 
-  expect(new Set(listPixelColours(response.body))).toEqual(new Set([MAP_STYLES.preview.land]));
+  expect(new Set(listPixelColors(response.body))).toEqual(new Set([MAP_STYLES.preview.land]));
 });
 
 it.each([

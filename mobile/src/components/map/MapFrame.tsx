@@ -10,7 +10,7 @@ interface MapFrameProps {
   children: (size: Size) => ReactNode;
 }
 
-/** Fills its parent with the colour of land, and renders a map once its size is known. */
+/** Fills its parent with the color of land, and renders a map once its size is known. */
 export function MapFrame({ tileStyle, accessibilityLabel, children }: MapFrameProps) {
   const [size, setSize] = useState<Size | null>(null);
 

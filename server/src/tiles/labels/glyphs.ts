@@ -31,9 +31,9 @@ FontLibrary.use(
 const context = new Canvas(1, 1, { gpu: false }).getContext('2d');
 const symbolOutlines = new Map<string, Path2D>();
 
-const measureWidthPx = memoiseByFont((text) => context.measureText(text).width);
+const measureWidthPx = memoizeByFont((text) => context.measureText(text).width);
 
-const getOutline = memoiseByFont((character, font) =>
+const getOutline = memoizeByFont((character, font) =>
   (context.outlineText(character) ?? new Path2D()).offset(
     -measureWidthPx(character, font) / 2,
     MIDLINE_HEIGHT * font.sizePx,
@@ -41,7 +41,7 @@ const getOutline = memoiseByFont((character, font) =>
 );
 
 /** Returns the last glyph of one or two characters. Its advance includes the kerning between them. */
-const getLastGlyph = memoiseByFont((characters, font) => {
+const getLastGlyph = memoizeByFont((characters, font) => {
   const [character, previous = ''] = [...characters].reverse() as [string, string?];
   return {
     outline: getOutline(character, font),
@@ -70,7 +70,7 @@ export function getSymbolOutline(pathData: string): Path2D {
 }
 
 /** Caches the results of `compute`, which runs with `font` selected on the context. */
-function memoiseByFont<Result extends number | object>(compute: (text: string, font: Font) => Result): typeof compute {
+function memoizeByFont<Result extends number | object>(compute: (text: string, font: Font) => Result): typeof compute {
   const results = new LRUCache<string, Result>({ max: MAX_CACHE_ENTRY_COUNT });
   return (text, font) => {
     const key = `${font.weight}/${font.sizePx}/${text}`;

@@ -8,19 +8,19 @@ export interface LabelStyle {
   symbolPath?: string;
   sizePx: number;
   weight: FontWeight;
-  colour: string;
-  /** The colour of the halo, or of a shield's plate. */
+  color: string;
+  /** The color of the halo, or of a shield's plate. */
   background: string;
   /** The space that is kept free round the label. */
   marginPx: number;
   maxZoom?: number;
 }
 
-export const SHIELD_BORDER_COLOUR = '#D9CDB8';
+export const SHIELD_BORDER_COLOR = '#D9CDB8';
 const HALO = '#FCFAF4';
 const PLACE_TEXT = '#3F3A33';
 const ROAD_TEXT = '#5E564A';
-const QUIET_TEXT = '#75695A';
+const SECONDARY_TEXT = '#75695A';
 const WATER_TEXT = '#356781';
 const PARK_TEXT = '#456B3B';
 
@@ -35,23 +35,23 @@ const SHIELD = { placement: 'shield', sizePx: 18, weight: 700, marginPx: 18 } as
 
 /** Shields follow Irish direction signs: blue for motorways, green for national roads, white for regional roads. */
 export const LABEL_STYLES: Record<LabelKind, LabelStyle> = {
-  city_name: { ...PLACE, sizePx: 32, weight: 700, colour: PLACE_TEXT, marginPx: 18, maxZoom: 14 },
-  town_name: { ...PLACE, sizePx: 26, colour: PLACE_TEXT, marginPx: 18, maxZoom: 15 },
-  village_name: { ...PLACE, sizePx: 22, colour: ROAD_TEXT, marginPx: 18, maxZoom: 16 },
-  suburb_name: { ...PLACE, sizePx: 23, colour: QUIET_TEXT, marginPx: 16, maxZoom: 16 },
-  mini_roundabout: { ...PLACE, sizePx: 20, colour: QUIET_TEXT, marginPx: 3, symbolPath: RING_PATH },
-  traffic_lights: { ...PLACE, sizePx: 30, colour: QUIET_TEXT, marginPx: 24, symbolPath: TRAFFIC_LIGHTS_PATH },
-  motorway_number: { ...SHIELD, colour: '#FFFFFF', background: '#4B76AB' },
-  national_number: { ...SHIELD, colour: '#FFFFFF', background: '#4E8163' },
-  main_road_name: { ...LINE, sizePx: 21, weight: 600, colour: ROAD_TEXT },
-  regional_number: { ...SHIELD, colour: QUIET_TEXT, background: '#FFFFFF' },
-  river_name: { ...LINE, sizePx: 21, colour: WATER_TEXT },
-  street_name: { ...LINE, sizePx: 20, colour: ROAD_TEXT },
-  locality_name: { ...PLACE, sizePx: 21, colour: QUIET_TEXT, marginPx: 12, maxZoom: 17 },
-  lake_name: { ...PLACE, sizePx: 21, weight: 500, colour: WATER_TEXT, marginPx: 6 },
-  park_name: { ...PLACE, sizePx: 20, weight: 500, colour: PARK_TEXT, marginPx: 6 },
-  landmark_name: { ...PLACE, sizePx: 20, weight: 500, colour: QUIET_TEXT, marginPx: 6 },
-  one_way_arrow: { ...LINE, placement: 'arrow', sizePx: 20, colour: '#B3A791', symbolPath: ARROW_PATH },
+  city_name: { ...PLACE, sizePx: 32, weight: 700, color: PLACE_TEXT, marginPx: 18, maxZoom: 14 },
+  town_name: { ...PLACE, sizePx: 26, color: PLACE_TEXT, marginPx: 18, maxZoom: 15 },
+  village_name: { ...PLACE, sizePx: 22, color: ROAD_TEXT, marginPx: 18, maxZoom: 16 },
+  suburb_name: { ...PLACE, sizePx: 23, color: SECONDARY_TEXT, marginPx: 16, maxZoom: 16 },
+  mini_roundabout: { ...PLACE, sizePx: 20, color: SECONDARY_TEXT, marginPx: 3, symbolPath: RING_PATH },
+  traffic_lights: { ...PLACE, sizePx: 30, color: SECONDARY_TEXT, marginPx: 24, symbolPath: TRAFFIC_LIGHTS_PATH },
+  motorway_number: { ...SHIELD, color: '#FFFFFF', background: '#4B76AB' },
+  national_number: { ...SHIELD, color: '#FFFFFF', background: '#4E8163' },
+  main_road_name: { ...LINE, sizePx: 21, weight: 600, color: ROAD_TEXT },
+  regional_number: { ...SHIELD, color: SECONDARY_TEXT, background: '#FFFFFF' },
+  river_name: { ...LINE, sizePx: 21, color: WATER_TEXT },
+  street_name: { ...LINE, sizePx: 20, color: ROAD_TEXT },
+  locality_name: { ...PLACE, sizePx: 21, color: SECONDARY_TEXT, marginPx: 12, maxZoom: 17 },
+  lake_name: { ...PLACE, sizePx: 21, weight: 500, color: WATER_TEXT, marginPx: 6 },
+  park_name: { ...PLACE, sizePx: 20, weight: 500, color: PARK_TEXT, marginPx: 6 },
+  landmark_name: { ...PLACE, sizePx: 20, weight: 500, color: SECONDARY_TEXT, marginPx: 6 },
+  one_way_arrow: { ...LINE, placement: 'arrow', sizePx: 20, color: '#B3A791', symbolPath: ARROW_PATH },
 };
 
 /** Returns an anticlockwise circle, which cuts a hole in a clockwise outline. */

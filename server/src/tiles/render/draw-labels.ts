@@ -4,7 +4,7 @@ import { getBox } from '../features/geometry';
 import { getTileBoxPx } from '../features/tile-feature';
 import type { LabelCandidate } from '../labels/label-candidates';
 import type { LabelPlacer } from '../labels/label-placement';
-import { SHIELD_BORDER_COLOUR } from '../labels/label-styles';
+import { SHIELD_BORDER_COLOR } from '../labels/label-styles';
 
 const HALO_WIDTH_PX = 2.5;
 const SHIELD_PADDING_PX = 13;
@@ -37,7 +37,7 @@ export function drawLabels(context: CanvasRenderingContext2D, placeLabels: Label
     );
     context.fillStyle = style.background;
     context.fill();
-    context.strokeStyle = SHIELD_BORDER_COLOUR;
+    context.strokeStyle = SHIELD_BORDER_COLOR;
     context.lineWidth = SHIELD_BORDER_WIDTH_PX;
     context.stroke();
   }
@@ -51,7 +51,7 @@ export function drawLabels(context: CanvasRenderingContext2D, placeLabels: Label
   for (const label of placeLabels(tileBoxPx)) {
     if (label.style.placement === 'shield') drawPlate(label);
     else if (label.style.placement !== 'arrow') drawHalo(label);
-    context.fillStyle = label.style.colour;
+    context.fillStyle = label.style.color;
     drawGlyphs(label, (outline) => context.fill(outline));
   }
 }

@@ -17,7 +17,7 @@ import type { MapStyle } from './map-styles';
 const MIN_LAYERED_ZOOM = 14;
 const MIN_BUILDING_OUTLINE_ZOOM = 17;
 const MIN_WIDE_CASING_ZOOM = 15;
-/** A narrower road is one line in the colour of its casing. */
+/** A narrower road is one line in the color of its casing. */
 const MIN_CASED_WIDTH_PX = 2;
 
 type Shape = Required<TileFeature<ShapeKind>>;
@@ -43,9 +43,9 @@ export function drawShapes(
     }
   }
 
-  function fillShapes(shapes: Shape[] | undefined, colour: string | undefined): void {
-    if (!shapes || !colour) return;
-    context.fillStyle = colour;
+  function fillShapes(shapes: Shape[] | undefined, color: string | undefined): void {
+    if (!shapes || !color) return;
+    context.fillStyle = color;
     for (const shape of shapes) {
       tracePath(shape);
       context.fill('evenodd');
@@ -54,12 +54,12 @@ export function drawShapes(
 
   function strokeShapes(
     shapes: Shape[] | undefined,
-    colour: string | undefined,
+    color: string | undefined,
     widthPx: number,
     cap: 'round' | 'butt' = 'round',
   ): void {
-    if (!shapes || !colour) return;
-    context.strokeStyle = colour;
+    if (!shapes || !color) return;
+    context.strokeStyle = color;
     context.lineWidth = widthPx;
     context.lineCap = cap;
     for (const shape of shapes) {
@@ -73,17 +73,17 @@ export function drawShapes(
     const casingWidthPx = tile.z >= MIN_WIDE_CASING_ZOOM ? 1.5 : 1;
     const roads = ROAD_KINDS.map((kind) => ({
       shapes: shapesByKind[kind],
-      colours: style.roads[kind],
+      colors: style.roads[kind],
       widthPx: getLineWidthPx(kind, tile.z),
     }));
-    for (const { shapes, colours, widthPx } of roads) {
+    for (const { shapes, colors, widthPx } of roads) {
       const outerWidthPx = widthPx < MIN_CASED_WIDTH_PX ? widthPx : widthPx + 2 * casingWidthPx;
       // A round cap on the casing of a bridge would be drawn across the road that leads onto it.
-      strokeShapes(shapes, colours?.casing, outerWidthPx, layer > 0 ? 'butt' : 'round');
+      strokeShapes(shapes, colors?.casing, outerWidthPx, layer > 0 ? 'butt' : 'round');
     }
-    for (const { shapes, colours, widthPx } of roads) {
-      if (colours && widthPx >= MIN_CASED_WIDTH_PX)
-        strokeShapes(shapes, layer < 0 ? style.tunnelFill : colours.fill, widthPx);
+    for (const { shapes, colors, widthPx } of roads) {
+      if (colors && widthPx >= MIN_CASED_WIDTH_PX)
+        strokeShapes(shapes, layer < 0 ? style.tunnelFill : colors.fill, widthPx);
     }
   }
 

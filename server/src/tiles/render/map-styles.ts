@@ -1,18 +1,18 @@
 import type { TileStyle } from '@third-exit/core/api';
 import type { AreaKind, LineKind, RoadKind } from '../features/tile-feature';
 
-interface RoadColours {
+interface RoadColors {
   fill: string;
   casing: string;
 }
 
-/** A kind without a colour is not drawn. */
+/** A kind without a color is not drawn. */
 export interface MapStyle {
   land: string;
   areas: Partial<Record<AreaKind, string>>;
   buildingOutline?: string;
   lines: Partial<Record<LineKind, string>>;
-  roads: Partial<Record<RoadKind, RoadColours>>;
+  roads: Partial<Record<RoadKind, RoadColors>>;
   tunnelFill: string;
   hasLabels: boolean;
 }

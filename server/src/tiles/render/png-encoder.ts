@@ -1,14 +1,14 @@
 import { crc32, deflateSync } from 'node:zlib';
 import { TILE_SIZE_PX } from '@third-exit/core/geo';
-import { findNearestColourIndex, type Rgb } from './palette';
+import { findNearestColorIndex, type Rgb } from './palette';
 
-const RGB_COLOUR_COUNT = 2 ** 24;
+const RGB_COLOR_COUNT = 2 ** 24;
 /** Higher levels save about 4% of the size, for half as much time again. */
 const COMPRESSION_LEVEL = 4;
 const RGBA_CHANNEL_COUNT = 4;
 const PNG_SIGNATURE = Buffer.from('\x89PNG\r\n\x1a\n', 'latin1');
 const BIT_DEPTH = 8;
-const INDEXED_COLOUR_TYPE = 3;
+const INDEXED_COLOR_TYPE = 3;
 /** Each scanline starts with its filter type, which is 0 for none. */
 const SCANLINE_LENGTH = 1 + TILE_SIZE_PX;
 
@@ -17,11 +17,11 @@ const SCANLINE_LENGTH = 1 + TILE_SIZE_PX;
  * because fast-png, which accepts a fixed palette, deflates in JavaScript for a quarter of a tile's rendering time.
  */
 export function createPngEncoder(palette: Rgb[]): (pixels: Uint8Array) => Uint8Array {
-  /** Holds the palette index plus 1 of each colour seen so far, and 0 for the others. */
-  const lookupTable = new Uint8Array(RGB_COLOUR_COUNT);
+  /** Holds the palette index plus 1 of each color seen so far, and 0 for the others. */
+  const lookupTable = new Uint8Array(RGB_COLOR_COUNT);
 
   function addToLookupTable(rgb: number): number {
-    lookupTable[rgb] = findNearestColourIndex(palette, [rgb >> 16, (rgb >> 8) & 0xff, rgb & 0xff]) + 1;
+    lookupTable[rgb] = findNearestColorIndex(palette, [rgb >> 16, (rgb >> 8) & 0xff, rgb & 0xff]) + 1;
     return lookupTable[rgb];
   }
 
@@ -40,7 +40,7 @@ export function createPngEncoder(palette: Rgb[]): (pixels: Uint8Array) => Uint8A
   const size = encodeUint32(TILE_SIZE_PX);
   const header = Buffer.concat([
     PNG_SIGNATURE,
-    encodeChunk('IHDR', Buffer.from([...size, ...size, BIT_DEPTH, INDEXED_COLOUR_TYPE, 0, 0, 0])),
+    encodeChunk('IHDR', Buffer.from([...size, ...size, BIT_DEPTH, INDEXED_COLOR_TYPE, 0, 0, 0])),
     encodeChunk('PLTE', Buffer.from(palette.flat())),
   ]);
   return (pixels) =>
