@@ -14,7 +14,7 @@ jest.useFakeTimers();
 
 async function launchWithFailedBiometrics() {
   const phone = await createSignedInPhone({ isOneTouchEnabled: true });
-  phone.credentials.isUserRecognised = false;
+  phone.credentials.isUserRecognized = false;
   await renderApp(phone);
   return phone;
 }
@@ -39,7 +39,7 @@ describe('at launch', () => {
   it('lets the user try biometrics again', async () => {
     const phone = await launchWithFailedBiometrics();
 
-    phone.credentials.isUserRecognised = true;
+    phone.credentials.isUserRecognized = true;
     await pressButton('Sign in with Face ID');
 
     expect(await screen.findByText('Change town')).toBeVisible();
@@ -94,7 +94,7 @@ describe('in Settings', () => {
 
   it('stays off when the prompt fails', async () => {
     const phone = await createSignedInPhone();
-    phone.credentials.isUserRecognised = false;
+    phone.credentials.isUserRecognized = false;
     await renderApp(phone);
 
     await toggleOneTouch();

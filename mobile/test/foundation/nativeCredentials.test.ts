@@ -6,12 +6,12 @@ import { nativeCredentials } from '../../src/platform/native/nativeCredentials';
 const mockKeychain = {
   items: new Map<string, string>(),
   hasBiometrics: true,
-  isUserRecognised: true,
+  isUserRecognized: true,
   promptCount: 0,
 
   showPrompt() {
     this.promptCount += 1;
-    return this.isUserRecognised;
+    return this.isUserRecognized;
   },
   getItemId: (key: string, options: SecureStoreOptions) => `${options.keychainService}/${key}`,
   getItem(key: string, options: SecureStoreOptions) {
@@ -42,7 +42,7 @@ jest.mock('expo-local-authentication/build/ExpoLocalAuthentication', () => ({
 }));
 
 beforeEach(() => {
-  Object.assign(mockKeychain, { items: new Map(), hasBiometrics: true, isUserRecognised: true, promptCount: 0 });
+  Object.assign(mockKeychain, { items: new Map(), hasBiometrics: true, isUserRecognized: true, promptCount: 0 });
 });
 
 async function storeProtectedToken() {
@@ -76,7 +76,7 @@ it('replaces a protected token with one prompt', async () => {
 
 it('keeps the plain token when the prompt to protect it is cancelled', async () => {
   await nativeCredentials.saveToken('token');
-  mockKeychain.isUserRecognised = false;
+  mockKeychain.isUserRecognized = false;
 
   expect(await nativeCredentials.protectToken('token')).toBe(false);
 
@@ -92,7 +92,7 @@ it('unlocks with one prompt', async () => {
 
 it('reports a cancelled prompt as failed', async () => {
   await storeProtectedToken();
-  mockKeychain.isUserRecognised = false;
+  mockKeychain.isUserRecognized = false;
 
   expect(await nativeCredentials.unlockToken()).toEqual({ status: 'failed' });
 });

@@ -1,7 +1,7 @@
 import { View } from 'react-native';
 import { createStyles, MIN_TOUCH_SIZE, RADIUS, SHADOWS, SPACING } from '../../theme';
 import { AppText } from './AppText';
-import type { ChoiceOption } from './ChoiceChips';
+import type { ChoiceOption } from './ChipGroup';
 import { RadioOption } from './RadioOption';
 
 const TRACK_PADDING = 3;

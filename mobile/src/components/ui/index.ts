@@ -4,7 +4,7 @@ export * from './BottomBar';
 export * from './Button';
 export * from './Card';
 export * from './Checkbox';
-export * from './ChoiceChips';
+export * from './ChipGroup';
 export * from './Column';
 export * from './ConfirmSheet';
 export * from './Divider';

@@ -5,7 +5,7 @@ import { IconButton, TextField, type TextFieldProps } from '../../components/ui'
 type FieldProps = Partial<TextFieldProps>;
 
 /** A password manager pairs the password with a `username` field, and not with a `tel` field. */
-export function PhoneField(fieldProps: FieldProps) {
+export function MobileNumberField(fieldProps: FieldProps) {
   return <TextField label="Mobile number" keyboardType="phone-pad" autoComplete="username" {...fieldProps} />;
 }
 

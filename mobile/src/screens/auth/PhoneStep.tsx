@@ -2,7 +2,7 @@ import { type SmsCodeBody, smsCodeBodySchema } from '@third-exit/core/api';
 import { Button, ErrorBanner, OfflineBanner, ScrollScreen } from '../../components/ui';
 import { useAuth } from '../../context/AuthContext';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
-import { PhoneField } from './AuthFields';
+import { MobileNumberField } from './AuthFields';
 
 interface PhoneStepProps {
   title: string;
@@ -37,7 +37,7 @@ export function PhoneStep({ purpose, initialPhone, onCodeSent, ...screenProps }:
       }
     >
       <OfflineBanner consequence="Connect to get a code." />
-      <PhoneField {...form.getTextFieldProps('phone')} onSubmitEditing={form.submitForm} />
+      <MobileNumberField {...form.getTextFieldProps('phone')} onSubmitEditing={form.submitForm} />
     </ScrollScreen>
   );
 }

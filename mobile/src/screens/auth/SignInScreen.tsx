@@ -12,7 +12,7 @@ import type { SignedOutReason } from '../../services/auth/authStore';
 import { SPACING } from '../../theme';
 import { BIOMETRIC_LABELS } from '../../utils/biometricLabels';
 import { ERROR_MESSAGES } from '../../utils/errorMessages';
-import { PasswordField, PhoneField } from './AuthFields';
+import { MobileNumberField, PasswordField } from './AuthFields';
 import { useCompleteSignIn } from './useCompleteSignIn';
 
 const SIGNED_OUT_MESSAGES: Record<SignedOutReason, string> = {
@@ -45,7 +45,7 @@ export function SignInScreen({ navigation }: SignedOutScreenProps<'SignIn'>) {
       <PageTitle title="Ready to practise?" subtitle="Local routes, with spoken prompts." />
       {signedOutState?.reason && <Banner isAnnounced message={SIGNED_OUT_MESSAGES[signedOutState.reason]} />}
       <OfflineBanner consequence="Connect to use your password." />
-      <PhoneField
+      <MobileNumberField
         {...form.getTextFieldProps('phone')}
         returnKeyType="next"
         submitBehavior="submit"

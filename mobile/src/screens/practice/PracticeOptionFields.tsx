@@ -1,7 +1,7 @@
 import { MAX_DISTANCE_KM, MIN_DISTANCE_KM, SKILLS } from '@third-exit/core/api';
 import { SKILL_LABELS } from '@third-exit/core/practice';
 import { AvoidOptions } from '../../components/route/AvoidOptions';
-import { AppText, ChoiceChips, Column, SliderField, TextField } from '../../components/ui';
+import { AppText, ChipGroup, Column, SliderField, TextField } from '../../components/ui';
 import { useCurrentUser } from '../../context/AuthContext';
 import type { SchemaForm } from '../../hooks/useSchemaForm';
 import { SPACING } from '../../theme';
@@ -31,7 +31,7 @@ export function PracticeOptionFields({ form }: { form: SchemaForm<PracticeFormVa
       </Column>
       <Column gap={SPACING.small}>
         <AppText variant="captionStrong">Skill</AppText>
-        <ChoiceChips
+        <ChipGroup
           label="Skill"
           options={SKILL_OPTIONS}
           value={skill}

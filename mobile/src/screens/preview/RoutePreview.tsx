@@ -9,7 +9,7 @@ import { PreviewActions } from './PreviewActions';
 import { PreviewHeaderAction } from './PreviewHeaderAction';
 import { PreviewMap, useCollapsedMapHeight } from './PreviewMap';
 import { RouteOverview } from './RouteOverview';
-import { StepRow } from './StepRow';
+import { StepListItem } from './StepListItem';
 import { useStepSelection, type Step } from './useStepSelection';
 
 interface RoutePreviewProps {
@@ -52,7 +52,9 @@ export function RoutePreview({ route, practiceRequest, onBack }: RoutePreviewPro
           extraData={selectedStep}
           keyExtractor={({ seq }) => String(seq)}
           maintainVisibleContentPosition={{ disabled: true }}
-          renderItem={({ item }) => <StepRow step={item} isSelected={item === selectedStep} onSelect={selectStep} />}
+          renderItem={({ item }) => (
+            <StepListItem step={item} isSelected={item === selectedStep} onSelect={selectStep} />
+          )}
           ListHeaderComponent={<RouteOverview route={route} practiceRequest={practiceRequest} />}
           ListFooterComponent={
             <AppText variant="caption" color="secondaryText" style={styles.footnote}>

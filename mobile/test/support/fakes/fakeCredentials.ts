@@ -6,7 +6,7 @@ export function createFakeCredentials() {
     protectedToken: null as string | null,
     biometricMethod: 'faceId' as BiometricMethod | null,
     /** The outcome of each biometric prompt. */
-    isUserRecognised: true,
+    isUserRecognized: true,
     promptCount: 0,
 
     getBiometricMethod: async () => credentials.biometricMethod,
@@ -18,13 +18,13 @@ export function createFakeCredentials() {
     async unlockToken(): Promise<UnlockResult> {
       if (credentials.protectedToken === null) return { status: 'invalidated' };
       credentials.promptCount += 1;
-      return credentials.isUserRecognised
+      return credentials.isUserRecognized
         ? { status: 'unlocked', token: credentials.protectedToken }
         : { status: 'failed' };
     },
     async protectToken(token: string) {
       credentials.promptCount += 1;
-      if (!credentials.isUserRecognised) return false;
+      if (!credentials.isUserRecognized) return false;
       credentials.plainToken = null;
       credentials.protectedToken = token;
       return true;

@@ -4,13 +4,13 @@ import { createStyles, RADIUS, SPACING } from '../../theme';
 import { describeStep, StepSummary } from './StepSummary';
 import type { Step } from './useStepSelection';
 
-interface StepRowProps {
+interface StepListItemProps {
   step: Step;
   isSelected: boolean;
   onSelect: (seq: number) => void;
 }
 
-export const StepRow = memo(function StepRow({ step, isSelected, onSelect }: StepRowProps) {
+export const StepListItem = memo(function StepListItem({ step, isSelected, onSelect }: StepListItemProps) {
   const styles = useStyles();
   const { instruction, detail } = describeStep(step);
   return (

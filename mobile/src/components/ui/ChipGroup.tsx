@@ -8,7 +8,7 @@ export interface ChoiceOption<Value> {
   label: string;
 }
 
-interface ChoiceChipsProps<Value> {
+interface ChipGroupProps<Value> {
   /** The accessible name of the group. */
   label: string;
   options: readonly ChoiceOption<Value>[];
@@ -18,12 +18,7 @@ interface ChoiceChipsProps<Value> {
 }
 
 /** An optional choice of one value, as chips that wrap. */
-export function ChoiceChips<Value extends string | number>({
-  label,
-  options,
-  value,
-  onChange,
-}: ChoiceChipsProps<Value>) {
+export function ChipGroup<Value extends string | number>({ label, options, value, onChange }: ChipGroupProps<Value>) {
   const styles = useStyles();
 
   return (
