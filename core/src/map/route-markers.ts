@@ -5,14 +5,15 @@ import type { MapMarker } from './markers';
 
 /** Identifies the start among the one-based `seq` values of the points. */
 export const START_SEQ = 0;
-const MAX_LOOP_GAP_M = 50;
+/** A start and a finish within this distance share one marker. */
+const MAX_MERGED_END_DISTANCE_M = 50;
 const APPROACH_LENGTH_M = 50;
 const DEPARTURE_LENGTH_M = 40;
 
-function isLoop(worldLine: Line): boolean {
+function shouldMergeEnds(worldLine: Line): boolean {
   const start = unprojectFromWorld(worldLine[0]!);
   const finish = unprojectFromWorld(worldLine[worldLine.length - 1]!);
-  return getDistanceM(start, finish) <= MAX_LOOP_GAP_M;
+  return getDistanceM(start, finish) <= MAX_MERGED_END_DISTANCE_M;
 }
 
 /** Returns the part of the route that shows how to drive the start or the point with `seq`, between its neighbours. */
@@ -66,7 +67,7 @@ function createEndMarkers(worldLine: Line, finishSeq: number, selectedSeq: numbe
     accessibilityLabel: 'Finish on the map',
     isSelected: selectedSeq === finishSeq,
   };
-  if (!isLoop(worldLine)) return [start, finish];
+  if (!shouldMergeEnds(worldLine)) return [start, finish];
   const isSelected = start.isSelected || finish.isSelected;
   return [{ ...start, kind: 'start_finish', accessibilityLabel: 'Start and finish on the map', isSelected }];
 }

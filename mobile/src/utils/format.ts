@@ -12,19 +12,23 @@ export function formatDistance(distanceM: number): string {
   return roundedM < 1000 ? `${roundedM} m` : `${formatKilometres(distanceM)} km`;
 }
 
-/** Returns whole minutes, at least 1, with no unit: "19". */
-export function formatMinutes(durationS: number): string {
-  return String(Math.max(1, Math.round(durationS / 60)));
+/** Returns whole minutes, and at least 1. */
+export function roundToMinutes(durationS: number): number {
+  return Math.max(1, Math.round(durationS / 60));
 }
 
 /** Returns "8.4 km · 19 min". */
 export function formatDistanceAndDuration(route: Pick<RouteSummary, 'distanceM' | 'durationS'>): string {
-  return `${formatKilometres(route.distanceM)} km · ${formatMinutes(route.durationS)} min`;
+  return `${formatKilometres(route.distanceM)} km · ${roundToMinutes(route.durationS)} min`;
+}
+
+export function inflectNoun(count: number, singular: string, plural = `${singular}s`): string {
+  return count === 1 ? singular : plural;
 }
 
 /** Returns "1 route" or "3 routes". */
-export function formatCount(count: number, singular: string, plural = `${singular}s`): string {
-  return `${count} ${count === 1 ? singular : plural}`;
+export function formatCount(count: number, singular: string): string {
+  return `${count} ${inflectNoun(count, singular)}`;
 }
 
 /** Returns "Today, 14:05", "Yesterday, 09:30", "Tue 5 Jan, 18:00" or, in another year, "5 Jan 2026, 18:00". */

@@ -1,17 +1,15 @@
 import { View } from 'react-native';
-import { type ColorName, createStyles, RADIUS, useTheme } from '../../theme';
+import { createStyles, RADIUS } from '../../theme';
 
 interface ProgressBarProps {
   /** In [0, 1]. */
   fraction: number;
   /** The accessible name. */
   label: string;
-  color?: ColorName;
 }
 
-export function ProgressBar({ fraction, label, color = 'text' }: ProgressBarProps) {
+export function ProgressBar({ fraction, label }: ProgressBarProps) {
   const styles = useStyles();
-  const { colors } = useTheme();
   const percent = Math.round(fraction * 100);
   return (
     <View
@@ -23,12 +21,12 @@ export function ProgressBar({ fraction, label, color = 'text' }: ProgressBarProp
       aria-valuenow={percent}
       style={styles.track}
     >
-      <View style={[styles.bar, { width: `${percent}%`, backgroundColor: colors[color] }]} />
+      <View style={[styles.bar, { width: `${percent}%` }]} />
     </View>
   );
 }
 
 const useStyles = createStyles(({ colors }) => ({
   track: { height: 6, borderRadius: RADIUS.round, backgroundColor: colors.divider },
-  bar: { height: '100%', borderRadius: RADIUS.round },
+  bar: { height: '100%', borderRadius: RADIUS.round, backgroundColor: colors.text },
 }));

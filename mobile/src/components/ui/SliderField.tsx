@@ -5,7 +5,7 @@ import { AppText } from './AppText';
 
 interface SliderFieldProps extends Pick<
   SliderProps,
-  'value' | 'minimumValue' | 'maximumValue' | 'step' | 'onValueChange' | 'onSlidingComplete'
+  'value' | 'minimumValue' | 'maximumValue' | 'step' | 'onValueChange'
 > {
   label: string;
   labelVariant?: TextVariant;

@@ -1,6 +1,7 @@
 import { View } from 'react-native';
 import { AppText } from '../../components/ui';
 import { createStyles, SPACING } from '../../theme';
+import { inflectNoun } from '../../utils/format';
 
 interface Figure {
   value: string | number;
@@ -29,8 +30,8 @@ export function FigureRow({ figures }: { figures: Figure[] }) {
   );
 }
 
-export function createCountFigure(count: number, singular: string, plural = `${singular}s`): Figure {
-  return { value: count, label: count === 1 ? singular : plural };
+export function createCountFigure(count: number, singular: string, plural?: string): Figure {
+  return { value: count, label: inflectNoun(count, singular, plural) };
 }
 
 const useStyles = createStyles(({ colors }) => ({

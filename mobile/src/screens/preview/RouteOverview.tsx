@@ -5,7 +5,7 @@ import { formatReviewStatus, formatSkills } from '../../components/route/routeLa
 import { AppText, Column, Divider, Section, type IconName } from '../../components/ui';
 import { useCurrentUser } from '../../context/AuthContext';
 import { SPACING } from '../../theme';
-import { formatKilometres, formatMinutes } from '../../utils/format';
+import { formatKilometres, roundToMinutes } from '../../utils/format';
 import { FactRow } from './FactRow';
 import { createCountFigure, FigureRow } from './FigureRow';
 import { OfflineStatusRow } from './OfflineStatusRow';
@@ -46,7 +46,7 @@ export const RouteOverview = memo(function RouteOverview({ route, practiceReques
         <FigureRow
           figures={[
             { value: formatKilometres(route.distanceM), label: 'km' },
-            createCountFigure(Number(formatMinutes(route.durationS)), 'minute'),
+            createCountFigure(roundToMinutes(route.durationS), 'minute'),
             createCountFigure(route.points.length, 'point'),
           ]}
         />
