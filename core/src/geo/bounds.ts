@@ -18,6 +18,10 @@ export function getBounds(coordinates: readonly Coordinate[]): Bounds {
   return bounds;
 }
 
+export function getBoundsCentre({ south, west, north, east }: Bounds): Coordinate {
+  return { lat: (south + north) / 2, lon: (west + east) / 2 };
+}
+
 /** Returns the smallest bounds that contain the circle of `radiusM` around `centre`. */
 export function getBoundsAround(centre: Coordinate, radiusM: number): Bounds {
   return getBounds([0, 90, 180, 270].map((bearingDeg) => offsetCoordinate(centre, bearingDeg, radiusM)));

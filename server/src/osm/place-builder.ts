@@ -1,4 +1,4 @@
-import { getBounds, getTileAt, type Coordinate } from '@third-exit/core/geo';
+import { getBounds, getBoundsCentre, getTileAt, type Coordinate } from '@third-exit/core/geo';
 import type { MapPlace } from '../map-data/map-data';
 import { writePlaces } from '../map-data/map-files';
 import type { ElementLookup, MapLayerBuilder, OsmTags } from './osm-elements';
@@ -32,8 +32,7 @@ export function createPlaceBuilder(lookup: ElementLookup): MapLayerBuilder {
       .map((nodeId) => lookup.getNodeCoordinate(nodeId))
       .filter((coordinate) => coordinate !== null);
     if (isRoad || coordinates.length === 0) return coordinates[Math.floor(coordinates.length / 2)];
-    const { south, west, north, east } = getBounds(coordinates);
-    return { lat: (south + north) / 2, lon: (west + east) / 2 };
+    return getBoundsCentre(getBounds(coordinates));
   }
 
   return {

@@ -13,6 +13,8 @@ import { applyNodeFeature } from './roads/node-features';
 import { packRoads } from './roads/pack-roads';
 import { readRoadWays, type RoadWay } from './roads/road-ways';
 import { splitWays, type Road } from './roads/split-ways';
+import { inferSplitterDirections } from './roads/splitter-islands';
+import { flagUntaggedRings } from './roads/untagged-rings';
 import { readNodeFeature, type NodeFeature } from './tags/node-tags';
 import { findComponents } from './turns/components';
 import { packBans } from './turns/pack-bans';
@@ -66,8 +68,10 @@ export class RoadGraphBuilder implements MapLayerBuilder {
     // `graph` is a live view of `arrays`, so each step reads the results of the steps before it.
     const graph = createRoadGraph(arrays);
 
-    applyBuiltUpAreas(graph, arrays);
+    inferSplitterDirections(graph, arrays);
+    // This step must read only tagged speed limits, so it precedes the one that sets the default limits.
     flagDualCarriageways(graph, arrays);
+    applyBuiltUpAreas(graph, arrays);
     for (const [nodeId, feature] of this.nodeFeatures) {
       const node = findGraphNode(nodeId);
       if (node !== NO_NODE) applyNodeFeature(graph, arrays, node, feature);
@@ -79,6 +83,8 @@ export class RoadGraphBuilder implements MapLayerBuilder {
       findRestrictedSequences(graph, idIndex, restriction),
     );
     Object.assign(arrays, packBans([...restrictedSequences, ...findUTurns(graph)], graph.edgeCount));
+    // This step follows the U-turn bans, so that only a tagged roundabout can be used to turn round.
+    flagUntaggedRings(graph, arrays);
     return { ...arrays, ...findComponents(graph) };
   }
 }

@@ -70,6 +70,7 @@ describe('barriers', () => {
     { barrier: 'gate' },
     { barrier: 'entrance', access: 'private' },
     { barrier: 'road_blocker' },
+    { motor_vehicle: 'no', bus: 'yes' },
   ])('is blocked by %o', async (tags) => {
     expect(canDrive(await createRoad({}, tags), 'abc')).toBe(false);
   });
@@ -108,6 +109,16 @@ describe('borders', () => {
     });
 
     expect([canDrive(map, 'ab'), canDrive(map, 'bd'), canDrive(map, 'db')]).toEqual([true, false, false]);
+  });
+
+  it('keeps a bridge open over the outline of a land mass, which also has admin_level=2', async () => {
+    const map = await createAsciiMap({ diagram, ways: { xy: { highway: undefined, natural: 'coastline' }, ...ways } });
+    const members = [{ type: 'way', ref: 1, role: 'outer' }];
+    const tags = { type: 'multipolygon', land_area: 'administrative', admin_level: '2' };
+
+    const graph = await buildRoadGraph([...map.elements, { type: 'relation', id: 1, members, tags }]);
+
+    expect(canDrive({ ...map, graph }, 'bcd')).toBe(true);
   });
 
   it('closes a road that shares a node with a national border', async () => {
@@ -159,3 +170,10 @@ describe('incomplete extracts', () => {
     expect(graph.getLengthM(0)).toBeCloseTo(120, 1);
   });
 });
+
+it.each([{ toll: 'no;yes' }, { 'toll:motor_vehicle': 'yes' }, { 'toll:conditional': 'yes @ (07:00-19:00)' }])(
+  'flags a toll that is tagged %o',
+  async (tags) => {
+    expect(hasFlagThroughout(await createRoad(tags), 'abc', EdgeFlag.Toll)).toBe(true);
+  },
+);

@@ -63,6 +63,12 @@ describe('dual carriageways', () => {
     expect(hasFlagThroughout(map, 'ab', EdgeFlag.DualCarriageway)).toBe(true);
   });
 
+  it('flags a one-way road with a tagged limit of 80 km/h, although no pair is near', async () => {
+    const map = await createAsciiMap({ diagram: LONG_PAIR, ways: { ab: { ...CARRIAGEWAY, maxspeed: '80' } } });
+
+    expect(hasFlagThroughout(map, 'ab', EdgeFlag.DualCarriageway)).toBe(true);
+  });
+
   it('flags a section where the carriageways move apart', async () => {
     const map = await createAsciiMap({
       diagram: `

@@ -110,3 +110,27 @@ describe('a small ring at the end of a street', () => {
     expect(graph.getComponentLengthM(graph.getComponentId(getEdges('aspqa')[0]))).toBeCloseTo(440, 0);
   });
 });
+
+describe('a slip lane that leaves a two-way road', () => {
+  const createMap = () =>
+    createAsciiMap({
+      diagram: `
+        n
+        |
+        t
+        |
+        |
+        |
+        s--l--e`,
+      gridSizeM: 10,
+      ways: { nts: {}, sle: {}, tl: { highway: 'primary_link', oneway: 'yes' } },
+    });
+
+  it('is entered in the direction that it serves', async () => {
+    expect(canDrive(await createMap(), 'ntle')).toBe(true);
+  });
+
+  it('is not entered round the tip of its island', async () => {
+    expect(canDrive(await createMap(), 'stl')).toBe(false);
+  });
+});

@@ -6,7 +6,7 @@ import type { OsmTags } from '../osm-elements';
 type Segment = readonly [Coordinate, Coordinate];
 
 export function isNationalBoundary(tags: OsmTags): boolean {
-  return tags.admin_level === '2' && (tags.boundary ?? 'administrative') === 'administrative';
+  return tags.admin_level === '2' && tags.boundary === 'administrative';
 }
 
 /** Closes every road that crosses or touches `border`. A null vertex is a node that the extract lacks. */

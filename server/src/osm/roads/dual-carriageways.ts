@@ -8,7 +8,7 @@ import {
   type RoadGraph,
 } from '../../routing/graph/road-graph';
 import type { RoadGraphArrays } from '../../routing/graph/road-graph-arrays';
-import { isSameRoad } from './road-identity';
+import { mayBeSameRoad } from './road-identity';
 
 const MAX_MAIN_ROAD_SEPARATION_M = 60;
 /** Farther apart than this, two minor or differently named roads have buildings, a green or a river between them. */
@@ -21,12 +21,17 @@ const MIN_DUAL_CARRIAGEWAY_LENGTH_M = 150;
 /** The carriageways move apart for up to this distance at an interchange or a tunnel. */
 const MAX_UNPAIRED_LENGTH_M = 1200;
 const MAX_ONE_WAY_STREET_LIMIT_KMH = 50;
+/** A one-way road with this tagged limit has an opposing carriageway, however far away or differently tagged. */
+const MIN_IMPLIED_PAIR_LIMIT_KMH = 80;
 
 /** Flags each long enough run of one-way edges that has an opposing carriageway of the same road beside it. */
 export function flagDualCarriageways(graph: RoadGraph, arrays: RoadGraphArrays): void {
   const pairedEdges = new Set<number>();
   for (let edge = 0; edge < graph.edgeCount; edge += 1) {
-    if (isCarriageway(graph, edge) && hasOpposingCarriageway(graph, edge)) pairedEdges.add(edge);
+    if (!isCarriageway(graph, edge)) continue;
+    if (graph.getSpeedLimitKmh(edge) >= MIN_IMPLIED_PAIR_LIMIT_KMH || hasOpposingCarriageway(graph, edge)) {
+      pairedEdges.add(edge);
+    }
   }
   for (const edge of [...pairedEdges].flatMap((pairedEdge) => findUnpairedSection(graph, pairedEdge, pairedEdges))) {
     pairedEdges.add(edge);
@@ -62,7 +67,7 @@ function hasOpposingCarriageway(graph: RoadGraph, edge: number): boolean {
 
 /** Returns 0 when the edges belong to different roads. */
 function getMaxSeparationM(graph: RoadGraph, edge: number, otherEdge: number): number {
-  if (isSameRoad(graph, edge, otherEdge)) {
+  if (mayBeSameRoad(graph, edge, otherEdge)) {
     return graph.getRoadClass(edge) <= RoadClass.Tertiary ? MAX_MAIN_ROAD_SEPARATION_M : MAX_STREET_SEPARATION_M;
   }
   const ref = graph.getRoadRef(edge);
@@ -80,7 +85,7 @@ function findUnpairedSection(graph: RoadGraph, pairedEdge: number, pairedEdges: 
     );
     if (nextEdge === undefined) break;
     if (pairedEdges.has(nextEdge)) return section;
-    if (!isSameRoad(graph, pairedEdge, nextEdge) && graph.getSpeedLimitKmh(nextEdge) <= MAX_ONE_WAY_STREET_LIMIT_KMH)
+    if (!mayBeSameRoad(graph, pairedEdge, nextEdge) && graph.getSpeedLimitKmh(nextEdge) <= MAX_ONE_WAY_STREET_LIMIT_KMH)
       break;
     section.push(nextEdge);
   }

@@ -1,7 +1,7 @@
 import type { RoadGraph } from '../../routing/graph/road-graph';
 
 /** Compares the names when both edges have one, then the route numbers, then the classes. */
-export function isSameRoad(graph: RoadGraph, edge: number, otherEdge: number): boolean {
+export function mayBeSameRoad(graph: RoadGraph, edge: number, otherEdge: number): boolean {
   const [name, otherName] = [graph.getRoadName(edge), graph.getRoadName(otherEdge)];
   if (name !== null && otherName !== null) return name === otherName;
   const [ref, otherRef] = [graph.getRoadRef(edge), graph.getRoadRef(otherEdge)];

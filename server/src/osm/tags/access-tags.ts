@@ -15,11 +15,16 @@ export function splitTagValue(value: string | undefined): string[] {
 }
 
 /** Returns every value that a `*:conditional` tag, such as "no @ (07:00-10:00)", can have for a car. */
-export function getConditionalValues(value: string | undefined): string[] {
+function getConditionalValues(value: string | undefined): string[] {
   // A semicolon inside parentheses separates opening hours, not rules.
   return splitTagValue(value?.replace(/;(?=[^(]*\))/g, ','))
     .filter((rule) => !HEAVY_VEHICLE_CONDITION.test(rule))
     .map((rule) => rule.replace(/\s*@.*/, ''));
+}
+
+/** Returns every value that any of `keys` has at any time. */
+export function getPossibleValues(tags: OsmTags, keys: readonly string[]): string[] {
+  return keys.flatMap((key) => [...splitTagValue(tags[key]), ...getConditionalValues(tags[`${key}:conditional`])]);
 }
 
 export function hasCarAccessTag(tags: OsmTags): boolean {

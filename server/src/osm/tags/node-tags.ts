@@ -55,7 +55,8 @@ function readControl(tags: OsmTags): TrafficControl {
 
 function isBlockedForCars(tags: OsmTags): boolean {
   if (tags.ford === 'yes') return true;
-  if (tags.barrier === undefined) return false;
+  // A bus gate can be a plain node with an access tag.
+  if (tags.barrier === undefined) return hasCarAccessTag(tags) && !isOpenToCars(tags);
   // On a road node, a kerb that is not raised belongs to the footway that crosses there.
   if (tags.barrier === 'kerb') return tags.kerb === 'raised';
   const canBeOpen =

@@ -1,6 +1,6 @@
 import { EdgeFlag, RoadClass } from '../../routing/graph/road-graph';
 import type { OsmTags } from '../osm-elements';
-import { CAR_MODES, getConditionalValues, isOpenToCars, splitTagValue, type WayDirection } from './access-tags';
+import { CAR_MODES, getPossibleValues, isOpenToCars, type WayDirection } from './access-tags';
 
 const CLASSES_BY_HIGHWAY = new Map([
   ['motorway', RoadClass.Motorway],
@@ -26,6 +26,7 @@ const DRIVEWAY_SERVICES = new Set<string | undefined>([
 const UNDRIVABLE_SURFACES = new Set<string | undefined>(['ground', 'dirt', 'earth', 'grass', 'mud', 'sand']);
 const UNDRIVABLE_SMOOTHNESS = new Set<string | undefined>(['very_bad', 'horrible', 'very_horrible', 'impassable']);
 const ONE_WAY_KEYS = ['oneway', ...CAR_MODES.map((mode) => `oneway:${mode}`)];
+const TOLL_KEYS = ['toll', ...CAR_MODES.map((mode) => `toll:${mode}`)];
 const ONE_WAY_VALUES_THAT_BAN: Record<WayDirection, string[]> = {
   forward: ['-1', 'reverse', 'reversible'],
   backward: ['yes', 'true', '1', 'reversible'],
@@ -59,16 +60,13 @@ export function readEdgeFlags(tags: OsmTags, roadClass: RoadClass, direction: Wa
   if (legalDirections.length < 2) flags |= EdgeFlag.OneWay;
   if (isRoundabout(tags)) flags |= EdgeFlag.Roundabout;
   if (tags.highway?.endsWith('_link')) flags |= EdgeFlag.Link;
-  if ([tags.toll, tags['toll:motorcar'], tags[`toll:${direction}`]].includes('yes')) flags |= EdgeFlag.Toll;
+  if (isTolled(tags, direction)) flags |= EdgeFlag.Toll;
   if (isTaggedDualCarriageway(tags) && !isRoundabout(tags)) flags |= EdgeFlag.DualCarriageway;
   return flags;
 }
 
 function readLegalDirections(tags: OsmTags): WayDirection[] {
-  const values = ONE_WAY_KEYS.flatMap((key) => [
-    ...splitTagValue(tags[key]),
-    ...getConditionalValues(tags[`${key}:conditional`]),
-  ]);
+  const values = getPossibleValues(tags, ONE_WAY_KEYS);
   if (tags.oneway === undefined && (isRoundabout(tags) || tags.highway === 'motorway')) values.push('yes');
   return (['forward', 'backward'] as const).filter(
     (direction) => !values.some((value) => ONE_WAY_VALUES_THAT_BAN[direction].includes(value)),
@@ -83,6 +81,10 @@ function isDrivable(tags: OsmTags, direction: WayDirection): boolean {
     !UNDRIVABLE_SURFACES.has(tags.surface) &&
     !UNDRIVABLE_SMOOTHNESS.has(tags.smoothness)
   );
+}
+
+function isTolled(tags: OsmTags, direction: WayDirection): boolean {
+  return getPossibleValues(tags, [...TOLL_KEYS, `toll:${direction}`]).includes('yes');
 }
 
 function isTaggedDualCarriageway(tags: OsmTags): boolean {

@@ -1,6 +1,6 @@
 import { getArmEdges, getReverseEdge, type RoadGraph } from '../../routing/graph/road-graph';
 import type { OsmMember, OsmRelation } from '../osm-elements';
-import { CAR_MODES, getConditionalValues, splitTagValue } from '../tags/access-tags';
+import { CAR_MODES, getPossibleValues, splitTagValue } from '../tags/access-tags';
 import type { BannedSequence } from './pack-bans';
 
 export interface TurnRestriction {
@@ -26,10 +26,7 @@ export function readTurnRestrictions({ tags, members }: Required<OsmRelation>): 
   if (splitTagValue(tags.except).includes('motorcar')) return [];
   const getMemberIds = (type: OsmMember['type'], role: string) =>
     members.filter((member) => member.type === type && member.role === role).map(({ ref }) => ref);
-  return RESTRICTION_KEYS.flatMap((key) => [
-    ...splitTagValue(tags[key]),
-    ...getConditionalValues(tags[`${key}:conditional`]),
-  ])
+  return getPossibleValues(tags, RESTRICTION_KEYS)
     .filter((value) => /^(no|only)_/.test(value))
     .map((value) => ({
       isMandatory: value.startsWith('only_'),

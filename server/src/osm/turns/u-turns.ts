@@ -6,7 +6,7 @@ import {
   getReverseEdge,
   type RoadGraph,
 } from '../../routing/graph/road-graph';
-import { isSameRoad } from '../roads/road-identity';
+import { mayBeSameRoad } from '../roads/road-identity';
 import type { BannedSequence } from './pack-bans';
 
 /** On any roads, this change of bearing within this distance is a U-turn. */
@@ -20,6 +20,9 @@ const CARRIAGEWAY_BEARING_DISTANCE_M = 30;
 
 /** At the tip of a splitter island, both carriageways continue as one two-way road. */
 const MIN_ISLAND_TIP_TURN_DEG = 70;
+
+/** A slip lane or a carriageway serves one direction of the road that it meets. This turn uses it for the other. */
+const MIN_LANE_REVERSAL_DEG = 130;
 
 /** A shorter cycle only turns the car round: a turning head, or the triangle of a junction. */
 const MIN_CYCLE_LENGTH_M = 150;
@@ -58,6 +61,7 @@ function isOrdinaryRoad(graph: RoadGraph, edge: number): boolean {
 
 function isUTurn(graph: RoadGraph, fromEdge: number, toEdge: number, viaLengthM: number): boolean {
   if (viaLengthM > MAX_MEDIAN_WIDTH_M) return false;
+  if (viaLengthM === 0 && isLaneReversal(graph, fromEdge, toEdge)) return true;
   const isReversal =
     viaLengthM <= MAX_REVERSAL_LENGTH_M && getAbsoluteTurnDeg(graph, fromEdge, toEdge) >= MIN_REVERSAL_DEG;
   if (!graph.hasFlag(fromEdge, EdgeFlag.OneWay) || !graph.hasFlag(toEdge, EdgeFlag.OneWay)) {
@@ -68,9 +72,16 @@ function isUTurn(graph: RoadGraph, fromEdge: number, toEdge: number, viaLengthM:
   }
   if (isReversal) return true;
   return (
-    isSameRoad(graph, fromEdge, toEdge) &&
+    mayBeSameRoad(graph, fromEdge, toEdge) &&
     (isMedianTurn(graph, fromEdge, toEdge) || isIslandTip(graph, fromEdge, toEdge))
   );
+}
+
+function isLaneReversal(graph: RoadGraph, fromEdge: number, toEdge: number): boolean {
+  const isLane = (edge: number) =>
+    graph.hasFlag(edge, EdgeFlag.OneWay) &&
+    (graph.hasFlag(edge, EdgeFlag.Link | EdgeFlag.DualCarriageway) || mayBeSameRoad(graph, fromEdge, toEdge));
+  return getAbsoluteTurnDeg(graph, fromEdge, toEdge) >= MIN_LANE_REVERSAL_DEG && [fromEdge, toEdge].some(isLane);
 }
 
 function isMedianTurn(graph: RoadGraph, fromEdge: number, toEdge: number): boolean {

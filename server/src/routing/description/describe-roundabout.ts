@@ -1,5 +1,5 @@
 import type { Direction } from '@third-exit/core/api';
-import { getBearingDeg, getBounds, getTurnAngleDeg, type Coordinate } from '@third-exit/core/geo';
+import { getBearingDeg, getBounds, getBoundsCentre, getTurnAngleDeg, type Coordinate } from '@third-exit/core/geo';
 import { EdgeFlag, getArmEdges, getReverseEdge, type RoadGraph } from '../graph/road-graph';
 import { getTotalLengthM } from '../search/edge-path';
 import { MAX_AHEAD_ANGLE_DEG, MAX_BEND_ANGLE_DEG, MAX_IN_LINE_ANGLE_DEG } from './junction-arms';
@@ -81,8 +81,7 @@ function createExitAngleFunction(graph: RoadGraph, ring: Ring, approachEdge: num
 }
 
 function getRingCentre(graph: RoadGraph, ring: Ring): Coordinate {
-  const { south, west, north, east } = getBounds(ring.edges.flatMap((edge) => graph.getCoordinates(edge)));
-  return { lat: (south + north) / 2, lon: (west + east) / 2 };
+  return getBoundsCentre(getBounds(ring.edges.flatMap((edge) => graph.getCoordinates(edge))));
 }
 
 /**

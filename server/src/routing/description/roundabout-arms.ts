@@ -1,7 +1,5 @@
-import { EdgeFlag, getArmEdges, getReverseEdge, type RoadGraph } from '../graph/road-graph';
-import { findRoadSection, getLegalOnwardEdges, getVisibleEdges, isDuplicateEdge } from './road-sections';
-
-const MAX_SPLITTER_LENGTH_M = 50;
+import { EdgeFlag, getReverseEdge, type RoadGraph } from '../graph/road-graph';
+import { getVisibleEdges, isDuplicateEdge } from './road-sections';
 
 /** Counts the roads that lead away on the driver's left, which is the outside of a clockwise ring. */
 export function countPassedExits(graph: RoadGraph, drivenEdges: readonly number[]): number {
@@ -13,32 +11,12 @@ export function countPassedExits(graph: RoadGraph, drivenEdges: readonly number[
 }
 
 export function isRoundaboutExit(graph: RoadGraph, edge: number): boolean {
-  return (
-    graph.hasFlag(edge, EdgeFlag.LegalDirection) &&
-    !graph.hasFlag(edge, EdgeFlag.Roundabout) &&
-    !isUntaggedEntry(graph, edge)
-  );
+  return graph.hasFlag(edge, EdgeFlag.LegalDirection) && !graph.hasFlag(edge, EdgeFlag.Roundabout);
 }
 
-/**
- * Returns true when `edge` leaves a ring along the entry side of a splitter island whose one-way tag is missing. The
- * map then shows two exits where a driver sees one.
- */
+/** Returns true when the tags of `edge` make it an exit, but it is the entry side of a splitter island. */
 export function isUntaggedEntry(graph: RoadGraph, edge: number): boolean {
-  const isRingEdge = (armEdge: number) => graph.hasFlag(armEdge, EdgeFlag.Roundabout);
-  if (graph.hasFlag(edge, EdgeFlag.OneWay)) return false;
-  const upstreamEdge = getArmEdges(graph, graph.getStartNode(edge)).find(
-    (armEdge) => isRingEdge(armEdge) && !graph.hasFlag(armEdge, EdgeFlag.LegalDirection),
-  );
-  if (upstreamEdge === undefined) return false;
-  const tipNode = findRoadSection(graph, edge, MAX_SPLITTER_LENGTH_M)?.endNode;
-  return (
-    tipNode !== undefined &&
-    getLegalOnwardEdges(graph, upstreamEdge).some(
-      (exitEdge) =>
-        !isRingEdge(exitEdge) && findRoadSection(graph, exitEdge, MAX_SPLITTER_LENGTH_M)?.endNode === tipNode,
-    )
-  );
+  return graph.hasFlag(edge, EdgeFlag.InferredOneWay) && !graph.hasFlag(edge, EdgeFlag.LegalDirection);
 }
 
 /** Returns true when the two edges cut across a ring, as a road through the central island does. */

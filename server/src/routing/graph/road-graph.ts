@@ -22,7 +22,7 @@ export enum EdgeFlag {
   /** A learner may drive it: a public road in its legal direction, with no barrier, ban or border on it. */
   Routable = 1 << 1,
   OneWay = 1 << 2,
-  /** Part of a `junction=roundabout` or `junction=circular` ring. */
+  /** Part of a `junction=roundabout` or `junction=circular` ring, or of a small one-way circle that lacks the tag. */
   Roundabout = 1 << 3,
   Link = 1 << 4,
   /** A tolled way, or an edge that touches a toll booth or gantry. */
@@ -31,6 +31,8 @@ export enum EdgeFlag {
   BuiltUp = 1 << 7,
   /** Not routable because it crosses or touches a national border. */
   Border = 1 << 8,
+  /** One-way because it is a side of a splitter island, although its tags say two-way. */
+  InferredOneWay = 1 << 9,
 }
 
 /** The control that applies to a car that arrives at the end node of an edge. */
