@@ -14,7 +14,7 @@ import { getPassedArms, hasNearerTurn, resemblesLandmark } from './side-roads';
 export function describeJunction(trace: RouteTrace, leg: Leg, junction: JunctionPassage): PassageInstruction | null {
   const control = findJunctionControl(trace, junction, leg.firstEdgeIndex);
   if (!needsInstruction(junction, control)) return null;
-  const direction = getJunctionDirection(junction);
+  const direction = getJunctionDirection(trace, junction);
   const landmarks = listLandmarks(junction, control, direction);
   const turnAngleDeg = Math.round(junction.exit.angleDeg);
   if (direction !== 'left' && direction !== 'right') {

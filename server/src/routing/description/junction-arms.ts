@@ -1,5 +1,13 @@
-import { getTurnAngleDeg } from '@third-exit/core/geo';
-import { EdgeFlag, getEdgeTurnAngleDeg, getReverseEdge, RoadClass, type RoadGraph } from '../graph/road-graph';
+import { getBearingDeg, getDistanceM, getTurnAngleDeg } from '@third-exit/core/geo';
+import { convertDegToRad } from '@third-exit/core/math';
+import {
+  EdgeFlag,
+  getEdgeTurnAngleDeg,
+  getNodeCoordinate,
+  getReverseEdge,
+  RoadClass,
+  type RoadGraph,
+} from '../graph/road-graph';
 import { getArmBearingDeg } from './road-sections';
 
 /** An arm within this angle of the approach direction is in line with it. */
@@ -11,6 +19,9 @@ export const MAX_BEND_ANGLE_DEG = 60;
 /** An arm beyond this angle points back along the approach. */
 export const MAX_SIDE_ANGLE_DEG = 145;
 
+/** An arm that starts further than this to one side of the approach is not in front of the driver. */
+const MAX_FACING_OFFSET_M = 18;
+
 export type Side = 'left' | 'right';
 
 /** A road that meets a junction, as the approaching driver sees it. */
@@ -21,6 +32,8 @@ export interface Arm {
   angleDeg: number;
   /** The same turn, measured between the two segments that touch the junction. It is smaller on a curve. */
   vertexAngleDeg: number;
+  /** The distance of the arm's first node from the line of the approach: negative to the left, positive to the right. */
+  lateralOffsetM: number;
   roadClass: RoadClass;
   /** The road class, with the minor classes merged because they look alike. A lower rank is a more important road. */
   rank: RoadClass;
@@ -46,10 +59,12 @@ export function createJunctionArms(
   otherEdges: readonly number[],
 ): JunctionArms {
   const approachBearingDeg = getArmBearingDeg(graph, getReverseEdge(approachEdge)) + 180;
+  const entryNode = graph.getEndNode(approachEdge);
   const createArm = (edge: number): Arm => ({
     edge,
     angleDeg: getTurnAngleDeg(approachBearingDeg, getArmBearingDeg(graph, edge)),
     vertexAngleDeg: getEdgeTurnAngleDeg(graph, approachEdge, edge),
+    lateralOffsetM: getLateralOffsetM(graph, entryNode, approachBearingDeg, graph.getStartNode(edge)),
     roadClass: graph.getRoadClass(edge),
     rank: getRank(graph.getRoadClass(edge)),
     name: graph.getRoadName(edge),
@@ -63,6 +78,14 @@ export function createJunctionArms(
     exit: createArm(exitEdge),
     otherArms: otherEdges.map(createArm),
   };
+}
+
+function getLateralOffsetM(graph: RoadGraph, entryNode: number, approachBearingDeg: number, node: number): number {
+  if (node === entryNode) return 0;
+  const entry = getNodeCoordinate(graph, entryNode);
+  const position = getNodeCoordinate(graph, node);
+  const angleDeg = getBearingDeg(entry, position) - approachBearingDeg;
+  return getDistanceM(entry, position) * Math.sin(convertDegToRad(angleDeg));
 }
 
 function getRank(roadClass: RoadClass): RoadClass {
@@ -108,6 +131,11 @@ export function getSideArms(arms: readonly Arm[], side: Side): Arm[] {
 
 export function liesAhead(arm: Arm): boolean {
   return getDeviationDeg(arm) <= MAX_AHEAD_ANGLE_DEG;
+}
+
+/** Returns false for an arm of a wide junction that the driver reaches only after turning. */
+export function startsInFront(arm: Arm): boolean {
+  return Math.abs(arm.lateralOffsetM) <= MAX_FACING_OFFSET_M;
 }
 
 /** Returns true when the turn into `arm` happens at the junction itself and not along a curve. */

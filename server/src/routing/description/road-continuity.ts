@@ -2,11 +2,13 @@ import { RoadClass } from '../graph/road-graph';
 import {
   getDeviationDeg,
   getSeparationDeg,
+  getSide,
   getSideArms,
   isSameRoad,
   isSquareCorner,
   isStreetArm,
   liesAhead,
+  liesOnSide,
   MAX_BEND_ANGLE_DEG,
   MAX_IN_LINE_ANGLE_DEG,
   type Arm,
@@ -24,6 +26,7 @@ const MIN_VISIBLE_CLASS_DIFFERENCE = 2;
 /** Returns true when a driver who hears no prompt leaves by the route's exit. */
 export function isObviousExit(junction: JunctionArms): boolean {
   if (joinsThroughRoad(junction) || leavesThroughRoad(junction)) return false;
+  if (crossesOncomingCarriageway(junction) || isEvenYJunction(junction)) return false;
   if (getDeviationDeg(junction.exit) > MAX_BEND_ANGLE_DEG || isSquareCorner(junction.exit)) {
     return isMainRoadCorner(junction);
   }
@@ -45,6 +48,22 @@ export function joinsThroughRoad({ approach, exit, otherArms }: JunctionArms): b
   });
 }
 
+/** Returns true where three two-way streets meet, and no class, name or angle shows which two are the through road. */
+export function isEvenYJunction({ approach, exit, otherArms }: JunctionArms): boolean {
+  const [arm, ...remainingArms] = otherArms.filter(isStreetArm);
+  if (!arm || remainingArms.length > 0 || getSide(arm) === getSide(exit)) return false;
+  const throughDeviationDeg = 180 - getSeparationDeg(arm, exit);
+  const extraTurnDeg = throughDeviationDeg - getDeviationDeg(exit);
+  return (
+    Math.min(getDeviationDeg(exit), Math.abs(exit.vertexAngleDeg)) > CLEAR_DIFFERENCE_DEG &&
+    getDeviationDeg(arm) <= MAX_CORNER_ANGLE_DEG &&
+    extraTurnDeg >= -CLEAR_DIFFERENCE_DEG &&
+    extraTurnDeg < SLIGHT_DIFFERENCE_DEG &&
+    [approach, exit, arm].every(({ rank, isOneWay }) => rank === exit.rank && !isOneWay) &&
+    isSameRoad(approach, exit) === isSameRoad(arm, exit)
+  );
+}
+
 /** Returns true when class or name shows that the approach road continues along another arm than the exit. */
 function leavesThroughRoad({ approach, exit, otherArms }: JunctionArms): boolean {
   return otherArms.some((arm) => {
@@ -53,6 +72,16 @@ function leavesThroughRoad({ approach, exit, otherArms }: JunctionArms): boolean
     // In an estate, a name often continues round a square corner into what is plainly a side street.
     return isSameRoad(approach, arm) && !isSameRoad(approach, exit) && !isSquareCorner(arm);
   });
+}
+
+/** Returns true when the route turns right across one-way traffic that comes from ahead, as at the end of a turn lane. */
+function crossesOncomingCarriageway({ approach, exit, otherArms }: JunctionArms): boolean {
+  if (!approach.isOneWay || getSide(exit) === 'left' || liesAhead(exit)) return false;
+  const carriageways = otherArms.filter((arm) => arm.isOneWay && isStreetArm(arm));
+  return (
+    carriageways.some((arm) => !arm.isOutbound && liesAhead(arm)) &&
+    carriageways.some((arm) => arm.isOutbound && liesOnSide(arm, 'right', exit))
+  );
 }
 
 /** Returns true when a driver could take `arm` for the road ahead. */
@@ -80,7 +109,7 @@ function isMainRoadCorner({ approach, exit, otherArms }: JunctionArms): boolean 
   );
 }
 
-function isVisiblyLesser(arm: Arm, road: Arm): boolean {
+export function isVisiblyLesser(arm: Arm, road: Arm): boolean {
   return arm.rank > road.rank && arm.roadClass - road.roadClass >= MIN_VISIBLE_CLASS_DIFFERENCE;
 }
 

@@ -2,6 +2,7 @@ import { getReverseEdge, RoadClass, type RoadGraph } from '../graph/road-graph';
 import {
   createJunctionArms,
   getDeviationDeg,
+  getSeparationDeg,
   getSide,
   isSameRoad,
   isStreetArm,
@@ -18,6 +19,8 @@ import type { RouteTrace } from './route-trace';
 
 const MAX_LANE_LENGTH_M = 120;
 const MIN_LANE_TURN_DEG = 45;
+/** A one-way street that runs in line with the road after it is the start of that road, not a lane into it. */
+const MIN_LANE_BEND_DEG = 10;
 const MAX_MERGE_ANGLE_DEG = 80;
 
 /** Joins the two ends of a short slip lane into one turn. Returns null when the exit is not such a lane. */
@@ -29,7 +32,7 @@ export function extendOverSlipLane({ graph, edges }: RouteTrace, passage: Juncti
   const exitEdge = edges[exitIndex];
   if (exitEdge === undefined) return null;
   const exit = findLaneDestination(graph, approach, lane, exitEdge);
-  if (!exit) return null;
+  if (!exit || (!lane.isLink && getSeparationDeg(lane, exit) < MIN_LANE_BEND_DEG)) return null;
 
   const leavesCarriageway = otherArms.some(
     (arm) =>

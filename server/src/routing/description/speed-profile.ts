@@ -1,4 +1,5 @@
 import { convertKmhToMps, getBearingDeg, getCoordinateAt, getTurnAngleDeg } from '@third-exit/core/geo';
+import { convertDegToRad } from '@third-exit/core/math';
 import { EdgeFlag, RoadClass, type RoadGraph } from '../graph/road-graph';
 import type { RouteTrace } from './route-trace';
 
@@ -62,7 +63,7 @@ function getFreeSpeedsMps(trace: RouteTrace, intervalCount: number, intervalM: n
     const after = samples[index + CHORD_SAMPLE_COUNT];
     if (!before || !after) return cruiseSpeedMps;
     const turnDeg = Math.abs(getTurnAngleDeg(getBearingDeg(before, sample), getBearingDeg(sample, after)));
-    const radiusM = (CHORD_SAMPLE_COUNT * intervalM) / ((turnDeg * Math.PI) / 180);
+    const radiusM = (CHORD_SAMPLE_COUNT * intervalM) / convertDegToRad(turnDeg);
     return Math.min(cruiseSpeedMps, Math.sqrt(LATERAL_ACCELERATION_MPS2 * radiusM));
   });
 }
