@@ -1,5 +1,5 @@
 import FlatQueue from 'flatqueue';
-import { isUntaggedEntry } from '../description/roundabout-arms';
+
 import { EdgeFlag, getAbsoluteTurnDeg, getArmEdges, NO_EDGE, RoadClass, type RoadGraph } from '../graph/road-graph';
 import { getNoEdge, isOnCycle, type EdgeFilter } from './road-rules';
 
@@ -17,9 +17,13 @@ export interface EdgeLabel {
   cost: number;
 }
 
+export type TurnPenaltyFunction = (fromEdge: number, toEdge: number) => number;
+
 interface EdgeSearch {
   sources: readonly EdgeLabel[];
   isUsable: EdgeFilter;
+  /** A cost that is added to that of each turn. */
+  getTurnPenalty?: TurnPenaltyFunction;
   /** The search ends once it has settled all of these. */
   targetEdges?: Iterable<number>;
   /** A lower bound of the cost from `node` to the target. */
@@ -43,9 +47,10 @@ export function* searchEdges(graph: RoadGraph, search: EdgeSearch): Generator<Ed
     let isComplete = true;
     for (const edge of getArmEdges(graph, node)) {
       if (settledEdges.has(edge) || !search.isUsable(edge)) continue;
-      if (graph.hasFlag(label.edge, EdgeFlag.Roundabout) && isUntaggedEntry(graph, edge)) continue;
-      if (graph.isTurnAllowed(label.edge, edge, (depth) => getAncestorEdge(label, depth))) {
-        const entryCost = label.cost + getTurnCost(graph, label.edge, edge);
+      const isAllowed = graph.isTurnAllowed(label.edge, edge, (depth) => getAncestorEdge(label, depth));
+      if (isAllowed && !beginsSecondLap(graph, label, edge)) {
+        const penalty = search.getTurnPenalty?.(label.edge, edge) ?? 0;
+        const entryCost = label.cost + getTurnCost(graph, label.edge, edge) + penalty;
         const cost = entryCost + getRoadCost(graph, edge, graph.getLengthM(edge));
         queue.push({ edge, parent: label, cost }, entryCost + remainingCost);
       } else if (graph.isTurnAllowed(label.edge, edge, getNoEdge)) {
@@ -93,6 +98,11 @@ export function getAncestry<Label extends { parent: Label | null }>(label: Label
   const labels: Label[] = [];
   for (let ancestor: Label | null = label; ancestor; ancestor = ancestor.parent) labels.push(ancestor);
   return labels;
+}
+
+function beginsSecondLap(graph: RoadGraph, label: EdgeLabel | null, edge: number): boolean {
+  if (!label || !graph.hasFlag(label.edge, EdgeFlag.Roundabout)) return false;
+  return label.edge === edge || beginsSecondLap(graph, label.parent, edge);
 }
 
 function getAncestorEdge(label: EdgeLabel, depth: number): number {

@@ -2,7 +2,14 @@ import { createPath, getDistanceM, type Coordinate } from '@third-exit/core/geo'
 import { getNodeCoordinate, type RoadGraph } from '../graph/road-graph';
 import type { EdgePath, PathRequest, RouteBuildResult } from '../route-builder';
 import { getPathLengthM, trimPath } from './edge-path';
-import { findCycleEntry, getAncestry, getRoadCost, searchEdges, type EdgeLabel } from './edge-search';
+import {
+  findCycleEntry,
+  getAncestry,
+  getRoadCost,
+  searchEdges,
+  type EdgeLabel,
+  type TurnPenaltyFunction,
+} from './edge-search';
 import type { SnappedPosition } from './road-positions';
 import { createEdgeFilter, isOnCycle, type EdgeFilter } from './road-rules';
 import { snapWaypoints } from './snap-waypoints';
@@ -29,6 +36,7 @@ interface Arrival {
 interface PathSearch {
   graph: RoadGraph;
   isUsable: EdgeFilter;
+  getTurnPenalty: TurnPenaltyFunction;
   remainingLabelCount: number;
 }
 
@@ -36,9 +44,14 @@ interface PathSearch {
  * Returns the cheapest legal path through the waypoints in order. Each leg continues every arrival at the previous
  * waypoint, so the direction of travel there suits both legs and turn rules hold across it.
  */
-export function findPath(graph: RoadGraph, { waypoints, avoid }: PathRequest): PathResult {
-  const search = { graph, isUsable: createEdgeFilter(graph, avoid), remainingLabelCount: MAX_LABEL_COUNT };
-  const candidates = snapWaypoints(graph, waypoints, search.isUsable);
+export function findPath(
+  graph: RoadGraph,
+  { waypoints, avoid }: PathRequest,
+  getTurnPenalty: TurnPenaltyFunction = () => 0,
+): PathResult {
+  const isUsable = createEdgeFilter(graph, avoid);
+  const search = { graph, isUsable, getTurnPenalty, remainingLabelCount: MAX_LABEL_COUNT };
+  const candidates = snapWaypoints(graph, waypoints, isUsable);
   const offRoadIndex = candidates.findIndex((positions) => positions.length === 0);
   if (offRoadIndex >= 0) return { status: 'waypoint_unreachable', waypointIndex: offRoadIndex };
   if (createPath(waypoints).lengthM > MAX_PATH_LENGTH_M) return { status: 'route_too_long' };
@@ -82,9 +95,9 @@ function findArrivals(
   waypoint: Coordinate,
   targets: readonly SnappedPosition[],
 ): Arrival[] {
-  const { graph, isUsable } = search;
+  const { graph, isUsable, getTurnPenalty } = search;
   const targetsByEdge = new Map(targets.map((target) => [target.edge, target]));
-  const snapDistanceM = targets.at(-1)!.distanceM;
+  const snapDistanceM = Math.max(...targets.map(({ distanceM }) => distanceM));
   const estimateRemainingCost = (node: number) =>
     Math.max(0, getDistanceM(getNodeCoordinate(graph, node), waypoint) - snapDistanceM);
 
@@ -97,6 +110,7 @@ function findArrivals(
   for (const label of searchEdges(graph, {
     sources,
     isUsable,
+    getTurnPenalty,
     targetEdges: targetsByEdge.keys(),
     estimateRemainingCost,
   })) {

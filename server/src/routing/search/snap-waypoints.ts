@@ -21,11 +21,18 @@ export function snapWaypoints(
     const positions = findRoadPositions(graph, waypoint, MAX_SNAP_DISTANCE_M, isEndpoint ? isOffRing : isUsable);
     const [nearest] = positions;
     if (!nearest) return [];
-    // A waypoint on a roundabout stands for all of it. One side alone could force more than a full lap.
-    if (isOnRing(nearest.edge)) {
-      return findConnectedEdges(graph, nearest.edge, isOnRing).map((edge) => ({ ...nearest, edge, offsetM: 0 }));
-    }
-    return positions.filter(({ distanceM }) => distanceM <= nearest.distanceM + SNAP_TOLERANCE_M);
+    const candidates = positions.filter(({ distanceM }) => distanceM <= nearest.distanceM + SNAP_TOLERANCE_M);
+    const ringPosition = candidates.find(({ edge }) => isOnRing(edge));
+    if (!ringPosition) return candidates;
+    // A position on a roundabout stands for all of it. One side alone could force a detour to another entry.
+    const ringPositions = findConnectedEdges(graph, ringPosition.edge, isOnRing).map((edge) => ({
+      edge,
+      offsetM: 0,
+      distanceM: ringPosition.distanceM,
+    }));
+    return ringPosition === nearest
+      ? ringPositions
+      : [...ringPositions, ...candidates.filter(({ edge }) => isOffRing(edge))];
   });
 }
 
