@@ -1,5 +1,5 @@
 import { environmentSchema, parseEnvironment } from './config';
-import { createLogger } from './logger';
+import { createBufferedDestination, createLogger } from './logger';
 import { loadMapData } from './map-data/load-map-data';
 import { runEntryPoint } from './operator-error';
 import { BUNDLED_TOWNS } from './places/bundled-towns';
@@ -9,7 +9,7 @@ import { startServer } from './start-server';
 
 await runEntryPoint(async () => {
   const environment = parseEnvironment(environmentSchema);
-  const logger = createLogger('info');
+  const logger = createLogger('info', createBufferedDestination());
   const mapData = await loadMapData(environment.MAP_DATA_DIRECTORY);
   const server = await startServer({
     databaseUrl: environment.DATABASE_URL,

@@ -3,6 +3,8 @@ import { OperatorError } from '../operator-error';
 
 const MAX_CONNECTION_COUNT = 10;
 const CONNECTION_TIMEOUT_MS = 5_000;
+/** A new connection must prepare every statement again, so the pool keeps its connections between bursts. */
+const IDLE_TIMEOUT_MS = 120_000;
 const STATEMENT_TIMEOUT_MS = 8_000;
 
 /** Returns a pool whose first connection has succeeded. */
@@ -11,6 +13,7 @@ export async function openPool(databaseUrl: string): Promise<pg.Pool> {
     connectionString: databaseUrl,
     max: MAX_CONNECTION_COUNT,
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
+    idleTimeoutMillis: IDLE_TIMEOUT_MS,
     statement_timeout: STATEMENT_TIMEOUT_MS,
     idle_in_transaction_session_timeout: STATEMENT_TIMEOUT_MS,
     // Enforced by the client, for a database server that stops responding without closing the connection.

@@ -3,6 +3,8 @@ import { isTypoOf, splitIntoWords } from '@third-exit/core/text';
 import type { TownRecord } from './bundled-towns';
 import { getNameKey, isQualifierPrefix, listNameKeys, removeGenericSuffixes, replacePostalDistrict } from './name-keys';
 
+/** Each word adds a reading, which is compared with every town. */
+const MAX_QUERY_WORD_COUNT = 12;
 const MIN_MISSPELLED_PREFIX_LENGTH = 5;
 const MAX_ADJACENT_COUNTY_DISTANCE_M = 30_000;
 const COMPASS_WORDS = ['north', 'south', 'east', 'west'];
@@ -40,6 +42,8 @@ interface QueryReading {
   countyKey: string;
 }
 
+type NameRanker = (entry: SearchEntry, queryKey: string) => MatchRank;
+
 /** Returns a function that lists the towns matching a complete or partly typed query, in no order. */
 export function createTownSearch(towns: readonly TownRecord[]): (query: string) => TownMatch[] {
   const entries = towns.map(createSearchEntry);
@@ -51,25 +55,31 @@ export function createTownSearch(towns: readonly TownRecord[]): (query: string) 
     );
   }
 
-  function rankReading(entry: SearchEntry, { nameKey, countyKey }: QueryReading): MatchRank {
+  function rankReading(entry: SearchEntry, { nameKey, countyKey }: QueryReading, rankName: NameRanker): MatchRank {
     if (entry.countyKey.startsWith(countyKey) || isTypoOf(countyKey, entry.countyKey)) return rankName(entry, nameKey);
     const isAcrossBorder = entry.nameKeys.includes(nameKey) && isNearCounty(entry.town, countyKey);
     return isAcrossBorder ? MatchRank.AdjacentCounty : MatchRank.None;
   }
 
+  function listMatches(readings: QueryReading[], rankName: NameRanker): TownMatch[] {
+    const matches = [];
+    for (const entry of entries) {
+      let rank = MatchRank.None;
+      for (const reading of readings) rank = Math.min(rank, rankReading(entry, reading, rankName));
+      if (rank !== MatchRank.None) matches.push({ town: entry.town, rank });
+    }
+    return matches;
+  }
+
   return (query) => {
-    const words = replacePostalDistrict(splitIntoWords(query));
+    const words = replacePostalDistrict(splitIntoWords(query).slice(0, MAX_QUERY_WORD_COUNT));
     const readings = [
       { nameKey: getNameKey(words), countyKey: '' },
       ...listNameFirstReadings(removeGenericSuffixes(words)),
       ...listCountyFirstReadings(words).filter(({ countyKey }) => countyKeys.has(countyKey)),
     ];
-    const matches = entries.map((entry) => ({
-      town: entry.town,
-      rank: Math.min(...readings.map((reading) => rankReading(entry, reading))),
-    }));
-    const hasLiteralMatch = matches.some(({ rank }) => rank < MatchRank.AdjacentCounty);
-    return matches.filter(({ rank }) => rank < (hasLiteralMatch ? MatchRank.AdjacentCounty : MatchRank.None));
+    const literalMatches = listMatches(readings, rankLiteralName).filter(({ rank }) => rank < MatchRank.AdjacentCounty);
+    return literalMatches.length > 0 ? literalMatches : listMatches(readings, rankMisspelledName);
   };
 }
 
@@ -100,11 +110,14 @@ function listCountyFirstReadings(words: string[]): QueryReading[] {
   return [{ countyKey: getNameKey([words[countyIndex]!]), nameKey: getNameKey(words.slice(countyIndex + 1)) }];
 }
 
-function rankName({ nameKeys, suffixKeys }: SearchEntry, queryKey: string): MatchRank {
+function rankLiteralName({ nameKeys, suffixKeys }: SearchEntry, queryKey: string): MatchRank {
   if (queryKey === '') return MatchRank.AnyName;
   if (nameKeys.includes(queryKey)) return MatchRank.Exact;
   if (nameKeys[0]!.startsWith(queryKey)) return MatchRank.NamePrefix;
-  if (suffixKeys.some((key) => key.startsWith(queryKey))) return MatchRank.WordPrefix;
+  return suffixKeys.some((key) => key.startsWith(queryKey)) ? MatchRank.WordPrefix : MatchRank.None;
+}
+
+function rankMisspelledName({ nameKeys }: SearchEntry, queryKey: string): MatchRank {
   if (nameKeys.some((key) => isTypoOf(queryKey, key))) return MatchRank.Misspelled;
   if (queryKey.length < MIN_MISSPELLED_PREFIX_LENGTH) return MatchRank.None;
   const isMisspelledPrefix = nameKeys.some((key) => isTypoOf(queryKey, key.slice(0, queryKey.length)));

@@ -1,15 +1,17 @@
 import type { Request, RequestHandler } from 'express';
 import type { Pool } from 'pg';
+import { createBatchLoader } from '../../database/batch-loader';
 import { ApiError } from '../../http/api-error';
 import type { UserRow } from '../users/user-queries';
-import { findUserByToken } from './token-queries';
+import { findUsersByTokens } from './token-queries';
 
 const callersByRequest = new WeakMap<Request, UserRow>();
 
 export function createAuthenticator(pool: Pool): RequestHandler {
+  const userLoader = createBatchLoader((tokens: readonly string[]) => findUsersByTokens(pool, tokens));
   return async (request, _response, next) => {
     const token = getBearerToken(request);
-    const caller = token === null ? null : await findUserByToken(pool, token);
+    const caller = token === null ? null : await userLoader.load(token);
     if (!caller) throw new ApiError('unauthenticated', 'The bearer token is missing, expired or revoked');
     callersByRequest.set(request, caller);
     next();

@@ -1,5 +1,5 @@
 import { randomBytes } from 'node:crypto';
-import { executeStatement, queryOptionalRow, type Queryable } from '../../database/query';
+import { executeStatement, queryRows, type Queryable } from '../../database/query';
 import { USER_COLUMNS, type UserRow } from '../users/user-queries';
 import { computeSha256 } from './hashing';
 
@@ -18,13 +18,18 @@ export async function insertToken(database: Queryable, userId: string, installat
   return token;
 }
 
-export function findUserByToken(database: Queryable, token: string): Promise<UserRow | null> {
-  return queryOptionalRow(
+/** Returns the user of each token in the order of `tokens`, or null for a token that is not valid. */
+export async function findUsersByTokens(database: Queryable, tokens: readonly string[]): Promise<(UserRow | null)[]> {
+  const tokenHashes = tokens.map((token) => computeSha256(token).toString('hex'));
+  // The subquery also hides the array's length from PostgreSQL, which would otherwise plan every execution again.
+  const rows = await queryRows<UserRow & { tokenHash: string }>(
     database,
-    `SELECT ${USER_COLUMNS} FROM auth_tokens JOIN users ON users.id = user_id
-     WHERE token_hash = $1 AND expires_at > now()`,
-    [computeSha256(token)],
+    `SELECT encode(token_hash, 'hex') AS "tokenHash", ${USER_COLUMNS} FROM auth_tokens JOIN users ON users.id = user_id
+     WHERE token_hash = ANY (ARRAY(SELECT decode(unnest($1::text[]), 'hex'))) AND expires_at > now()`,
+    [tokenHashes],
   );
+  const usersByTokenHash = new Map(rows.map(({ tokenHash, ...user }) => [tokenHash, user]));
+  return tokenHashes.map((tokenHash) => usersByTokenHash.get(tokenHash) ?? null);
 }
 
 /** Deletes `token`, and the other tokens that its user received on the same phone. */

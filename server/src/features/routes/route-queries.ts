@@ -33,18 +33,29 @@ const POINT_COLUMNS = `
 
 export type LockedRoute = Pick<Route, 'id' | 'title' | 'ownerId' | 'visibility' | 'status'>;
 
-/** Reads the route and its points in one statement, so that they come from the same edit. */
-export async function getVisibleRoute(database: Queryable, callerId: string, routeId: string): Promise<Route> {
-  const route = await queryOptionalRow<Route>(
+/**
+ * Returns a `Route` as JSON text, which a response can send without parsing it. One statement reads the route and its
+ * points, so that they come from the same edit.
+ */
+export async function getVisibleRouteJson(database: Queryable, callerId: string, routeId: string): Promise<string> {
+  const row = await queryOptionalRow<{ json: string }>(
     database,
-    `SELECT ${COMMON_COLUMNS}, geometry, facts, waypoints,
-       (SELECT json_agg(point ORDER BY seq)
-        FROM (SELECT ${POINT_COLUMNS} FROM route_points WHERE route_id = routes.id) point) AS points
-     FROM routes WHERE id = $2 AND ${IS_VISIBLE_TO_CALLER}`,
+    `SELECT to_json(route)::text AS json FROM (
+       SELECT ${COMMON_COLUMNS}, geometry, facts, waypoints,
+         ARRAY(
+           SELECT to_json(point)
+           FROM (SELECT ${POINT_COLUMNS} FROM route_points WHERE route_id = routes.id) point ORDER BY seq
+         ) AS points
+       FROM routes WHERE id = $2 AND ${IS_VISIBLE_TO_CALLER}
+     ) route`,
     [callerId, routeId],
   );
-  if (!route) throw createRouteNotFoundError(routeId);
-  return route;
+  if (!row) throw createRouteNotFoundError(routeId);
+  return row.json;
+}
+
+export async function getVisibleRoute(database: Queryable, callerId: string, routeId: string): Promise<Route> {
+  return JSON.parse(await getVisibleRouteJson(database, callerId, routeId)) as Route;
 }
 
 /**

@@ -5,7 +5,7 @@ import type { AppDependencies } from '../../dependencies';
 import { parseIdParameter } from '../../http/path-parameters';
 import { getCaller } from '../auth/authentication';
 import { requireTown } from '../towns/require-town';
-import { getVisibleRoute } from './route-queries';
+import { getVisibleRouteJson } from './route-queries';
 import { createTownRouteCache } from './town-route-cache';
 
 const townRoutesQuerySchema = z.object({ townId: townIdSchema });
@@ -20,7 +20,7 @@ export function createRouteRouter({ pool, geocoder }: AppDependencies): Router {
   });
 
   router.get('/routes/:id', async (request, response) => {
-    response.json(await getVisibleRoute(pool, getCaller(request).id, parseIdParameter(request)));
+    response.type('json').send(await getVisibleRouteJson(pool, getCaller(request).id, parseIdParameter(request)));
   });
 
   return router;
