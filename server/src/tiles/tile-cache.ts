@@ -14,6 +14,8 @@ interface TileCacheOptions {
 }
 
 export interface TileCache {
+  /** Returns the stored file or the render in progress, or null when there is neither. */
+  findTile(fileName: string): Promise<Uint8Array | null>;
   /** Returns the stored file, or else the result of `render`, which concurrent callers share. */
   getOrRender(fileName: string, render: () => Promise<Uint8Array>): Promise<Uint8Array>;
   /** Resolves when the writes and removals in progress are complete. */
@@ -69,14 +71,19 @@ export function createTileCache({ directory, maxSizeBytes, onError }: TileCacheO
     return tile;
   }
 
+  async function findTile(fileName: string): Promise<Uint8Array | null> {
+    if (unsavedTiles.has(fileName)) return unsavedTiles.get(fileName)!;
+    const bytes = await readFile(path.join(directory, fileName)).catch(() => null);
+    if (bytes) fileSizes.set(fileName, bytes.length);
+    return bytes;
+  }
+
   runInBackground(registerExistingFiles());
   return {
+    findTile,
+
     async getOrRender(fileName, render) {
-      if (unsavedTiles.has(fileName)) return unsavedTiles.get(fileName)!;
-      const bytes = await readFile(path.join(directory, fileName)).catch(() => null);
-      if (!bytes) return unsavedTiles.get(fileName) ?? renderAndSave(fileName, render);
-      fileSizes.set(fileName, bytes.length);
-      return bytes;
+      return (await findTile(fileName)) ?? unsavedTiles.get(fileName) ?? renderAndSave(fileName, render);
     },
 
     async flush() {

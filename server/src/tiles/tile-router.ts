@@ -3,6 +3,7 @@ import { MAX_TILE_ZOOM } from '@third-exit/core/geo';
 import { Router } from 'express';
 import { z } from 'zod';
 import type { TileRequest } from './render/tile-renderer';
+import { RenderSkippedError } from './render-queue';
 
 const IMMUTABLE = 'public, max-age=31536000, immutable';
 const REVALIDATE = 'public, no-cache';
@@ -22,7 +23,7 @@ const tileRequestSchema = z
 
 interface TileRouterOptions {
   metadata: MapMetadata;
-  getTile(request: TileRequest): Promise<Uint8Array>;
+  getTile(request: TileRequest, isAborted: () => boolean): Promise<Uint8Array>;
   onError(error: unknown): void;
 }
 
@@ -46,10 +47,10 @@ export function createTileRouter({ metadata, getTile, onError }: TileRouterOptio
       return;
     }
     try {
-      const pngBytes = await getTile(tileRequest);
+      const pngBytes = await getTile(tileRequest, () => request.socket.destroyed);
       response.type('png').send(pngBytes);
     } catch (error) {
-      onError(error);
+      if (!(error instanceof RenderSkippedError)) onError(error);
       // The response has no body, because react-native-maps on iOS takes any body for the tile, whatever the status.
       response.removeHeader('ETag');
       response.status(503).set('Cache-Control', 'no-store').end();

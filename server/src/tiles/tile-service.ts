@@ -8,11 +8,14 @@ import { OperatorError } from '../operator-error';
 import { createWorkerPool } from '../workers/worker-pool';
 import { readDetailLevels } from './features/detail-levels';
 import type { TileRequest } from './render/tile-renderer';
+import { createRenderQueue } from './render-queue';
 import { createTileCache } from './tile-cache';
 import { createTileRouter } from './tile-router';
 
 const MAX_CACHE_SIZE_BYTES = 512 * 1024 * 1024;
 const MAX_THREAD_COUNT = 2;
+/** One task runs and one is ready, so that a thread is never idle while the queue has tiles. */
+const TASKS_PER_THREAD = 2;
 /** Under V8's default limits, garbage doubles the memory of a worker before it is collected. */
 const WORKER_HEAP_LIMITS = { maxYoungGenerationSizeMb: 12, maxOldGenerationSizeMb: 256 };
 /** A tile further back in the queue would arrive after the phone's timeout. */
@@ -37,11 +40,12 @@ export async function createTileService(
       { cause },
     );
   });
+  const threadCount = Math.min(MAX_THREAD_COUNT, Math.ceil(availableParallelism() / 2));
   const pool = createWorkerPool<TileRequest, Uint8Array>({
     moduleUrl: new URL('./tile-worker.ts', import.meta.url),
     sharedData: detailLevels,
     resourceLimits: WORKER_HEAP_LIMITS,
-    threadCount: Math.min(MAX_THREAD_COUNT, Math.ceil(availableParallelism() / 2)),
+    threadCount,
   });
   pool.on('error', (error) => logger.error({ error }, 'Tile worker failed'));
   const cache = createTileCache({
@@ -50,14 +54,14 @@ export async function createTileService(
     onError: (error) => logger.warn({ error }, 'Tile cache update failed'),
   });
 
-  async function renderTile(request: TileRequest): Promise<Uint8Array> {
-    if (pool.queueSize >= MAX_QUEUED_TILE_COUNT) throw new Error(`The render queue holds ${pool.queueSize} tiles`);
-    return pool.run(request);
-  }
+  const queue = createRenderQueue({ concurrency: threadCount * TASKS_PER_THREAD, maxLength: MAX_QUEUED_TILE_COUNT });
 
-  function getTile(request: TileRequest): Promise<Uint8Array> {
+  async function getTile(request: TileRequest, isAborted: () => boolean): Promise<Uint8Array> {
     const tile = isCovered(request, bounds) ? request : { ...request, ...BLANK_TILE };
-    return cache.getOrRender(`${tile.style}-${tile.z}-${tile.x}-${tile.y}.png`, () => renderTile(tile));
+    const fileName = `${tile.style}-${tile.z}-${tile.x}-${tile.y}.png`;
+    // An earlier request in the queue can render the same tile, so the cache is read again.
+    const renderTile = () => cache.getOrRender(fileName, () => pool.run(tile));
+    return (await cache.findTile(fileName)) ?? queue.enqueueRender(renderTile, isAborted);
   }
 
   return {

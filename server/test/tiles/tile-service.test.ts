@@ -8,6 +8,7 @@ import { afterAll, expect, it, vi } from 'vitest';
 import { createErrorHandler } from '../../src/http/error-handler';
 import { OperatorError } from '../../src/operator-error';
 import { MAP_STYLES } from '../../src/tiles/render/map-styles';
+import { RenderSkippedError } from '../../src/tiles/render-queue';
 import { createTileRouter } from '../../src/tiles/tile-router';
 import { createTileService } from '../../src/tiles/tile-service';
 import { getCoordinate, importScene, listPixelColors, ORIGIN } from './tile-scene';
@@ -87,9 +88,9 @@ it.each([
   expect((await request(app).get(TILE_PATH).set('If-None-Match', entityTag)).status).toBe(status);
 });
 
-function requestFailingTile() {
-  const getTile = () => Promise.reject(new Error('Worker exited'));
-  const router = createTileRouter({ metadata, getTile, onError: vi.fn() });
+function requestFailingTile(error = new Error('Worker exited'), onError = vi.fn()) {
+  const getTile = () => Promise.reject(error);
+  const router = createTileRouter({ metadata, getTile, onError });
   return request(express().use(router)).get(TILE_PATH).query({ v: metadata.version });
 }
 
@@ -101,6 +102,17 @@ it('lets no cache store or revalidate a failed tile', async () => {
   const { headers } = await requestFailingTile();
 
   expect([headers['cache-control'], headers.etag]).toEqual(['no-store', undefined]);
+});
+
+it.each([
+  ['a failed render', new Error(), 1],
+  ['a skipped render', new RenderSkippedError(), 0],
+])('reports only faults as errors: %s', async (_description, error, expectedErrorCount) => {
+  const onError = vi.fn();
+
+  await requestFailingTile(error, onError).expect(503);
+
+  expect(onError).toHaveBeenCalledTimes(expectedErrorCount);
 });
 
 it('asks for a new import when the tile features are missing', async () => {
