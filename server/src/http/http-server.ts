@@ -1,6 +1,6 @@
 import { once } from 'node:events';
 import { createServer, type RequestListener } from 'node:http';
-import type { AddressInfo } from 'node:net';
+import type { AddressInfo, Socket } from 'node:net';
 import { OperatorError } from '../operator-error';
 
 /** Longer than the 60 s idle timeout of common reverse proxies, so that the proxy closes a connection first. */
@@ -20,6 +20,18 @@ export async function startHttpServer(listener: RequestListener, port: number): 
     { keepAliveTimeout: KEEP_ALIVE_TIMEOUT_MS, requestTimeout: REQUEST_TIMEOUT_MS },
     listener,
   );
+  const sockets = new Set<Socket>();
+  server.on('connection', (socket) => {
+    sockets.add(socket);
+    socket.on('close', () => sockets.delete(socket));
+  });
+
+  function closeIdleConnections(): void {
+    server.closeIdleConnections();
+    // Node does not count a connection as idle before its first request, and load balancers open some in advance.
+    for (const socket of sockets) if (socket.bytesRead === 0) socket.destroy();
+  }
+
   try {
     await once(server.listen(port), 'listening');
   } catch (error) {
@@ -33,7 +45,7 @@ export async function startHttpServer(listener: RequestListener, port: number): 
     async close() {
       // close() ends only the connections that are idle at the time of the call.
       server.prependListener('request', (_request, response) => response.setHeader('Connection', 'close'));
-      const idleTimer = setInterval(() => server.closeIdleConnections(), IDLE_CHECK_INTERVAL_MS);
+      const idleTimer = setInterval(closeIdleConnections, IDLE_CHECK_INTERVAL_MS);
       const shutdownTimer = setTimeout(() => server.closeAllConnections(), SHUTDOWN_TIMEOUT_MS);
       await once(server.close(), 'close');
       clearInterval(idleTimer);

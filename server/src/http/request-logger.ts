@@ -5,10 +5,15 @@ import type { Logger } from 'pino';
 export function createRequestLogger(logger: Logger): RequestHandler {
   return (request, response, next) => {
     const startTimeMs = performance.now();
-    response.on('finish', () => {
+    response.on('close', () => {
+      const { method } = request;
       const route: unknown = request.route?.path;
       const durationMs = Math.round(performance.now() - startTimeMs);
-      logger.info({ method: request.method, route, status: response.statusCode, durationMs }, 'Request completed');
+      if (response.writableEnded) {
+        logger.info({ method, route, status: response.statusCode, durationMs }, 'Request completed');
+      } else {
+        logger.info({ method, route, durationMs }, 'Request aborted');
+      }
     });
     next();
   };

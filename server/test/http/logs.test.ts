@@ -24,6 +24,17 @@ describe('logs', () => {
     ]);
   });
 
+  it('records a request that its client aborted', async () => {
+    const request = app.anonymous.post('/auth/sms-code', { phone: PHONE, purpose: 'reset' });
+    vi.spyOn(app.smsSender, 'sendMessage').mockImplementation(() => new Promise(() => void request.abort()));
+
+    await expect(request).rejects.toThrow();
+
+    await expect
+      .poll(() => app.logLines.map((line) => JSON.parse(line)))
+      .toMatchObject([{ route: '/auth/sms-code', msg: 'Request aborted' }]);
+  });
+
   it('holds no phone number, code, password, token or position', async () => {
     const code = await requestSmsCode(app, PHONE, 'register');
     await app.anonymous.post('/auth/register', { phone: PHONE, code, password: PASSWORD, displayName: 'Name' });
