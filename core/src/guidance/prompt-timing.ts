@@ -1,7 +1,6 @@
 import type { Manoeuvre } from '../api';
 import { isCruising, predictMaxTravelM } from './car-estimate';
 import { MIN_PROMPT_TIME_S } from './close-points';
-import { isTurn } from './instruction-text';
 import { MESSAGES } from './messages';
 import {
   formatUncountedPrompt,
@@ -105,8 +104,9 @@ function chooseInstruction(approach: Approach): string | null {
 
 /** A missed turn is safer than a last-second instruction at speed, as when fixes resume beside the junction. */
 function isTooLateToTurn({ car, point }: Approach): boolean {
+  const changesRoad = point.kind !== 'roundabout' && point.direction !== 'straight';
   return (
-    isTurn(point) && car.speedMps > MAX_TURN_SPEED_MPS && point.offsetM - car.offsetM < car.speedMps * MIN_LEAD_TIME_S
+    changesRoad && car.speedMps > MAX_TURN_SPEED_MPS && point.offsetM - car.offsetM < car.speedMps * MIN_LEAD_TIME_S
   );
 }
 

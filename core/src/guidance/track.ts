@@ -104,11 +104,13 @@ function matchFix(route: GuidanceRoute, track: Track, fix: LocationFix, interval
   const unobservedS = Math.max(0, intervalS - unmatchedFixCount - 1);
   const detourM = Math.min(unobservedS * UNOBSERVED_DETOUR_MPS, MAX_UNOBSERVED_DETOUR_M);
   const predictedOffsetM = track.offsetM + Math.min(track.speedMps * intervalS, reachM + detourM);
-  const predictionDeviationM = PREDICTION_DEVIATION_M + PREDICTION_DEVIATION_MPS * intervalS;
+  // A track whose fix lay far from the route may have the wrong offset, as on the inside of a hairpin bend.
+  const lateralMarginM = isNearRoute(track) ? 0 : getLateralMarginM(track);
+  const predictionDeviationM = Math.max(lateralMarginM, PREDICTION_DEVIATION_M + PREDICTION_DEVIATION_MPS * intervalS);
   const projections = findProjections(route, fix, {
     maxDistanceM: OFF_ROUTE_DISTANCE_M,
-    minOffsetM: track.offsetM - SEARCH_MARGIN_M - reachM,
-    maxOffsetM: track.offsetM + SEARCH_MARGIN_M + reachM + detourM,
+    minOffsetM: track.offsetM - SEARCH_MARGIN_M - lateralMarginM - reachM,
+    maxOffsetM: track.offsetM + SEARCH_MARGIN_M + lateralMarginM + reachM + detourM,
   });
 
   let bestProjection: PathProjection | null = null;

@@ -1,4 +1,5 @@
 import { describe, expect, it } from 'vitest';
+import { offsetCoordinate } from '../../src/geo';
 import { MESSAGES } from '../../src/guidance';
 import {
   addNoise,
@@ -76,6 +77,13 @@ describe('a hairpin turn', () => {
 });
 
 describe('a hairpin bend', () => {
+  it('is followed to the junction after it when the fixes lie 20 m to its inside', () => {
+    const route = createTestRoute([{ lengthM: 500, turnAngleDeg: -140 }, { lengthM: 50, ...RIGHT }, { lengthM: 300 }]);
+    const positions = driveAlong(route, 0, 590).map((position) => offsetCoordinate(position, 180, 20));
+
+    expect(runDrive(route, positions).view.pointsPassed).toBe(1);
+  });
+
   it('does not delay the next prompt when the fixes turn back 35 m short of it', () => {
     const route = createTestRoute([{ lengthM: 500, turnAngleDeg: 175 }, { lengthM: 250, ...LEFT }, { lengthM: 300 }]);
 

@@ -1,7 +1,7 @@
 import { describe, expect, it } from 'vitest';
 import { createGuidanceState, isUtterance, MESSAGES, tickGuidance, updateGuidance } from '../../src/guidance';
 import { createFixes, driveAlong, loseSignal, runDrive, runFixes, SETTINGS, waitAt } from './support/test-drives';
-import { SQUARE_LOOP } from './support/test-routes';
+import { createTestRoute, SQUARE_LOOP } from './support/test-routes';
 
 const DISTANT_POSITION = { lat: 7, lon: -8 };
 const FIXES = createFixes(driveAlong(SQUARE_LOOP));
@@ -46,6 +46,16 @@ describe('loss of signal', () => {
     const positions = [...driveAlong(SQUARE_LOOP, 0, 140, 14), ...loseSignal(24), ...driveAlong(SQUARE_LOOP, 490, 490)];
 
     expect(runDrive(SQUARE_LOOP, positions).listSeqs('first_prompt')).toEqual([]);
+  });
+
+  it('gives no last-second lane change when fixes resume at speed beside a fork', () => {
+    const route = createTestRoute([
+      { lengthM: 500, kind: 'junction', direction: 'keep_left', landmark: 'fork', turnAngleDeg: -15 },
+      { lengthM: 400 },
+    ]);
+    const positions = [...driveAlong(route, 0, 140, 14), ...loseSignal(24), ...driveAlong(route, 490, 490)];
+
+    expect(runDrive(route, positions).listSeqs('first_prompt')).toEqual([]);
   });
 
   it('announces a long loss once', () => {
