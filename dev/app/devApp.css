@@ -3,15 +3,18 @@
   --phone-width: 430px;
 }
 
-body {
+/* The transform makes the body the containing block of fixed elements, so the app's modals stay phone-wide. */
+html > body {
+  max-width: var(--phone-width);
+  margin: 0 auto;
   background: #3a3a3a;
+  transform: translate(0);
 }
 
 .phone-frame {
   display: flex;
   flex: 1;
-  max-width: var(--phone-width);
-  margin: var(--strip-height) auto 0;
+  margin-top: var(--strip-height);
   overflow: hidden;
 }
 
@@ -50,6 +53,15 @@ body {
   overflow-y: auto;
   border-radius: 0 0 12px;
   background: #000;
+}
+
+/* In a wide window, the panel opens beside the app. */
+@media (min-width: 1100px) {
+  .dev-content {
+    position: absolute;
+    top: 0;
+    left: 100%;
+  }
 }
 
 .dev-content h2 {

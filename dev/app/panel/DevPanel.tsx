@@ -7,9 +7,12 @@ import { displayedOffsetM } from '../standIns/ObservedMapView';
 import { ConditionControls } from './ConditionControls';
 import { TestLogins } from './TestLogins';
 
+/** From this width, devApp.css positions the open panel beside the app. */
+const WIDE_WINDOW_WIDTH_PX = 1100;
+
 /** A strip above the app, where a phone has its status bar. The portal keeps it above the app's modals. */
 export function DevPanel() {
-  const [isOpen, setIsOpen] = useState(false);
+  const [isOpen, setIsOpen] = useState(window.innerWidth >= WIDE_WINDOW_WIDTH_PX);
   const { speedKmh, isOffline } = useObservableValue(devSettings);
   const spokenTexts = useObservableValue(transcript);
   const offsetM = useObservableValue(displayedOffsetM);
