@@ -2,6 +2,7 @@ import { SIMULATION_SPEEDS } from '@third-exit/core/guidance';
 import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { AppText, Banner, Icon, IconButton, PressableScale, ProgressBar, SegmentedControl } from '../../components/ui';
+import { useHasLargeText } from '../../hooks/useHasLargeText';
 import type { SimulationPlayer, SimulationSnapshot } from '../../services/guidance/simulationPlayer';
 import { NO_VOICE_MESSAGE } from '../../services/speech/speechMessages';
 import { createStyles, RADIUS, SPACING } from '../../theme';
@@ -19,6 +20,7 @@ interface SimulationPanelProps {
 export function SimulationPanel({ title, player, snapshot, hasVoice }: SimulationPanelProps) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const hasLargeText = useHasLargeText();
   const { view, isPlaying, speed } = snapshot;
   const isFinished = view.status === 'finished';
 
@@ -34,7 +36,7 @@ export function SimulationPanel({ title, player, snapshot, hasVoice }: Simulatio
       style={styles.panel}
       contentContainerStyle={[styles.content, { paddingBottom: insets.bottom + SPACING.inset }]}
     >
-      <View style={styles.heading}>
+      <View style={!hasLargeText && styles.headingRow}>
         <AppText variant="section" role="heading" numberOfLines={1} style={styles.title}>
           {isFinished ? 'Route complete' : title}
         </AppText>
@@ -71,8 +73,8 @@ const useStyles = createStyles(({ colors }) => ({
     backgroundColor: colors.page,
   },
   content: { gap: SPACING.gap, paddingTop: RADIUS.card, paddingHorizontal: SPACING.gutter },
-  heading: { flexDirection: 'row', alignItems: 'baseline', gap: SPACING.gap },
-  title: { flex: 1 },
+  headingRow: { flexDirection: 'row', alignItems: 'baseline', justifyContent: 'space-between', gap: SPACING.gap },
+  title: { flexShrink: 1 },
   count: { fontVariant: ['tabular-nums'] },
   controls: {
     flexDirection: 'row',
