@@ -1,5 +1,6 @@
 import type { Manoeuvre } from '../api';
 import { getBearingDeg, getCoordinateAt, type Coordinate, type Path } from '../geo';
+import { clampValue } from '../math';
 import { getCourseDeg } from './fix-history';
 import type { GuidanceState } from './guidance-state';
 import { isFollowingRoute, isOnDetour } from './route-progress';
@@ -27,7 +28,7 @@ export function getGuidanceView(state: GuidanceState): GuidanceView {
   const { route, history, progress } = state;
   const { track, deviation } = progress;
   const status = getStatus(state);
-  const offsetM = Math.max(0, Math.min(route.path.lengthM, track?.offsetM ?? progress.furthestOffsetM));
+  const offsetM = clampValue(track?.offsetM ?? progress.furthestOffsetM, 0, route.path.lengthM);
   const isSnapped = track !== null && !deviation && isFollowingRoute(progress, track);
   const fixPosition = history.latestFix && { lat: history.latestFix.lat, lon: history.latestFix.lon };
   const routeHeadingDeg = getChordBearingDeg(route.path, offsetM);

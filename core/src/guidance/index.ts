@@ -1,8 +1,8 @@
 export * from './close-points';
-export { tickGuidance, updateGuidance, type DeviceStatus, type GuidanceUpdate } from './guidance-engine';
+export { tickGuidance, updateGuidance, type GuidanceUpdate } from './guidance-engine';
 export * from './guidance-events';
 export { createGuidanceRoute, OFF_ROUTE_DISTANCE_M, type GuidanceRoute, type RouteInput } from './guidance-route';
-export { createGuidanceState, type GuidanceSettings, type GuidanceState } from './guidance-state';
+export { createGuidanceState, type GuidanceSettings } from './guidance-state';
 export * from './guidance-view';
 export { formatInstruction, type Instruction } from './instruction-text';
 export * from './messages';

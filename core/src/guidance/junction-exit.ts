@@ -1,4 +1,5 @@
 import type { Manoeuvre } from '../api';
+import { clampValue } from '../math';
 import { getHeadingErrorDeg, getLateralMarginM, type Track } from './track';
 
 /** Below this speed, a change of offset may be the drift of a car that is waiting at the line. */
@@ -23,13 +24,13 @@ export function hasClearedExit(track: Track, point: Manoeuvre, followingPoint: M
   const headingErrorDeg = getHeadingErrorDeg(track.fix, track.projection) ?? 0;
   if (headingErrorDeg > MAX_EXIT_HEADING_ERROR_DEG) return false;
   const availableM = (followingPoint.offsetM - point.exitOffsetM) * MAX_MARGIN_GAP_FRACTION;
-  const marginM = Math.max(track.errorM, Math.min(availableM, track.errorM * MAX_MARGIN_FACTOR));
+  const marginM = clampValue(availableM, track.errorM, track.errorM * MAX_MARGIN_FACTOR);
   return isBeyondOffset(track, point.exitOffsetM, marginM);
 }
 
 function isBeyondOffset(track: Track, offsetM: number, drivingMarginM: number): boolean {
   const driftLikelihood = (MAX_DRIFT_SPEED_MPS - track.speedMps) / (MAX_DRIFT_SPEED_MPS - MIN_DRIVING_SPEED_MPS);
-  const marginM = drivingMarginM + track.errorM * Math.max(0, Math.min(1, driftLikelihood));
+  const marginM = drivingMarginM + track.errorM * clampValue(driftLikelihood, 0, 1);
   const excessM = Math.min(track.offsetM, track.projection.offsetM) - offsetM;
   return excessM >= Math.max(marginM, getLateralMarginM(track));
 }

@@ -1,4 +1,5 @@
 import { getDistanceM, getTurnAngleDeg, type PathProjection } from '../geo';
+import { clampValue, convertDegToRad } from '../math';
 import { getAccuracyM, type LocationFix } from '../motion';
 import { getReportedHeadingDeg } from './fix-history';
 import { findProjections, OFF_ROUTE_DISTANCE_M, type GuidanceRoute } from './guidance-route';
@@ -76,7 +77,7 @@ export function advanceTrack(
   const alpha = 1 - Math.exp(-intervalS / smoothingS);
   const beta = alpha ** 2 / (2 - alpha);
   const errorM = getErrorM(fix);
-  const lagM = Math.max(-errorM, Math.min(errorM, (1 - alpha) * residualM));
+  const lagM = clampValue((1 - alpha) * residualM, -errorM, errorM);
   const speedMps = reportedSpeedMps ?? track.speedMps + (beta * residualM) / intervalS;
   const decay = Math.exp(-intervalS / SPEED_VARIATION_WINDOW_S);
   const speedVariationMps = track.speedVariationMps * decay + Math.abs(speedMps - track.speedMps);
@@ -131,7 +132,7 @@ function matchFix(route: GuidanceRoute, track: Track, fix: LocationFix, interval
 
 function getReportedSpeedAlongRouteMps(fix: LocationFix, projection: PathProjection): number | null {
   if (fix.speedMps === null) return null;
-  return fix.speedMps * Math.cos(((getHeadingErrorDeg(fix, projection) ?? 0) * Math.PI) / 180);
+  return fix.speedMps * Math.cos(convertDegToRad(getHeadingErrorDeg(fix, projection) ?? 0));
 }
 
 function getErrorM(fix: LocationFix): number {

@@ -37,7 +37,7 @@ export function updateWrongWayRun(
   // A road that the route uses in both directions can continue a confirmed run, but is no evidence for a new one.
   if (!(run && isConfirmed(run)) && nearProjections.some(isAligned)) return null;
 
-  const reachableProjections = projections.filter((projection) => run && isReachable(run, projection));
+  const reachableProjections = projections.filter((projection) => run && isNearRunEnd(run, projection));
   if (run && reachableProjections.length > 0) {
     const match = reachableProjections.find(isOpposed);
     return { ...run, endOffsetM: Math.min(run.endOffsetM, match?.offsetM ?? Infinity), isActive: match !== undefined };
@@ -55,6 +55,6 @@ function isConfirmed({ startOffsetM, endOffsetM }: WrongWayRun): boolean {
   return startOffsetM - endOffsetM >= MIN_CONFIRMED_LENGTH_M;
 }
 
-function isReachable({ endOffsetM }: WrongWayRun, { offsetM }: PathProjection): boolean {
+function isNearRunEnd({ endOffsetM }: WrongWayRun, { offsetM }: PathProjection): boolean {
   return offsetM >= endOffsetM - SEARCH_LENGTH_M && offsetM <= endOffsetM + OFF_ROUTE_DISTANCE_M;
 }
