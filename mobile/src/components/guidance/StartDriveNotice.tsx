@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { NO_VOICE_MESSAGE } from '../../services/speech/speechMessages';
 import { MIN_TOUCH_SIZE, SPACING } from '../../theme';
-import { AppText, Icon, type IconName, PressableScale } from '../ui';
+import { AppText, FeedbackPressable, Icon, type IconName } from '../ui';
 import { useAnnouncement } from '../ui/useAnnouncement';
 
 /** The notice lies in a fixed bar, which must leave room for the screen's content at large text sizes. */
@@ -52,9 +52,9 @@ export function StartDriveNotice({ blocker, onOpenSettings }: StartDriveNoticePr
   if (!onOpenSettings) return <View style={styles.notice}>{content}</View>;
 
   return (
-    <PressableScale onPress={() => onOpenSettings()} style={styles.notice}>
+    <FeedbackPressable onPress={() => onOpenSettings()} style={styles.notice}>
       {content}
-    </PressableScale>
+    </FeedbackPressable>
   );
 }
 

@@ -1,15 +1,15 @@
 import { createStyles, MIN_TOUCH_SIZE, RADIUS, SHADOWS, SPACING } from '../../theme';
-import { AppText, PressableScale } from '../ui';
+import { AppText, FeedbackPressable } from '../ui';
 
 /** A `MapHeader` control that fits the camera to the route again. It is text, since no common icon means this. */
 export function FitRouteButton({ onPress }: { onPress: () => void }) {
   const styles = useStyles();
   return (
-    <PressableScale aria-label="Show whole route" onPress={() => onPress()} style={styles.button}>
+    <FeedbackPressable aria-label="Show whole route" onPress={() => onPress()} style={styles.button}>
       <AppText variant="captionStrong" numberOfLines={1} maxFontSizeMultiplier={1.2}>
         Whole route
       </AppText>
-    </PressableScale>
+    </FeedbackPressable>
   );
 }
 

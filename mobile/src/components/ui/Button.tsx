@@ -2,8 +2,8 @@ import { type StyleProp, StyleSheet, type ViewStyle } from 'react-native';
 import { useAdapters } from '../../platform/adapters';
 import { type ColorName, CONTROL_HEIGHT, RADIUS, SPACING, useTheme } from '../../theme';
 import { AppText } from './AppText';
+import { FeedbackPressable } from './FeedbackPressable';
 import { Icon, type IconName } from './Icon';
-import { PressableScale } from './PressableScale';
 import { Spinner } from './Spinner';
 
 type ButtonVariant = 'primary' | 'accent' | 'destructive' | 'secondary' | 'link';
@@ -41,7 +41,7 @@ export function Button(props: ButtonProps) {
   }
 
   return (
-    <PressableScale
+    <FeedbackPressable
       aria-label={props.accessibilityLabel ?? label}
       aria-busy={isLoading}
       disabled={isDisabled || isLoading}
@@ -58,7 +58,7 @@ export function Button(props: ButtonProps) {
       >
         {label}
       </AppText>
-    </PressableScale>
+    </FeedbackPressable>
   );
 }
 

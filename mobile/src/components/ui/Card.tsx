@@ -1,10 +1,10 @@
 import { createStyles, RADIUS, SHADOWS, SPACING } from '../../theme';
-import { PressableScale, type PressableScaleProps } from './PressableScale';
+import { FeedbackPressable, type FeedbackPressableProps } from './FeedbackPressable';
 
 /** A raised surface that can be pressed. */
-export function Card({ style, ...pressableProps }: PressableScaleProps) {
+export function Card({ style, ...pressableProps }: FeedbackPressableProps) {
   const styles = useStyles();
-  return <PressableScale style={[styles.card, style]} {...pressableProps} />;
+  return <FeedbackPressable style={[styles.card, style]} {...pressableProps} />;
 }
 
 const useStyles = createStyles(({ colors }) => ({

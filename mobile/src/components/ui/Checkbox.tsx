@@ -2,8 +2,8 @@ import { View } from 'react-native';
 import { useAdapters } from '../../platform/adapters';
 import { CONTROL_HEIGHT, createStyles, SPACING } from '../../theme';
 import { AppText } from './AppText';
+import { FeedbackPressable } from './FeedbackPressable';
 import { Icon } from './Icon';
-import { PressableScale } from './PressableScale';
 
 interface CheckboxProps {
   label: string;
@@ -23,7 +23,7 @@ export function Checkbox({ label, description, isChecked, onChange, isDisabled =
   }
 
   return (
-    <PressableScale
+    <FeedbackPressable
       accessibilityRole="checkbox"
       aria-checked={isChecked}
       disabled={isDisabled}
@@ -41,7 +41,7 @@ export function Checkbox({ label, description, isChecked, onChange, isDisabled =
           </AppText>
         )}
       </View>
-    </PressableScale>
+    </FeedbackPressable>
   );
 }
 

@@ -1,7 +1,7 @@
 import type { StyleProp, ViewStyle } from 'react-native';
 import { createStyles, MIN_TOUCH_SIZE, RADIUS, SHADOWS } from '../../theme';
+import { FeedbackPressable } from './FeedbackPressable';
 import { Icon, type IconName } from './Icon';
-import { PressableScale } from './PressableScale';
 
 interface IconButtonProps {
   icon: IconName;
@@ -17,14 +17,14 @@ interface IconButtonProps {
 export function IconButton({ icon, label, onPress, variant = 'filled', isDisabled = false, style }: IconButtonProps) {
   const styles = useStyles();
   return (
-    <PressableScale
+    <FeedbackPressable
       aria-label={label}
       disabled={isDisabled}
       onPress={() => onPress()}
       style={[styles.button, styles[variant], style]}
     >
       <Icon name={icon} size={20} color={isDisabled ? 'outline' : 'text'} />
-    </PressableScale>
+    </FeedbackPressable>
   );
 }
 

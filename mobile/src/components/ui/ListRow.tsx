@@ -2,8 +2,8 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { CONTROL_HEIGHT, SPACING } from '../../theme';
 import { AppText } from './AppText';
+import { FeedbackPressable } from './FeedbackPressable';
 import { Icon, type IconName } from './Icon';
-import { PressableScale } from './PressableScale';
 
 export interface ListRowProps {
   title: string;
@@ -48,10 +48,10 @@ export function ListRow({
   if (!onPress) return <View style={styles.row}>{content}</View>;
 
   return (
-    <PressableScale disabled={isDisabled} onPress={() => onPress()} style={styles.row}>
+    <FeedbackPressable disabled={isDisabled} onPress={() => onPress()} style={styles.row}>
       {content}
       {trailing === undefined && <Icon name="chevron-forward" size={18} color="secondaryText" />}
-    </PressableScale>
+    </FeedbackPressable>
   );
 }
 

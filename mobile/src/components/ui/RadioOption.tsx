@@ -1,7 +1,7 @@
 import { useAdapters } from '../../platform/adapters';
-import { PressableScale, type PressableScaleProps } from './PressableScale';
+import { FeedbackPressable, type FeedbackPressableProps } from './FeedbackPressable';
 
-interface RadioOptionProps extends Pick<PressableScaleProps, 'style' | 'children'> {
+interface RadioOptionProps extends Pick<FeedbackPressableProps, 'style' | 'children'> {
   isSelected: boolean;
   onSelect: () => void;
 }
@@ -16,6 +16,6 @@ export function RadioOption({ isSelected, onSelect, ...pressableProps }: RadioOp
   }
 
   return (
-    <PressableScale accessibilityRole="radio" aria-checked={isSelected} onPress={selectOption} {...pressableProps} />
+    <FeedbackPressable accessibilityRole="radio" aria-checked={isSelected} onPress={selectOption} {...pressableProps} />
   );
 }

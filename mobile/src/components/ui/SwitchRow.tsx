@@ -2,8 +2,8 @@ import { View } from 'react-native';
 import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
 import { useAdapters } from '../../platform/adapters';
 import { createStyles, DURATION_MS, RADIUS } from '../../theme';
+import { FeedbackPressable } from './FeedbackPressable';
 import { ListRow, type ListRowProps } from './ListRow';
-import { PressableScale } from './PressableScale';
 
 const THUMB_SIZE = 26;
 const THUMB_TRAVEL = 18;
@@ -28,7 +28,7 @@ export function SwitchRow({ value, onChange, isDisabled = false, ...rowProps }: 
   }
 
   return (
-    <PressableScale
+    <FeedbackPressable
       accessibilityRole="switch"
       aria-label={rowProps.title}
       accessibilityHint={rowProps.subtitle}
@@ -44,7 +44,7 @@ export function SwitchRow({ value, onChange, isDisabled = false, ...rowProps }: 
           </View>
         }
       />
-    </PressableScale>
+    </FeedbackPressable>
   );
 }
 

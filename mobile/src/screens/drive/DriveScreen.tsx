@@ -6,7 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { GuidanceMap } from '../../components/guidance/GuidanceMap';
 import { RouteLoader } from '../../components/guidance/RouteLoader';
-import { AppText, PressableScale } from '../../components/ui';
+import { AppText, FeedbackPressable } from '../../components/ui';
 import type { ScreenProps } from '../../navigation/types';
 import { useAdapters } from '../../platform/adapters';
 import { LIGHT_COLORS, RADIUS, SHADOWS, SPACING } from '../../theme';
@@ -51,11 +51,11 @@ function ActiveDrive({ route, learnerId }: { route: Route; learnerId: string | u
         intervalMs={FIX_INTERVAL_MS}
         bottomPadding={buttonBottom + END_BUTTON_HEIGHT}
       />
-      <PressableScale onPress={endDrive} style={[styles.endButton, { bottom: buttonBottom }]}>
+      <FeedbackPressable onPress={endDrive} style={[styles.endButton, { bottom: buttonBottom }]}>
         <AppText variant="detailTitle" style={styles.endLabel}>
           End
         </AppText>
-      </PressableScale>
+      </FeedbackPressable>
     </View>
   );
 }

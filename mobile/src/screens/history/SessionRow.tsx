@@ -1,5 +1,5 @@
 import { StyleSheet, View } from 'react-native';
-import { AppText, IconTile, PressableScale } from '../../components/ui';
+import { AppText, FeedbackPressable, IconTile } from '../../components/ui';
 import { useCurrentUser } from '../../context/AuthContext';
 import { SPACING } from '../../theme';
 import { formatDateTime } from '../../utils/format';
@@ -45,7 +45,7 @@ export function SessionRow({ entry, onPress }: { entry: HistoryEntry; onPress: (
     </View>
   );
   if (isRouteRemoved) return <View accessible>{content}</View>;
-  return <PressableScale onPress={onPress}>{content}</PressableScale>;
+  return <FeedbackPressable onPress={onPress}>{content}</FeedbackPressable>;
 }
 
 const styles = StyleSheet.create({

@@ -6,11 +6,11 @@ import {
   Banner,
   Card,
   Column,
+  FeedbackPressable,
   Icon,
   type IconName,
   IconTile,
   OfflineBanner,
-  PressableScale,
 } from '../../components/ui';
 import { useCurrentUser } from '../../context/AuthContext';
 import { MIN_TOUCH_SIZE, SPACING } from '../../theme';
@@ -26,10 +26,10 @@ export function HomeHeader({ town, routeCount }: { town: Town; routeCount: numbe
         <AppText variant="pageTitle" role="heading" style={styles.title}>
           {town.name}
         </AppText>
-        <PressableScale onPress={() => navigation.navigate('TownPicker')} style={styles.changeTown}>
+        <FeedbackPressable onPress={() => navigation.navigate('TownPicker')} style={styles.changeTown}>
           <AppText variant="captionStrong">Change town</AppText>
           <Icon name="chevron-down" size={16} />
-        </PressableScale>
+        </FeedbackPressable>
       </View>
       <OfflineBanner consequence="Routes you've opened before still work." />
       {!town.hasMapData && <Banner message={`We don't have a map of ${town.name} yet. Try a town nearby.`} />}

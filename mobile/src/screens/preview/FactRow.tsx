@@ -1,5 +1,5 @@
 import { StyleSheet, View } from 'react-native';
-import { AppText, Icon, PressableScale, type IconName } from '../../components/ui';
+import { AppText, FeedbackPressable, Icon, type IconName } from '../../components/ui';
 import { useHasLargeText } from '../../hooks/useHasLargeText';
 import { MIN_TOUCH_SIZE, SPACING, type ColorName } from '../../theme';
 
@@ -21,11 +21,11 @@ export function FactRow({ icon, text, color = 'secondaryText', link }: FactRowPr
           {text}
         </AppText>
         {link && (
-          <PressableScale onPress={link.onPress} style={[styles.link, isInline && styles.inlineLink]}>
+          <FeedbackPressable onPress={link.onPress} style={[styles.link, isInline && styles.inlineLink]}>
             <AppText variant="captionStrong" style={styles.linkLabel}>
               {link.label}
             </AppText>
-          </PressableScale>
+          </FeedbackPressable>
         )}
       </View>
     </View>

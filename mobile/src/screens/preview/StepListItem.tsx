@@ -1,5 +1,5 @@
 import { memo } from 'react';
-import { PressableScale } from '../../components/ui';
+import { FeedbackPressable } from '../../components/ui';
 import { createStyles, RADIUS, SPACING } from '../../theme';
 import { describeStep, StepSummary } from './StepSummary';
 import type { Step } from './useStepSelection';
@@ -14,7 +14,7 @@ export const StepListItem = memo(function StepListItem({ step, isSelected, onSel
   const styles = useStyles();
   const { instruction, detail } = describeStep(step);
   return (
-    <PressableScale
+    <FeedbackPressable
       aria-label={step.point ? `Point ${step.seq}. ${instruction} ${detail}` : `${instruction}. ${detail}`}
       aria-selected={isSelected}
       accessibilityHint="Shows it on the map"
@@ -22,7 +22,7 @@ export const StepListItem = memo(function StepListItem({ step, isSelected, onSel
       style={[styles.row, isSelected && styles.selected]}
     >
       <StepSummary step={step} isSelected={isSelected} />
-    </PressableScale>
+    </FeedbackPressable>
   );
 });
 

@@ -1,7 +1,15 @@
 import { SIMULATION_SPEEDS } from '@third-exit/core/guidance';
 import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { AppText, Banner, Icon, IconButton, PressableScale, ProgressBar, SegmentedControl } from '../../components/ui';
+import {
+  AppText,
+  Banner,
+  FeedbackPressable,
+  Icon,
+  IconButton,
+  ProgressBar,
+  SegmentedControl,
+} from '../../components/ui';
 import { useHasLargeText } from '../../hooks/useHasLargeText';
 import type { SimulationPlayer, SimulationSnapshot } from '../../services/guidance/simulationPlayer';
 import { NO_VOICE_MESSAGE } from '../../services/speech/speechMessages';
@@ -48,9 +56,9 @@ export function SimulationPanel({ title, player, snapshot, hasVoice }: Simulatio
       {!hasVoice && <Banner icon="volume-mute-outline" message={NO_VOICE_MESSAGE} />}
       <View style={styles.controls}>
         <IconButton icon="refresh" label="Restart" onPress={player.restart} />
-        <PressableScale aria-label={isPlaying ? 'Pause' : 'Play'} onPress={togglePlayback} style={styles.playButton}>
+        <FeedbackPressable aria-label={isPlaying ? 'Pause' : 'Play'} onPress={togglePlayback} style={styles.playButton}>
           <Icon name={isPlaying ? 'pause' : 'play'} size={28} color="inverseText" />
-        </PressableScale>
+        </FeedbackPressable>
         <IconButton
           icon="play-skip-forward"
           label="Skip to the next point"

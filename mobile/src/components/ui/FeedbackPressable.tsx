@@ -5,13 +5,16 @@ import { DURATION_MS } from '../../theme';
 
 const AnimatedPressable = Animated.createAnimatedComponent(Pressable);
 
-export interface PressableScaleProps extends Omit<PressableProps, 'style' | 'children' | 'onPressIn' | 'onPressOut'> {
+export interface FeedbackPressableProps extends Omit<
+  PressableProps,
+  'style' | 'children' | 'onPressIn' | 'onPressOut'
+> {
   style?: StyleProp<ViewStyle>;
   children?: ReactNode;
 }
 
 /** A pressable that shrinks and dims slightly while held. Its default role is `button`. */
-export function PressableScale({ style, ...pressableProps }: PressableScaleProps) {
+export function FeedbackPressable({ style, ...pressableProps }: FeedbackPressableProps) {
   const pressProgress = useSharedValue(0);
   const pressStyle = useAnimatedStyle(() => ({
     opacity: interpolate(pressProgress.get(), [0, 1], [1, 0.75]),
