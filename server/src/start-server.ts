@@ -9,6 +9,7 @@ import type { MapData } from './map-data/map-data';
 import type { TownRecord } from './places/bundled-towns';
 import { createGeocoder } from './places/geocoder';
 import { createRouteBuilder } from './routing/create-route-builder';
+import { warmUpRouteBuilder } from './routing/warm-up-route-builder';
 import { createTileService } from './tiles/tile-service';
 
 interface ServerOptions extends Omit<AppDependencies, 'pool' | 'geocoder' | 'routeBuilder' | 'tileRouter'> {
@@ -44,10 +45,10 @@ export async function startServer(options: ServerOptions): Promise<RunningServer
     closeActions.push(() => tileService.close());
     const geocoder = createGeocoder(towns, mapData);
     const dependencies = { ...settings, pool, routeBuilder, geocoder, tileRouter: tileService.router };
-    await routeBuilder.warmUp();
+    await warmUpRouteBuilder(routeBuilder, mapData.graph);
 
     const httpServer = await startHttpServer(createApp(dependencies), port);
-    closeActions.push(httpServer.close, startMaintenance(dependencies).stop);
+    closeActions.push(startMaintenance(dependencies).stop, httpServer.close);
     return { port: httpServer.port, dependencies, close };
   } catch (error) {
     await close();

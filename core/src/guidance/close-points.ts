@@ -18,3 +18,16 @@ export function isTooCloseToAnnounce(
 ): boolean {
   return point.offsetM - previousPoint.exitOffsetM < getMinPromptGapM(point.approachSpeedLimitKmh);
 }
+
+/**
+ * Returns the points at which guidance runs out of time: a first point too close to the start, and the middle one of
+ * three close points, since one prompt chains at most two.
+ */
+export function findUnannounceablePoints(points: readonly Manoeuvre[]): Manoeuvre[] {
+  return points.filter((point, index) => {
+    const previous = points[index - 1];
+    const next = points[index + 1];
+    if (!previous) return isTooCloseToAnnounce({ exitOffsetM: 0 }, point);
+    return next !== undefined && isTooCloseToAnnounce(previous, point) && isTooCloseToAnnounce(point, next);
+  });
+}

@@ -1,7 +1,7 @@
+import { findUnannounceablePoints } from '@third-exit/core/guidance';
 import { describeRoute } from './description/describe-route';
 import { createRouteTrace } from './description/route-trace';
 import type { RoadGraph } from './graph/road-graph';
-import { findUnannounceablePoints } from './loop/unannounceable-points';
 import type { EdgePath, PathRequest, RouteBuildResult, RouteDescription } from './route-builder';
 import { findRouteSkills } from './route-skills';
 import { findPath } from './search/find-path';

@@ -39,7 +39,7 @@ export function listResultNotices(route: BuiltRoute, parsed: PracticeRequest['pa
   const startDistanceM = getDistanceM(start.coordinate, route.waypoints[0]!);
   if (startDistanceM > (start.isUserPosition ? POSITION_TOLERANCE_M : PLACE_TOLERANCE_M)) {
     const origin = start.isUserPosition ? start.place.toLowerCase() : start.place;
-    const message = `This route starts ${formatKilometres(startDistanceM)} from ${origin}, on a road that suits moving off.`;
+    const message = `This route starts ${formatKilometres(startDistanceM)} from ${origin}. We couldn't find a suitable start any closer.`;
     notices.push({ code: 'start_moved', message });
   }
   return notices;

@@ -11,9 +11,11 @@ import { growSearchTree, type SearchTree } from './search-tree';
 const MAX_OVERLAP_CHECK_COUNT = 400;
 /** The joins after this many without overlap cannot reach the top of the ranking. */
 const MAX_OVERLAP_FREE_COUNT = 20;
+/** The number of joins that are scored in full. */
 const MAX_EVALUATION_COUNT = 8;
 /** Applies while no legal loop is known. */
 const MAX_INITIAL_EVALUATION_COUNT = 60;
+/** Added to a transition each time that it completes a ban, until the trees go round it. */
 const BAN_COST = 500;
 
 /** A loop with a missing section. */
@@ -40,7 +42,7 @@ interface Join {
  * transition from one tree to the other is a candidate whose length, penalty and feature amount are already known.
  */
 export function closeLoop(search: LoopSearch, openLoop: OpenLoop): Loop | null {
-  const { ends, head, tails, maxLengthM: maxLoopLengthM } = openLoop;
+  const { head, tails, maxLengthM: maxLoopLengthM } = openLoop;
   search.usedRoads.clear();
   for (const { link } of [...getAncestry(head), ...getAncestry(tails[0]!)]) search.usedRoads.add(link);
   const forwardTree = growSearchTree(search, {
@@ -51,12 +53,16 @@ export function closeLoop(search: LoopSearch, openLoop: OpenLoop): Loop | null {
   });
   const backwardTree = growSearchTree(search, { direction: 'backward', roots: tails, opposite: head, maxLoopLengthM });
   const joins = rankByOverlap(search, openLoop, findJoins(search, openLoop, forwardTree, backwardTree));
+  return selectLegalLoop(search, openLoop, joins);
+}
 
+/** Scores the first few of `joins` in full, and returns the best that completes no ban. */
+function selectLegalLoop(search: LoopSearch, openLoop: OpenLoop, joins: FlatQueue<Join>): Loop | null {
   let bestLoop: Loop | null = null;
   let { maxScore } = openLoop;
   for (let count = 0; joins.length > 0 && joins.peekValue()! < maxScore; count += 1) {
     if (count >= (maxScore === Infinity ? MAX_INITIAL_EVALUATION_COUNT : MAX_EVALUATION_COUNT)) break;
-    const loop = evaluateJoin(search, ends, joins.pop()!);
+    const loop = evaluateJoin(search, openLoop.ends, joins.pop()!);
     if (loop.score >= maxScore) continue;
     const bannedTransition = findBannedTransition(search, loop);
     if (bannedTransition) {

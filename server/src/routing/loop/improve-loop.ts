@@ -1,7 +1,8 @@
 import { closeLoop } from './close-loop';
 import { createFinishLabel, createStartLabel, extendLabel, type LinkLabel } from './link-label';
 import { createLoopEnds } from './loop-ends';
-import { getLengthError, LENGTH_TOLERANCE, MAX_LENGTH_ERROR, type Loop } from './loop-score';
+import { getLengthError, LENGTH_TOLERANCE, MAX_LENGTH_ERROR } from './loop-requirements';
+import type { Loop } from './loop-score';
 import type { LoopSearch } from './loop-search';
 import type { LoopStart } from './loop-starts';
 
@@ -11,7 +12,7 @@ const MAX_SECTION_SHARE = 0.6;
 /** Steps of the golden ratio spread any number of sections evenly round the loop. */
 const SECTION_STRIDE = 0.618;
 const MAX_CONSECUTIVE_FAILURE_COUNT = 10;
-/** The extra budget for a loop that is still improving and has not reached the requested length. */
+/** The extra labels for a loop that is still improving and has not reached the requested length. */
 const GROWTH_LABEL_COUNT = 60_000;
 
 /** Returns the best loop that two search trees from `start` contain. It can be far shorter than requested. */
@@ -27,9 +28,9 @@ export function createInitialLoop(search: LoopSearch, start: LoopStart): Loop | 
   });
 }
 
-/** Replaces random sections of the loop with better ones, until that stops helping or the budget is spent. */
+/** Replaces random sections of the loop with better ones, until that stops helping or the label limit is reached. */
 export function improveLoop(search: LoopSearch, initialLoop: Loop): Loop {
-  const maxLabelCount = search.labelCount + search.labelBudget;
+  const maxLabelCount = search.labelCount + search.labelLimit;
   let loop = initialLoop;
   let failureCount = 0;
   let fraction = search.random();

@@ -15,7 +15,7 @@ const RURAL_LANE_PENALTY_RATE = 0.3;
 const HIGH_SPEED_PENALTY_RATE = 2;
 const HIGH_SPEED_LIMIT_KMH = 100;
 const ESTATE_POINT_PENALTY = 60;
-const SHARP_TURN_PENALTY = 600;
+const SHARP_TURN_PENALTY = 550;
 
 /** How the search values the feature of a skill. */
 export interface SkillPreference {
@@ -28,12 +28,19 @@ export interface SkillPreference {
   weight: number;
   /** The feature amount per kilometre that earns half of `weight`. Further amounts earn less and less. */
   saturationRate: number;
+  /**
+   * The cost that a search tree deducts from the road after a feature. It is near the distance between features on a
+   * good loop: a much larger value makes every road equally cheap.
+   */
+  featureDiscount: number;
   /** The penalty for a point that is not a feature. */
   pointPenalty: number;
   /** Beyond this distance from the start, the loop keeps to through roads. */
   residentialRadiusM: number;
-  /** Multiplies the search budget. A loop gains common features a few at a time, which takes more steps. */
-  budgetFactor: number;
+  /** Multiplies `labelLimit`. A loop gains common features a few at a time, which takes more steps. */
+  labelLimitFactor: number;
+  /** Limits the network per kilometre of loop. A feature that is found on most streets needs no distant roads. */
+  maxLinksPerKm: number;
 }
 
 const BASE_PREFERENCE: SkillPreference = {
@@ -42,9 +49,11 @@ const BASE_PREFERENCE: SkillPreference = {
   minPointGapM: 0,
   weight: 0,
   saturationRate: 1,
+  featureDiscount: 0,
   residentialRadiusM: 800,
-  pointPenalty: 280,
-  budgetFactor: 1,
+  pointPenalty: 450,
+  labelLimitFactor: 1,
+  maxLinksPerKm: 200,
 };
 
 /** A general loop should meet a mix of junctions, so it does little to avoid them. */
@@ -52,29 +61,34 @@ const NO_SKILL_PREFERENCE = { ...BASE_PREFERENCE, pointPenalty: 50 };
 
 const TURN_PREFERENCE = {
   ...BASE_PREFERENCE,
-  minPointGapM: 100,
-  weight: 4,
-  saturationRate: 2.5,
+  minPointGapM: 60,
+  weight: 20,
+  saturationRate: 10,
+  featureDiscount: 500,
+  pointPenalty: 800,
   residentialRadiusM: 1500,
-  budgetFactor: 1.5,
+  labelLimitFactor: 1.5,
+  maxLinksPerKm: 45,
 };
 
 const SKILL_PREFERENCES: Record<Skill, SkillPreference> = {
   roundabouts: {
     ...BASE_PREFERENCE,
     isFeature: ({ kind }) => kind === 'roundabout',
-    weight: 10,
+    weight: 15,
     saturationRate: 3.5,
-    budgetFactor: 1.3,
+    featureDiscount: 800,
+    labelLimitFactor: 1.3,
   },
   junctions: {
     ...TURN_PREFERENCE,
     isFeature: ({ kind, isInEstate }) => kind !== 'roundabout' && !isInEstate,
     minPointGapM: 30,
-    weight: 26,
+    weight: 36,
     saturationRate: 15,
+    featureDiscount: 220,
+    pointPenalty: 100,
     residentialRadiusM: 2200,
-    budgetFactor: 2,
   },
   right_turns: { ...TURN_PREFERENCE, isFeature: ({ kind, isInEstate }) => kind === 'right' && !isInEstate },
   left_turns: { ...TURN_PREFERENCE, isFeature: ({ kind, isInEstate }) => kind === 'left' && !isInEstate },
@@ -82,17 +96,20 @@ const SKILL_PREFERENCES: Record<Skill, SkillPreference> = {
     ...BASE_PREFERENCE,
     isFeature: ({ hasLights }) => hasLights,
     minPointGapM: 30,
-    weight: 10,
-    saturationRate: 8,
-    budgetFactor: 1.3,
+    weight: 26,
+    saturationRate: 15,
+    featureDiscount: 300,
+    pointPenalty: 900,
+    labelLimitFactor: 1.5,
+    maxLinksPerKm: 50,
   },
-  dual_carriageways: { ...BASE_PREFERENCE, roadType: 'dual_carriageway', weight: 2.5, saturationRate: 0.5 },
-  country_roads: { ...BASE_PREFERENCE, roadType: 'country', weight: 4 },
+  dual_carriageways: { ...BASE_PREFERENCE, roadType: 'dual_carriageway', weight: 3.5, saturationRate: 0.5 },
+  country_roads: { ...BASE_PREFERENCE, roadType: 'country', weight: 6 },
   quiet_roads: {
     ...BASE_PREFERENCE,
     roadType: 'residential',
-    weight: 4,
-    pointPenalty: 150,
+    weight: 6,
+    pointPenalty: 400,
     residentialRadiusM: Infinity,
   },
 };
@@ -118,5 +135,5 @@ export function getRoadPenaltyRate(
 }
 
 export function getPointPenalty({ isSharp, isInEstate }: PredictedPoint, { pointPenalty }: SkillPreference): number {
-  return (isSharp ? SHARP_TURN_PENALTY : pointPenalty) + (isInEstate ? ESTATE_POINT_PENALTY : 0);
+  return pointPenalty + (isSharp ? SHARP_TURN_PENALTY : 0) + (isInEstate ? ESTATE_POINT_PENALTY : 0);
 }

@@ -2,23 +2,18 @@ import type { EdgePath } from '../route-builder';
 import { createStartLabel, extendLabel, type LinkLabel } from './link-label';
 import type { LoopEnds } from './loop-ends';
 import type { Link, Transition } from './loop-network';
+import { getLengthError, LENGTH_TOLERANCE } from './loop-requirements';
 import type { LoopSearch } from './loop-search';
 import { getShapePenalty } from './loop-shape';
 import { getDuplication } from './loop-variety';
 
-/** Slightly inside the promised 5% and 20%, because the lengths of links are rounded. */
-export const LENGTH_TOLERANCE = 0.047;
-export const MAX_LENGTH_ERROR = 0.195;
-
 // A score is a penalty per metre of loop. The lowest score wins.
 const SCORE_PER_LENGTH_ERROR = 1;
-const OUT_OF_TOLERANCE_SCORE = 2.5;
-const SCORE_PER_EXCESS_LENGTH_ERROR = 6;
+const OUT_OF_TOLERANCE_SCORE = 3;
+const SCORE_PER_EXCESS_LENGTH_ERROR = 7;
 const ROUNDNESS_WEIGHT = 0.4;
 /** A copy of a previous loop is worse than a wrong length. Its reverse, or a partial copy, is not. */
-const DUPLICATE_SCORE = 4.5;
-/** The score of a start grows faster than its cost: moving 100 m matters little, and 1 km outweighs the length. */
-const START_COST_SCALE = 750;
+const DUPLICATE_SCORE = 5;
 
 export type LoopTotals = Pick<LinkLabel, 'lengthM' | 'penalty' | 'featureAmount' | 'sweptAreaM2'>;
 
@@ -35,25 +30,25 @@ export interface Loop {
   score: number;
 }
 
-export function getLengthError({ targetLengthM }: LoopSearch, lengthM: number): number {
-  return Math.abs(lengthM / targetLengthM - 1);
+/** Returns the part of the score that measures how far a loop is from the requested length and start. */
+export function getRequestScore(search: LoopSearch, ends: LoopEnds, lengthM: number): number {
+  const lengthError = getLengthError(search, lengthM);
+  const excessError = lengthError - LENGTH_TOLERANCE;
+  const excessScore = excessError > 0 ? OUT_OF_TOLERANCE_SCORE + excessError * SCORE_PER_EXCESS_LENGTH_ERROR : 0;
+  return lengthError * SCORE_PER_LENGTH_ERROR + excessScore + ends.startScore;
 }
 
 /** Returns the part of the score that follows from sums over links. `evaluateLoop` only adds to it. */
 export function getScore(search: LoopSearch, ends: LoopEnds, totals: LoopTotals): number {
   const { weight, saturationRate } = search.preference;
-  const lengthError = getLengthError(search, totals.lengthM);
-  const excessError = lengthError - LENGTH_TOLERANCE;
-  const lengthScore =
-    lengthError * SCORE_PER_LENGTH_ERROR +
-    (excessError > 0 ? OUT_OF_TOLERANCE_SCORE + excessError * SCORE_PER_EXCESS_LENGTH_ERROR : 0);
+  // A loop that is too short gains no feature rate or roundness by it.
   const lengthM = Math.max(totals.lengthM, search.targetLengthM);
   const featureRate = totals.featureAmount / lengthM;
   const skillReward = (weight * featureRate) / (featureRate + saturationRate);
+  // 1 for a circle, and 0 for a drive out and back.
   const roundness = (4 * Math.PI * Math.abs(totals.sweptAreaM2)) / (lengthM * lengthM);
-  const startCost = ends.start.cost / START_COST_SCALE;
-  const startScore = startCost * (1 + startCost);
-  return lengthScore + startScore + totals.penalty / search.targetLengthM - skillReward - roundness * ROUNDNESS_WEIGHT;
+  const requestScore = getRequestScore(search, ends, totals.lengthM) * search.requirementWeight;
+  return requestScore + totals.penalty / search.targetLengthM - skillReward - roundness * ROUNDNESS_WEIGHT;
 }
 
 /** Scores the loop that leaves by `ends.startLink`, takes `transitions` and arrives by `finishLink`. */
@@ -80,8 +75,8 @@ export function evaluateLoop(search: LoopSearch, ends: LoopEnds, transitions: Tr
     label.lengthM,
     search.previousLoops,
   );
-  const score =
-    getScore(search, ends, label) + getShapePenalty(labels) / search.targetLengthM + duplication ** 2 * DUPLICATE_SCORE;
+  const duplicateScore = duplication ** 2 * DUPLICATE_SCORE * search.requirementWeight;
+  const score = getScore(search, ends, label) + getShapePenalty(labels) / search.targetLengthM + duplicateScore;
   return { ends, labels, transitions, lengthM: label.lengthM, repeatedLengthM, duplication, score };
 }
 

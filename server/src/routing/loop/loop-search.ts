@@ -9,23 +9,24 @@ import { RoadSet } from './road-set';
 import { SearchArea } from './search-area';
 import type { SearchScope } from './search-scope';
 
-const BASE_LABEL_BUDGET = 5000;
-const LABEL_BUDGET_PER_M = 0.2;
+const BASE_LABEL_LIMIT = 5000;
+const LABEL_LIMIT_PER_M = 0.2;
 
 /** The state of one request's search. */
 export interface LoopSearch {
   graph: RoadGraph;
   network: LoopNetwork;
   targetLengthM: number;
+  requirementWeight: number;
   preference: SkillPreference;
   previousLoops: PreviousLoop[];
   random: RandomSource;
   /** Scratch space for any step that looks for repeated road. */
   usedRoads: RoadSet;
-  /** The work done so far. Budgets count labels and not time, so that a seed always gives the same loop. */
+  /** The work done so far. Limits count labels and not time, so that a seed always gives the same loop. */
   labelCount: number;
   /** The work that one attempt may spend on improving its loop. */
-  labelBudget: number;
+  labelLimit: number;
 }
 
 export function createLoopSearch(
@@ -50,11 +51,12 @@ export function createLoopSearch(
     graph,
     network,
     targetLengthM: Math.round(request.distanceM),
+    requirementWeight: scope.requirementWeight,
     preference,
     previousLoops,
     random,
     usedRoads,
     labelCount: 0,
-    labelBudget: Math.round((BASE_LABEL_BUDGET + LABEL_BUDGET_PER_M * request.distanceM) * preference.budgetFactor),
+    labelLimit: Math.round((BASE_LABEL_LIMIT + LABEL_LIMIT_PER_M * request.distanceM) * preference.labelLimitFactor),
   };
 }

@@ -1,17 +1,17 @@
 import type { LinkLabel } from './link-label';
-import type { Link } from './loop-network';
+import type { Link, Transition } from './loop-network';
 import { getPlaneDistanceM } from './search-area';
 
 const SELF_CROSSING_PENALTY = 250;
-/** Exceeds what the turns of a tiny detour earn under any skill. */
-const TINY_DETOUR_PENALTY = 3500;
+/** Cancels what the turns of a tiny detour earn under any skill. */
+export const TINY_DETOUR_PENALTY = 6000;
 /** A tiny detour, such as three sides of a block, joins two points that are much closer in a straight line. */
 const MAX_DETOUR_LENGTH_M = 600;
 const MAX_DETOUR_DIRECTNESS = 0.45;
 
 /** Returns the penalty for the faults of shape that no sum over links can show. */
 export function getShapePenalty(labels: readonly LinkLabel[]): number {
-  return getRevisitPenalty(labels) + (countTinyDetours(labels) + countRingReentries(labels)) * TINY_DETOUR_PENALTY;
+  return getRevisitPenalty(labels) + countRingReentries(labels) * TINY_DETOUR_PENALTY;
 }
 
 /** Penalises each return to an earlier node. A stretch of repeated road counts once. */
@@ -33,19 +33,17 @@ function getRevisitPenalty(labels: readonly LinkLabel[]): number {
   return penalty;
 }
 
-function countTinyDetours(labels: readonly LinkLabel[]): number {
-  let detourCount = 0;
-  /** The labels that end at the recent points. */
-  let approaches: LinkLabel[] = [];
-  for (const { parent, transition } of labels) {
-    if (!parent || !transition?.isPoint) continue;
-    approaches = [...approaches.filter(({ lengthM }) => parent.lengthM - lengthM <= MAX_DETOUR_LENGTH_M), parent];
-    const isDetour = approaches.slice(0, -1).some((first) => getDirectness(first, parent) < MAX_DETOUR_DIRECTNESS);
-    if (!isDetour) continue;
-    detourCount += 1;
-    approaches = [];
+/** Returns true when the point at `transition`, which follows `path`, is the end of a tiny detour. */
+export function completesTinyDetour(path: LinkLabel, { from: approach }: Transition): boolean {
+  for (let label = path; label.parent && label.transition; label = label.parent) {
+    const drivenM = path.lengthM - label.parent.lengthM;
+    if (drivenM > MAX_DETOUR_LENGTH_M) break;
+    const { isPoint, from } = label.transition;
+    if (!isPoint) continue;
+    const directM = getPlaneDistanceM(approach.endEastM - from.endEastM, approach.endNorthM - from.endNorthM);
+    if (directM < drivenM * MAX_DETOUR_DIRECTNESS) return true;
   }
-  return detourCount;
+  return false;
 }
 
 /** Counts the times that the loop leaves a roundabout and soon enters the same one again. */
@@ -64,9 +62,4 @@ function getRingLinks(firstLink: Link): Set<Link> {
     for (const { to } of link.outgoing) if (to.isRoundabout) links.add(to);
   }
   return links;
-}
-
-function getDirectness(from: LinkLabel, to: LinkLabel): number {
-  const distanceM = getPlaneDistanceM(to.link.endEastM - from.link.endEastM, to.link.endNorthM - from.link.endNorthM);
-  return distanceM / (to.lengthM - from.lengthM);
 }

@@ -26,7 +26,9 @@ const DEAD_END_COST = 60;
 const COST_PER_MISSING_CLEARANCE_M = 8;
 
 export interface LoopStart extends RoadPosition {
-  /** The distance from the requested position, plus the costs of the road's drawbacks. */
+  /** The distance from the requested position. */
+  distanceM: number;
+  /** `distanceM` plus the costs of the road's drawbacks. */
   cost: number;
   /** For a start in a dead end, the radius around the requested position that contains the way out; otherwise 0. */
   deadEndRadiusM: number;
@@ -52,8 +54,8 @@ export function findLoopStarts(graph: RoadGraph, request: LoopRequest, scope: Se
     const candidates = selectStartsOnSameSide(graph, positions[0]!.edge, startsByDistance);
     candidates.sort((first, second) => first.cost - second.cost);
     starts = selectSeparateStarts(graph, candidates, scope);
-    // A start beyond the radius costs more than the radius.
-    if (starts.length > 2 && starts[0]!.cost <= radiusM) break;
+    // A start costs at least its distance, so none beyond the radius can be better.
+    if (starts.length > 0 && starts[0]!.cost <= radiusM) break;
   }
   return starts;
 }
@@ -79,14 +81,14 @@ function createStart(
   if (reachableLengthM < loopLengthM / 2) return null;
 
   const { offsetM, missingClearanceM } = findClearOffset(graph, position);
-  let cost =
-    Math.hypot(position.distanceM, offsetM - position.offsetM) + missingClearanceM * COST_PER_MISSING_CLEARANCE_M;
+  const distanceM = Math.hypot(position.distanceM, offsetM - position.offsetM);
+  let cost = distanceM + missingClearanceM * COST_PER_MISSING_CLEARANCE_M;
   if (graph.hasFlag(edge, EdgeFlag.OneWay)) cost += ONE_WAY_COST;
   if (graph.getSpeedLimitKmh(edge) > MAX_START_SPEED_LIMIT_KMH) cost += FAST_ROAD_COST;
   if (graph.getRoadClass(edge) <= RoadClass.Primary) cost += MAIN_ROAD_COST;
   if (deadEndLengthM > 0) cost += DEAD_END_COST;
   const deadEndRadiusM = deadEndLengthM > 0 ? position.distanceM + deadEndLengthM : 0;
-  return { edge, offsetM, cost, deadEndRadiusM, cycleEdge: cycleEntry.edge };
+  return { edge, offsetM, distanceM, cost, deadEndRadiusM, cycleEdge: cycleEntry.edge };
 }
 
 /**
@@ -96,6 +98,8 @@ function createStart(
 function selectSeparateStarts(graph: RoadGraph, candidates: readonly LoopStart[], scope: SearchScope): LoopStart[] {
   const selected = new Map<LoopStart, Coordinate>();
   for (const candidate of candidates) {
+    const [bestStart] = selected.keys();
+    if (bestStart && candidate.distanceM > bestStart.distanceM + scope.maxExtraStartDistanceM) continue;
     const coordinate = getPositionCoordinate(graph, candidate);
     const isSeparate = [...selected].every(
       ([start, startCoordinate]) =>

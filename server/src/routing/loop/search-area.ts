@@ -12,31 +12,35 @@ import type { SearchScope } from './search-scope';
 const DEAD_END_MARGIN_M = 100;
 /** A smaller network offers so few loops that it is not limited to the reach of the scope. */
 const MIN_LINK_COUNT = 400;
+/** Bounds time and memory, whatever the size of the graph. */
+const MAX_LINK_COUNT = 4000;
 
 /** The roads that one loop may use, on a plane whose origin is the requested start. */
 export class SearchArea {
   private readonly origin: Coordinate;
-  private readonly loopLengthM: number;
+  private readonly maxRoundTripM: number;
+  private readonly maxLinkCount: number;
   private readonly metresPerLonDeg: number;
   private readonly metresPerLatDeg: number;
   private readonly residentialRadiusM: number;
   private readonly deadEndRadiusM: number;
   private readonly isUsable: EdgeFilter;
-  private readonly uncertainExitCache = new Map<number, boolean>();
 
   constructor(
     private readonly graph: RoadGraph,
     { start, distanceM, skill, avoid }: LoopRequest,
     starts: readonly LoopStart[],
-    private readonly scope: SearchScope,
+    scope: SearchScope,
   ) {
+    const { maxLinksPerKm, residentialRadiusM } = getSkillPreference(skill);
     this.origin = start;
-    this.loopLengthM = distanceM;
+    this.maxRoundTripM = distanceM * scope.maxReachShare;
+    const neededLinkCount = MIN_LINK_COUNT + (maxLinksPerKm * distanceM) / 1000;
+    this.maxLinkCount = Math.min(neededLinkCount, MAX_LINK_COUNT) * scope.areaFactor;
     this.metresPerLonDeg = getDistanceM(start, { lat: start.lat, lon: start.lon + 1 });
     this.metresPerLatDeg = getDistanceM(start, { lat: start.lat + 1, lon: start.lon });
     this.deadEndRadiusM = Math.max(...starts.map(({ deadEndRadiusM }) => deadEndRadiusM)) + DEAD_END_MARGIN_M;
-    this.residentialRadiusM =
-      this.deadEndRadiusM + getSkillPreference(skill).residentialRadiusM * scope.residentialRadiusFactor;
+    this.residentialRadiusM = this.deadEndRadiusM + residentialRadiusM * scope.areaFactor;
     this.isUsable = createEdgeFilter(graph, avoid);
   }
 
@@ -60,17 +64,12 @@ export class SearchArea {
   shouldExtend(link: Link, drivenM: number, linkCount: number): boolean {
     if (linkCount < MIN_LINK_COUNT) return true;
     const roundTripM = drivenM + getPlaneDistanceM(link.endEastM, link.endNorthM);
-    return linkCount < this.scope.maxLinkCount && roundTripM <= this.loopLengthM * this.scope.maxReachShare;
+    return linkCount < this.maxLinkCount && roundTripM <= this.maxRoundTripM;
   }
 
   /** Past an arm that may or may not be an exit, no exit number is certain. */
   private hasUncertainExit(ringNode: number): boolean {
-    let isUncertain = this.uncertainExitCache.get(ringNode);
-    if (isUncertain === undefined) {
-      isUncertain = getArmEdges(this.graph, ringNode).some((arm) => isUntaggedEntry(this.graph, arm));
-      this.uncertainExitCache.set(ringNode, isUncertain);
-    }
-    return isUncertain;
+    return getArmEdges(this.graph, ringNode).some((arm) => isUntaggedEntry(this.graph, arm));
   }
 
   /** Measures to the same node for both directions of a road, so that they are included together. */

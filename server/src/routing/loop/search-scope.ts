@@ -4,32 +4,39 @@ export interface SearchScope {
   startRadiiM: readonly number[];
   startCount: number;
   startSeparationM: number;
-  /** Multiplies the radius within which the skill lets a loop use residential streets. */
-  residentialRadiusFactor: number;
+  /** How much farther away than the best start another start may be. It limits moves for skill or variety. */
+  maxExtraStartDistanceM: number;
+  /** Multiplies the limit on links and the radius within which a loop may use residential streets. */
+  areaFactor: number;
   /** The distance driven to a road plus the straight line back from it, as a share of the requested length. */
   maxReachShare: number;
-  /** Bounds time and memory, whatever the size of the graph. */
-  maxLinkCount: number;
+  /** Multiplies the scores for prompts, length, start and copies, against those for skill, repetition and shape. */
+  requirementWeight: number;
 }
 
 export const MAX_START_DISTANCE_M = 2000;
 
-/** The second scope is searched only when the first one gives no loop of the right length with room for its prompts. */
+/**
+ * The second scope is searched only when the first one gives no loop of the right length with room for its prompts.
+ * The first has the lower `requirementWeight`, because a loop improves more when its length is free to drift.
+ */
 export const SEARCH_SCOPES: readonly SearchScope[] = [
   {
-    startRadiiM: [150, 300, 500, MAX_START_DISTANCE_M],
+    startRadiiM: [250, 500, MAX_START_DISTANCE_M],
     startCount: 5,
     startSeparationM: 120,
-    residentialRadiusFactor: 1,
+    maxExtraStartDistanceM: 200,
+    areaFactor: 1,
     maxReachShare: 0.8,
-    maxLinkCount: 4000,
+    requirementWeight: 1,
   },
   {
     startRadiiM: [MAX_START_DISTANCE_M],
     startCount: 16,
     startSeparationM: 400,
-    residentialRadiusFactor: 3,
+    maxExtraStartDistanceM: Infinity,
+    areaFactor: 3,
     maxReachShare: 1.2,
-    maxLinkCount: 12_000,
+    requirementWeight: 4,
   },
 ];

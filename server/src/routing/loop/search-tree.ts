@@ -41,7 +41,7 @@ export function growSearchTree(
     for (const transition of isForward ? label.link.outgoing : label.link.incoming) {
       const link = isForward ? transition.to : transition.from;
       const existing = labelsByLinkIndex[link.index];
-      if (existing && existing.cost <= label.cost) continue;
+      if (existing && existing.cost <= label.cost + transition.penalty) continue;
       const gapM = isForward ? getGapM(link, opposite.link) : getGapM(opposite.link, link);
       if (label.lengthM + link.lengthM + gapM > maxLengthM) continue;
       const next = extendLabel(search, label, transition, link, search.usedRoads.has(link));

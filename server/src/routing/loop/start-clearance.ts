@@ -1,3 +1,5 @@
+import { findUnannounceablePoints } from '@third-exit/core/guidance';
+import { clampValue } from '@third-exit/core/math';
 import { extractManoeuvres } from '../description/extract-manoeuvres';
 import { createRouteTrace } from '../description/route-trace';
 import { getArmEdges, getReverseEdge, RoadClass, type RoadGraph } from '../graph/road-graph';
@@ -5,7 +7,6 @@ import { getTotalLengthM } from '../search/edge-path';
 import type { RoadPosition } from '../search/road-positions';
 import { isOnCycle } from '../search/road-rules';
 import { predictPoint } from './predict-point';
-import { findUnannounceablePoints } from './unannounceable-points';
 
 /** Road before the first point, in which the opening and the first prompt are spoken. */
 export const START_CLEARANCE_M = 100;
@@ -23,9 +24,9 @@ export function findClearOffset(
   const minOffsetM = FINISH_CLEARANCE_M - measureClearRoadM(graph, getReverseEdge(edge));
   const maxOffsetM = lengthM - START_CLEARANCE_M + measureClearRoadM(graph, edge);
   // Clearance on the edge itself leaves the loop free to turn at the next node.
-  const preferredOffsetM = Math.min(Math.max(position.offsetM, FINISH_CLEARANCE_M), lengthM - START_CLEARANCE_M);
-  const clearOffsetM = Math.min(Math.max(preferredOffsetM, minOffsetM), maxOffsetM);
-  const offsetM = Math.min(Math.max(clearOffsetM, NODE_CLEARANCE_M), lengthM - NODE_CLEARANCE_M);
+  const preferredOffsetM = clampValue(position.offsetM, FINISH_CLEARANCE_M, lengthM - START_CLEARANCE_M);
+  const clearOffsetM = clampValue(preferredOffsetM, minOffsetM, maxOffsetM);
+  const offsetM = clampValue(clearOffsetM, NODE_CLEARANCE_M, lengthM - NODE_CLEARANCE_M);
   return { offsetM, missingClearanceM: Math.max(0, minOffsetM - offsetM) + Math.max(0, offsetM - maxOffsetM) };
 }
 

@@ -19,7 +19,6 @@ const map = await createAsciiMap({
 const mapDataDirectory = await mkdtemp(path.join(tmpdir(), 'route-builder-'));
 await importMap({ source: () => [map.elements], mapDataDirectory });
 const builder = createRouteBuilder(await loadMapData(mapDataDirectory));
-await builder.warmUp();
 
 afterAll(async () => {
   await builder.close();

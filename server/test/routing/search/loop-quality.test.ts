@@ -109,6 +109,21 @@ it('takes no tiny detour to add turns', async () => {
   expect(getNodeLetters(map, buildLoopOn(map, 4500, { skill: 'left_turns' }))).not.toContain('g');
 });
 
+it('repeats a third of the road rather than miss the length by 8%', async () => {
+  const map = await createAsciiMap({
+    gridSizeM: 200,
+    diagram: `
+               g-f
+               | |
+      aS-------b-e
+      |        |
+      d--------c`,
+    ways: { ab: TOWN_ROAD, bcda: TOWN_ROAD, bef: TOWN_ROAD, fgb: TOWN_ROAD },
+  });
+
+  expect(getNodeLetters(map, buildLoopOn(map, 4800))).toMatch(/^b(efg|gfe)b$/);
+});
+
 it('accepts a worse length to avoid three points that are too close to announce', async () => {
   const map = await createAsciiMap({
     gridSizeM: 45,

@@ -66,6 +66,47 @@ it.each([
   expect(start.lon).toBeCloseTo(map.getCoordinate('c').lon, 5);
 });
 
+describe('a start 400 m from a residential block of 3.2 km', () => {
+  const createMap = (ways = {}) =>
+    createAsciiMap({
+      gridSizeM: 200,
+      diagram: `
+            g---f
+            |   |
+            |   |
+            |   |
+        a-S-b---e
+        |   |
+        |   |
+        |   |
+        d---c`,
+      ways: {
+        ab: TOWN_ROAD,
+        bcda: TOWN_ROAD,
+        bef: { highway: 'residential' },
+        fgb: { highway: 'residential' },
+        ...ways,
+      },
+    });
+  const getStartDistanceM = (map, result) => getDistanceM(getRoute(result).waypoints[0], map.getCoordinate('S'));
+
+  it('does not move there to gain the skill', async () => {
+    const map = await createMap();
+
+    const result = buildLoopOn(map, 3200, { skill: 'quiet_roads' });
+
+    expect(getStartDistanceM(map, result)).toBeLessThan(1);
+  });
+
+  it('moves there when no loop from its own road has the length', async () => {
+    const map = await createMap({ bcda: { access: 'private' } });
+
+    const result = buildLoopOn(map, 3200);
+
+    expect(getStartDistanceM(map, result)).toBeGreaterThan(400);
+  });
+});
+
 describe('a start on a short road beside a separate 2 km block', () => {
   const createMap = (ways) =>
     createAsciiMap({
