@@ -12,8 +12,9 @@ const MIGRATIONS_TABLE = 'schema_migrations';
 
 /** Applies the pending migrations in one transaction, and returns their names. */
 export async function migrateDatabase(databaseUrl: string): Promise<string[]> {
-  // The pool only checks the connection. The runner opens its own, which has no statement timeout.
-  await (await openPool(databaseUrl)).end();
+  const pool = await openPool(databaseUrl);
+  await assertCanCreateTables(pool).finally(() => pool.end());
+  // The runner opens its own connection, which has no statement timeout.
   const migrations = await runner({
     databaseUrl,
     dir: MIGRATIONS_DIRECTORY,
@@ -34,6 +35,16 @@ export async function assertDatabaseIsMigrated(pool: Pool): Promise<void> {
   );
   if (pendingFileNames.length > 0) {
     throw new OperatorError(`The database lacks migration ${pendingFileNames.join(', ')}. Run: npm run db:migrate`);
+  }
+}
+
+async function assertCanCreateTables(pool: Pool): Promise<void> {
+  const { canCreate } = await queryRow<{ canCreate: boolean | null }>(
+    pool,
+    `SELECT has_schema_privilege(current_schema(), 'CREATE') AS "canCreate"`,
+  );
+  if (!canCreate) {
+    throw new OperatorError('The user in DATABASE_URL cannot create tables. Run: ALTER DATABASE NAME OWNER TO USER');
   }
 }
 

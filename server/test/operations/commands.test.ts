@@ -17,6 +17,15 @@ describe('db:migrate', () => {
     expect(await migrateDatabase(database.url)).toEqual([]);
   });
 
+  it('says what to do when the database user cannot create tables', async () => {
+    const database = await createEmptyDatabase();
+    onTestFinished(database.drop);
+    const readOnlyUrl = new URL(database.url);
+    readOnlyUrl.searchParams.set('options', '--role=pg_read_all_data');
+
+    await expect(migrateDatabase(readOnlyUrl.href)).rejects.toThrow('ALTER DATABASE');
+  });
+
   it('applies the migrations once when two deployments run it at the same time', async () => {
     const database = await createEmptyDatabase();
     onTestFinished(database.drop);
