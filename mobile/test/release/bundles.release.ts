@@ -3,21 +3,14 @@ import { join } from 'node:path';
 import { createTemporaryDirectory, MOBILE_DIRECTORY, runExpoTool } from './projectCopy';
 
 const API_URL = 'https://api.example.com';
+// The Hermes compiler has no build for Linux on Arm.
+const HAS_HERMES_COMPILER = !(process.platform === 'linux' && process.arch === 'arm64');
+const BUNDLE_EXTENSION = HAS_HERMES_COMPILER ? '.hbc' : '.js';
 
 function exportBundles(apiUrl: string | undefined) {
   const outputDirectory = createTemporaryDirectory();
-  // The Hermes compiler has no build for Linux on Arm, and the assertions need the bundle as text.
-  const args = [
-    'export',
-    '-p',
-    'ios',
-    '-p',
-    'android',
-    '--source-maps',
-    '--no-bytecode',
-    '--output-dir',
-    outputDirectory,
-  ];
+  const args = ['export', '-p', 'ios', '-p', 'android', '--source-maps', '--output-dir', outputDirectory];
+  if (!HAS_HERMES_COMPILER) args.push('--no-bytecode');
   runExpoTool('cli', args, MOBILE_DIRECTORY, { EXPO_PUBLIC_API_URL: apiUrl });
   return outputDirectory;
 }
@@ -55,7 +48,7 @@ describe('the exported bundles', () => {
     });
 
     it('contains the API address', () => {
-      expect(readOutput('.js').some((code) => code.includes(API_URL))).toBe(true);
+      expect(readOutput(BUNDLE_EXTENSION).some((code) => code.includes(API_URL))).toBe(true);
     });
   });
 });
