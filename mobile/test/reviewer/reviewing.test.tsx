@@ -43,6 +43,20 @@ describe('the author', () => {
     expect(screen.queryByRole('button', { name: /^(Approve|Edit|Delete)$/ })).toBeNull();
   });
 
+  it('is told which point has too little road for its prompt', async () => {
+    const [firstPoint, ...otherPoints] = draft.points;
+
+    await openFromConsole({ ...draft, points: [{ ...firstPoint, offsetM: 20, exitOffsetM: 20 }, ...otherPoints] });
+
+    expect(screen.getByText(/little time for a prompt before point 1\. Move a waypoint/)).toBeOnTheScreen();
+  });
+
+  it('gets no such notice when every prompt has room', async () => {
+    await openFromConsole(draft);
+
+    expect(screen.queryByText(/little time for a prompt/)).toBeNull();
+  });
+
   it('sees the reason for a rejection', async () => {
     await openFromConsole({ ...draft, status: 'rejected', rejectionReason: 'The quay is closed.' });
     expect(screen.getByText('Rejected: The quay is closed.')).toBeOnTheScreen();

@@ -6,6 +6,7 @@ import { AppText, Column, Divider, Section, type IconName } from '../../componen
 import { useCurrentUser } from '../../context/AuthContext';
 import { SPACING } from '../../theme';
 import { formatKilometres, roundToMinutes } from '../../utils/format';
+import { ClosePointsNotice } from './ClosePointsNotice';
 import { FactRow } from './FactRow';
 import { createCountFigure, FigureRow } from './FigureRow';
 import { OfflineStatusRow } from './OfflineStatusRow';
@@ -51,6 +52,7 @@ export const RouteOverview = memo(function RouteOverview({ route, practiceReques
           ]}
         />
         {practiceRequest?.state === 'ready' && <RequestSummary request={practiceRequest} />}
+        <ClosePointsNotice route={route} />
         <Column>
           {route.skills.length > 0 && <FactRow icon="school-outline" text={formatSkills(route.skills)} />}
           <StartDistanceRow route={route} />
