@@ -1,6 +1,8 @@
 import pg from 'pg';
 import { OperatorError } from '../operator-error';
 
+/** Idle connections that stay open. A new one must authenticate and prepare each statement again. */
+const MIN_CONNECTION_COUNT = 2;
 const MAX_CONNECTION_COUNT = 10;
 const CONNECTION_TIMEOUT_MS = 5_000;
 /** A new connection must prepare every statement again, so the pool keeps its connections between bursts. */
@@ -11,6 +13,7 @@ const STATEMENT_TIMEOUT_MS = 8_000;
 export async function openPool(databaseUrl: string): Promise<pg.Pool> {
   const pool = new pg.Pool({
     connectionString: databaseUrl,
+    min: MIN_CONNECTION_COUNT,
     max: MAX_CONNECTION_COUNT,
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
     idleTimeoutMillis: IDLE_TIMEOUT_MS,

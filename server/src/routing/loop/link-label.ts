@@ -3,7 +3,7 @@ import type { LoopSearch } from './loop-search';
 import { completesTinyDetour, TINY_DETOUR_PENALTY } from './loop-shape';
 import { FINISH_CLEARANCE_M, START_CLEARANCE_M } from './start-clearance';
 
-export const REPEATED_ROAD_PENALTY_RATE = 12;
+export const REPEATED_ROAD_PENALTY_RATE = 17;
 /** The feature amount of one point, which makes amount per metre of loop equal to points per kilometre. */
 export const POINT_FEATURE_AMOUNT = 1000;
 /** The score that a point adds when it cannot be announced in time. It outweighs length, skill and repetition. */

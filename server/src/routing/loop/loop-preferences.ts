@@ -10,9 +10,9 @@ const ROAD_TYPE_PENALTY_RATES: Record<RoadType, number> = {
   dual_carriageway: 0.2,
   residential: 0.4,
 };
-const LIVING_STREET_PENALTY_RATE = 1.5;
+const LIVING_STREET_PENALTY_RATE = 3;
 const RURAL_LANE_PENALTY_RATE = 0.3;
-const HIGH_SPEED_PENALTY_RATE = 2;
+const HIGH_SPEED_PENALTY_RATE = 4;
 const HIGH_SPEED_LIMIT_KMH = 100;
 const ESTATE_POINT_PENALTY = 60;
 const SHARP_TURN_PENALTY = 550;
