@@ -10,7 +10,7 @@ import {
 } from '@third-exit/core/map';
 import { memo } from 'react';
 import { View } from 'react-native';
-import Svg, { Circle, G, Path } from 'react-native-svg';
+import Svg, { Circle, G, Path, Rect } from 'react-native-svg';
 import type { MapRoute } from '../../platform/mapView';
 import { MAP_COLORS } from '../../theme';
 import { getLayerTransform, LAYER_STYLE } from './layerTransform';
@@ -40,6 +40,8 @@ const Thumbnail = memo(function Thumbnail({ id, geometry, size }: MapRoute & { s
       </View>
       <View style={LAYER_STYLE}>
         <Svg {...size}>
+          {/* Fades the tiles, so that their labels do not compete with the route at this size. */}
+          <Rect {...size} fill={MAP_COLORS.preview.land} opacity={0.4} />
           <G fill="none" strokeLinecap="round" strokeLinejoin="round">
             <Path d={pathData} stroke={MAP_COLORS.preview.casing} strokeWidth={7} />
             <Path d={pathData} stroke={MAP_COLORS.preview.line} strokeWidth={3.5} />
