@@ -34,13 +34,15 @@ export async function startServer(options: ServerOptions): Promise<RunningServer
   }
 
   try {
+    // First, so that the threads load their modules during the other steps.
+    const routeBuilder = createRouteBuilder(mapData);
+    closeActions.push(() => routeBuilder.close());
+
     const pool = await openPool(databaseUrl);
     closeActions.push(() => pool.end());
     await assertDatabaseIsMigrated(pool);
     await upsertTowns(pool, towns);
 
-    const routeBuilder = createRouteBuilder(mapData);
-    closeActions.push(() => routeBuilder.close());
     const tileService = await createTileService(mapData, settings.logger);
     closeActions.push(() => tileService.close());
     const geocoder = createGeocoder(towns, mapData);

@@ -4,10 +4,11 @@ import { createWorkerPool } from '../workers/worker-pool';
 import type { RouteBuilder, RouteBuildResult } from './route-builder';
 import type { RouteTask } from './route-worker';
 
-const MAX_THREAD_COUNT = 4;
+/** Each thread has its own heap, so more would make memory depend on the core count. */
+const MAX_THREAD_COUNT = 2;
 export const ROUTE_THREAD_COUNT = Math.min(MAX_THREAD_COUNT, Math.ceil(availableParallelism() / 2));
 /** Larger than the garbage of one search, so that most searches finish without a collection. */
-const YOUNG_GENERATION_SIZE_MB = 96;
+const YOUNG_GENERATION_SIZE_MB = 48;
 
 /** Returns a builder that searches on worker threads, so that a search never blocks other requests. */
 export function createRouteBuilder({ graphArrays }: Pick<MapData, 'graphArrays'>): RouteBuilder {

@@ -5,8 +5,8 @@ import type { RouteBuilder } from './route-builder';
 
 const LOOP_COUNT = 120;
 const LOOP_LENGTHS_M = [3000, 40_000, 6000, 4000, 10_000, 3000, 5000];
-/** Counted from the first result, so that it excludes the time in which a thread loads its modules. */
-const TIMEOUT_MS = 1500;
+/** Bounds the delay to the server's start. It includes the time in which a thread loads its modules. */
+const TIMEOUT_MS = 2200;
 
 /** Builds and discards loops on every thread, because a search is several times slower until V8 has optimised it. */
 export async function warmUpRouteBuilder(routeBuilder: RouteBuilder, graph: RoadGraph): Promise<void> {
@@ -15,7 +15,7 @@ export async function warmUpRouteBuilder(routeBuilder: RouteBuilder, graph: Road
 
 /** Varies every field, since V8 discards optimised code at the first input of a kind that it has not seen. */
 async function buildSampleLoops(routeBuilder: RouteBuilder, graph: RoadGraph): Promise<void> {
-  let deadlineMs = Infinity;
+  const deadlineMs = performance.now() + TIMEOUT_MS;
   let previousGeometries: string[] = [];
   for (let index = 0; index < LOOP_COUNT && performance.now() < deadlineMs; index += 1) {
     const result = await routeBuilder.buildLoop({
@@ -27,6 +27,5 @@ async function buildSampleLoops(routeBuilder: RouteBuilder, graph: RoadGraph): P
       previousGeometries,
     });
     if (result.status === 'built') previousGeometries = [result.route.geometry, ...previousGeometries.slice(0, 2)];
-    if (index === 0) deadlineMs = performance.now() + TIMEOUT_MS;
   }
 }
