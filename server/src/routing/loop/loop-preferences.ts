@@ -108,8 +108,8 @@ const SKILL_PREFERENCES: Record<Skill, SkillPreference> = {
   quiet_roads: {
     ...BASE_PREFERENCE,
     roadType: 'residential',
-    weight: 6,
-    pointPenalty: 400,
+    weight: 9,
+    pointPenalty: 350,
     residentialRadiusM: Infinity,
   },
 };
