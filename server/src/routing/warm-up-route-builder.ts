@@ -6,7 +6,7 @@ import type { RouteBuilder } from './route-builder';
 const LOOP_COUNT = 120;
 const LOOP_LENGTHS_M = [3000, 40_000, 6000, 4000, 10_000, 3000, 5000];
 /** Bounds the delay to the server's start. It includes the time in which a thread loads its modules. */
-const TIMEOUT_MS = 2200;
+const TIMEOUT_MS = 1800;
 
 /** Builds and discards loops on every thread, because a search is several times slower until V8 has optimised it. */
 export async function warmUpRouteBuilder(routeBuilder: RouteBuilder, graph: RoadGraph): Promise<void> {
