@@ -14,6 +14,8 @@ const SECTION_STRIDE = 0.618;
 const MAX_CONSECUTIVE_FAILURE_COUNT = 10;
 /** The extra labels for a loop that is still improving and has not reached the requested length. */
 const GROWTH_LABEL_COUNT = 60_000;
+/** Where few unused roads are left, a loop that can still grow fails several steps in a row. */
+const MAX_GROWTH_FAILURE_COUNT = 4;
 
 /** Returns the best loop that two search trees from `start` contain. It can be far shorter than requested. */
 export function createInitialLoop(search: LoopSearch, start: LoopStart): Loop | null {
@@ -35,7 +37,8 @@ export function improveLoop(search: LoopSearch, initialLoop: Loop): Loop {
   let failureCount = 0;
   let fraction = search.random();
   while (failureCount < MAX_CONSECUTIVE_FAILURE_COUNT) {
-    const isStillGrowing = failureCount === 0 && getLengthError(search, loop.lengthM) > LENGTH_TOLERANCE;
+    const isStillGrowing =
+      failureCount <= MAX_GROWTH_FAILURE_COUNT && getLengthError(search, loop.lengthM) > LENGTH_TOLERANCE;
     if (search.labelCount >= maxLabelCount + (isStillGrowing ? GROWTH_LABEL_COUNT : 0)) break;
     fraction = (fraction + SECTION_STRIDE) % 1;
     const nextLoop = replaceSection(search, loop, fraction * loop.lengthM);
