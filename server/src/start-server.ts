@@ -43,11 +43,13 @@ export async function startServer(options: ServerOptions): Promise<RunningServer
     await assertDatabaseIsMigrated(pool);
     await upsertTowns(pool, towns);
 
-    const tileService = await createTileService(mapData, settings.logger);
+    const [tileService] = await Promise.all([
+      createTileService(mapData, settings.logger),
+      warmUpRouteBuilder(routeBuilder, mapData.graph),
+    ]);
     closeActions.push(() => tileService.close());
     const geocoder = createGeocoder(towns, mapData);
     const dependencies = { ...settings, pool, routeBuilder, geocoder, tileRouter: tileService.router };
-    await warmUpRouteBuilder(routeBuilder, mapData.graph);
 
     const httpServer = await startHttpServer(createApp(dependencies), port);
     closeActions.push(startMaintenance(dependencies).stop, httpServer.close);
