@@ -83,7 +83,7 @@ const useStyles = createStyles(({ colors }) => ({
   content: { gap: SPACING.gap, paddingTop: RADIUS.card, paddingHorizontal: SPACING.gutter },
   headingRow: { flexDirection: 'row', alignItems: 'baseline', justifyContent: 'space-between', gap: SPACING.gap },
   title: { flexShrink: 1 },
-  count: { fontVariant: ['tabular-nums'] },
+  count: { flexShrink: 0, fontVariant: ['tabular-nums'] },
   controls: {
     flexDirection: 'row',
     alignItems: 'center',
