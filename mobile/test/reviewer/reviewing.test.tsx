@@ -43,7 +43,7 @@ describe('the author', () => {
     expect(screen.queryByRole('button', { name: /^(Approve|Edit|Delete)$/ })).toBeNull();
   });
 
-  it('is told which point has too little road for its prompt', async () => {
+  it('sees a notice for a point that is too close to announce', async () => {
     const [firstPoint, ...otherPoints] = draft.points;
 
     await openFromConsole({ ...draft, points: [{ ...firstPoint, offsetM: 20, exitOffsetM: 20 }, ...otherPoints] });
@@ -51,7 +51,7 @@ describe('the author', () => {
     expect(screen.getByText(/little time for a prompt before point 1\. Move a waypoint/)).toBeOnTheScreen();
   });
 
-  it('gets no such notice when every prompt has room', async () => {
+  it('sees no notice when every point can be announced', async () => {
     await openFromConsole(draft);
 
     expect(screen.queryByText(/little time for a prompt/)).toBeNull();

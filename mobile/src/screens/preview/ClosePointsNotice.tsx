@@ -2,7 +2,7 @@ import type { Route } from '@third-exit/core/api';
 import { findUnannounceablePoints } from '@third-exit/core/guidance';
 import { Banner } from '../../components/ui';
 
-/** Names the points whose prompts have too little road, for the author, the reviewers and the driver. */
+/** Lists the points that are too close to the start or to adjacent points to be announced in time. */
 export function ClosePointsNotice({ route }: { route: Route }) {
   const seqs = findUnannounceablePoints(route.points).map(({ seq }) => seq);
   if (seqs.length === 0) return null;
